@@ -1,0 +1,125 @@
+import type { Cancel } from './common';
+
+export interface PhoneSystem {
+  os: 'android' | 'ios';
+  /** Android's API level; 0 on iOS. */
+  apiLevel: number;
+  /** Whether this build asks Android 12+ for location, so that it may see beacons. */
+  beaconBuild: boolean;
+}
+
+/** The phone's time, and one alarm on which the app's Clock builds all its timers. */
+export interface TimeSource {
+  wallMs(): number;
+  /** Replaces the previous alarm. With the screen off it may ring late, unless Background is held. */
+  setAlarm(delayMs: number, ring: () => void): void;
+}
+
+export interface ScreenState {
+  /** False while the phone is locked or another app is in front. */
+  isVisible(): boolean;
+  onChange(listener: (visible: boolean) => void): Cancel;
+}
+
+export interface Grants {
+  /** Android's scanning permissions. Always true on iOS, whose refusal arrives as a RadioState. */
+  scanning: boolean;
+  /** False only where scanning needs Location Services and they are known to be off. */
+  locationOn: boolean;
+  notifications: boolean;
+}
+
+export interface Permissions {
+  check(): Promise<Grants>;
+  requestScanning(): Promise<void>;
+  requestNotifications(): Promise<void>;
+  openAppSettings(): Promise<void>;
+  openLocationSettings(): Promise<void>;
+  askToTurnBluetoothOn(): Promise<void>;
+}
+
+/** Title and body are plain text. */
+export interface Note {
+  /** A later note with the same id replaces this one, shown or scheduled. */
+  id: string;
+  title: string;
+  body: string;
+  /** The route that a tap opens, such as `/radar?saved=1`. */
+  route: string;
+}
+
+export interface Notifications {
+  /** Shows an alert that sounds and vibrates. */
+  show(note: Note): Promise<void>;
+  /** Has the system show the note later, even if the app is suspended or gone by then. */
+  schedule(note: Note, delayMs: number): Promise<void>;
+  cancel(id: string): Promise<void>;
+  cancelAll(): Promise<void>;
+  /** A tap that came before the listener, such as the one that launched the app, is delivered once. */
+  onTap(listener: (route: string) => void): Cancel;
+}
+
+export interface BackgroundNotice {
+  title: string;
+  body: string;
+  route: string;
+  /** Shown as a countdown where the system can. */
+  countdownMs: number | null;
+  /** How long the wake lock may last if nothing renews or releases it. */
+  wakeForMs: number;
+}
+
+/** What keeps the app at work in a pocket. Calls are made one at a time. */
+export interface Background {
+  /** False when the local native module is missing, so that the screen has to stay on. */
+  worksInPocket: boolean;
+  /** Starts or updates Android's foreground service, with its notice and Stop action, and the wake lock. */
+  hold(notice: BackgroundNotice): Promise<void>;
+  release(): Promise<void>;
+  onStopPressed(listener: () => void): Cancel;
+  /** On an iPhone: holds off auto-lock, and lets the proximity sensor blank the screen. */
+  guardScreen(on: boolean): void;
+}
+
+export type Cue = { kind: 'beep'; bar: number } | { kind: 'colder' };
+
+export interface Sound {
+  /** Takes the audio session, so that cues play in silent mode and with the screen off. */
+  open(): Promise<void>;
+  /** Does nothing unless open. A beep's pitch rises with `bar` (0–100); `volume` is 0–1. */
+  play(cue: Cue, volume: number): void;
+  /** Silences at once and gives the session back, also while `open` is under way. */
+  close(): void;
+}
+
+export type Buzz = 'pulse' | 'colder' | 'alert';
+
+export interface Vibrator {
+  buzz(kind: Buzz): void;
+  stop(): void;
+}
+
+export interface Network {
+  /** Reports the current state soon, then each change. */
+  onChange(listener: (online: boolean) => void): Cancel;
+}
+
+export interface Exports {
+  shareCsv(fileName: string, text: string): Promise<void>;
+  deleteAll(): Promise<void>;
+}
+
+export interface Phone {
+  system: PhoneSystem;
+  time: TimeSource;
+  screen: ScreenState;
+  permissions: Permissions;
+  notifications: Notifications;
+  background: Background;
+  sound: Sound;
+  vibrator: Vibrator;
+  network: Network;
+  exports: Exports;
+  /** Speaks through the screen reader, if one is on. */
+  announce(text: string): void;
+}
