@@ -1,0 +1,52 @@
+import type { Arrow, Zone } from '@/types/radar';
+
+/** A device is lost once it has been unseen for longer than this. */
+export const LOST_AFTER_MS = 10_000;
+/** The arrow compares the last window of this length with the one before it. */
+export const ARROW_WINDOW_MS = 3000;
+
+const ARROW_THRESHOLD_DB = 3;
+const SMOOTHING_WEIGHT = 0.3;
+const EMPTY_BAR_DBM = -100;
+const BAR_SPAN_DB = 60;
+const FULL_BAR = 100;
+const VERY_CLOSE_FROM_DBM = -55;
+const NEAR_FROM_DBM = -70;
+const IN_THE_ROOM_FROM_DBM = -85;
+const SLOWEST_INTERVAL_MS = 1500;
+const FASTEST_INTERVAL_MS = 150;
+
+/** Radios report 127 for "unavailable", and no real reading reaches 0 dBm. */
+export function isUsableRssi(rssi: number): boolean {
+  return Number.isFinite(rssi) && rssi < 0;
+}
+
+/** One step of the exponential moving average; the first sample is taken as it is. */
+export function smooth(previous: number | null, rssi: number): number {
+  return previous === null ? rssi : previous + SMOOTHING_WEIGHT * (rssi - previous);
+}
+
+export function barOf(smoothed: number): number {
+  const bar = ((smoothed - EMPTY_BAR_DBM) * FULL_BAR) / BAR_SPAN_DB;
+  return Math.min(FULL_BAR, Math.max(0, bar));
+}
+
+/** Zones are ranges of whole dBm, so the level is rounded to leave no value between two. */
+export function zoneOf(smoothed: number): Zone {
+  const wholeDbm = Math.round(smoothed);
+  if (wholeDbm >= VERY_CLOSE_FROM_DBM) return 'Very close';
+  if (wholeDbm >= NEAR_FROM_DBM) return 'Near';
+  if (wholeDbm >= IN_THE_ROOM_FROM_DBM) return 'In the room';
+  return 'Far';
+}
+
+/** Milliseconds between beeps, and between vibrations. */
+export function intervalOf(bar: number): number {
+  return SLOWEST_INTERVAL_MS - ((SLOWEST_INTERVAL_MS - FASTEST_INTERVAL_MS) * bar) / FULL_BAR;
+}
+
+export function arrowOf(riseDb: number): Arrow {
+  if (riseDb > ARROW_THRESHOLD_DB) return 'warmer';
+  if (riseDb < -ARROW_THRESHOLD_DB) return 'colder';
+  return 'steady';
+}
