@@ -1,0 +1,36 @@
+import Papa from 'papaparse';
+
+import { createRadar } from '@/lib/radar/radar';
+import type { RadarReading } from '@/types/radar';
+
+import type { Packet } from './parseRecording';
+import { playBack } from './playBack';
+
+type Cell = string | number;
+
+export const REPLAY_HEADER = 'file,t_ms,state,smoothed,bar,zone,arrow,firm,interval_ms\n';
+
+const DECIMALS = 3;
+const ROWS_PER_CHUNK = 2000;
+
+const rounded = (value: number): number => Number(value.toFixed(DECIMALS));
+const toCsv = (rows: Cell[][]): string => `${Papa.unparse(rows, { newline: '\n' })}\n`;
+
+function cellsOf(reading: RadarReading): Cell[] {
+  if (reading.state !== 'live') return [reading.state, '', '', '', '', '', ''];
+  const { state, smoothed, bar, zone, arrow, firm, intervalMs } = reading;
+  return [state, rounded(smoothed), rounded(bar), zone, arrow, firm ? 1 : 0, rounded(intervalMs)];
+}
+
+/** The rows under `REPLAY_HEADER` for one recording, in chunks of whole lines. */
+export function* replayCsv(file: string, packets: Packet[]): Generator<string> {
+  let rows: Cell[][] = [];
+  for (const { atMs, reading } of playBack(packets, createRadar())) {
+    if (rows.length === ROWS_PER_CHUNK) {
+      yield toCsv(rows);
+      rows = [];
+    }
+    rows.push([file, atMs, ...cellsOf(reading)]);
+  }
+  yield toCsv(rows);
+}
