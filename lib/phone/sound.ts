@@ -2,6 +2,8 @@ import { createAudioPlayer, setAudioModeAsync, setIsAudioActiveAsync, type Audio
 import { Platform } from 'react-native';
 
 import type { Cue, Sound } from '@/types/phone';
+import { createQueue } from '@/utils/queue';
+import { failingAs } from './native/failingAs';
 
 /** Lowest pitch first. */
 const BEEP_CLIPS: number[] = [
@@ -40,15 +42,9 @@ export function createSound(): Sound {
   const players = new Map<number, AudioPlayer>();
   let wanted = false;
   /** Session changes run in turn, so that a slow one cannot undo a later one. */
-  let sessionChanges = Promise.resolve();
+  const inTurn = createQueue();
 
   if (Platform.OS === 'web') ignoreBrowserRefusals();
-
-  function inTurn(change: () => Promise<void>): Promise<void> {
-    const done = sessionChanges.then(change);
-    sessionChanges = done.catch(() => undefined);
-    return done;
-  }
 
   async function takeSession(): Promise<void> {
     if (!wanted || players.size > 0) return;
@@ -76,9 +72,7 @@ export function createSound(): Sound {
   return {
     open() {
       wanted = true;
-      return inTurn(takeSession).catch((cause: unknown) => {
-        throw new Error('The phone would not let the app play sound.', { cause });
-      });
+      return failingAs('The phone would not let the app play sound.', () => inTurn(takeSession));
     },
     play(cue, volume) {
       // A cue that cannot play, as during a call, is skipped: the next one takes the session back.
