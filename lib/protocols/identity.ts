@@ -22,8 +22,8 @@ const EARBUDS_PAIRING_PREFIX = 0x01;
 const AIRPODS_PRO_MODEL = 0x0e20;
 
 const NAME_HINTS: [RegExp, Likeness][] = [
-  [/buds(?![a-z])|airpods|earphone|\bWF-/i, { label: 'Earbuds', kind: 'earbuds' }],
-  [/headphone|headset|\bWH-/i, { label: 'Headphones', kind: 'earbuds' }],
+  [/buds|airpods|earphone|(\b|_)WF-/i, { label: 'Earbuds', kind: 'earbuds' }],
+  [/headphone|headset|(\b|_)WH-/i, { label: 'Headphones', kind: 'earbuds' }],
   [/watch(?![a-z])|forerunner|\bfenix|\bvenu\b/i, { label: 'Watch', kind: 'watch' }],
   [/\b(mi|smart|wrist)?band(?![a-z])|fitbit|\bwhoop\b/i, { label: 'Fitness band', kind: 'band' }],
   [/speaker/i, { label: 'Speaker', kind: 'other' }],

@@ -1,0 +1,45 @@
+import { spawnSync } from 'node:child_process';
+import path from 'node:path';
+
+function decode(...args) {
+  const { status, stdout, stderr } = spawnSync('npm', ['run', '-s', 'decode', '--', ...args], {
+    cwd: path.resolve(__dirname, '../..'),
+    encoding: 'utf8',
+  });
+  const lines = stdout.split('\n').filter(Boolean);
+  return { status, stderr, results: lines.map((line) => JSON.parse(line)) };
+}
+
+const NOTHING = { name: null, manufacturerId: null, beacons: [], tracker: null };
+
+test('prints a line for each payload', () => {
+  const { status, results } = decode(
+    '020941 03ff5900 03ff4c00',
+    '08:16:AA:FE:10:EC:03:61:07',
+    '0x0516edfe0200',
+    '00',
+  );
+  expect(status).toBe(0);
+  expect(results).toEqual([
+    { ...NOTHING, name: 'A', manufacturerId: 0x59 },
+    { ...NOTHING, beacons: [{ type: 'eddystoneUrl', url: 'https://a.com', txPower: -20 }] },
+    { ...NOTHING, tracker: 'tile_like' },
+    NOTHING,
+  ]);
+});
+
+test('names a bad argument and still prints the good ones', () => {
+  expect(decode('ABC', '020941')).toEqual({
+    status: 1,
+    stderr: expect.stringMatching(/argument 1, "ABC".*even number/),
+    results: [{ ...NOTHING, name: 'A' }],
+  });
+});
+
+test('reads spaced bytes without quotes as one payload', () => {
+  expect(decode('02', '09', '41').results).toEqual([{ ...NOTHING, name: 'A' }]);
+});
+
+test('explains itself when given nothing', () => {
+  expect(decode()).toEqual({ status: 1, stderr: expect.stringContaining('Usage'), results: [] });
+});
