@@ -6,6 +6,8 @@ export const LOST_AFTER_MS = 10_000;
 export const ARROW_WINDOW_MS = 3000;
 
 const ARROW_THRESHOLD_DB = 3;
+/** Keeps a change of exactly 3 dB steady, whichever way its arithmetic was rounded. */
+const ROUNDING_ERROR_DB = 1e-9;
 const SMOOTHING_WEIGHT = 0.3;
 const EMPTY_BAR_DBM = -100;
 const BAR_SPAN_DB = 60;
@@ -45,8 +47,8 @@ export function intervalOf(bar: number): number {
   return SLOWEST_INTERVAL_MS - ((SLOWEST_INTERVAL_MS - FASTEST_INTERVAL_MS) * bar) / FULL_BAR;
 }
 
+/** Steady for NaN, which is the rise when either window holds no packet. */
 export function arrowOf(riseDb: number): Arrow {
-  if (riseDb > ARROW_THRESHOLD_DB) return 'warmer';
-  if (riseDb < -ARROW_THRESHOLD_DB) return 'colder';
+  if (Math.abs(riseDb) > ARROW_THRESHOLD_DB + ROUNDING_ERROR_DB) return riseDb > 0 ? 'warmer' : 'colder';
   return 'steady';
 }

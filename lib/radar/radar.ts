@@ -1,45 +1,43 @@
 import type { Radar, RadarReading } from '@/types/radar';
 
-import {
-  ARROW_WINDOW_MS,
-  LOST_AFTER_MS,
-  arrowOf,
-  barOf,
-  intervalOf,
-  isUsableRssi,
-  smooth,
-  zoneOf,
-} from './formulas';
+import { withoutFade } from './fade';
+import { LOST_AFTER_MS, barOf, intervalOf, isUsableRssi, smooth, zoneOf } from './formulas';
 import { createHeldZone } from './heldZone';
+import { createNoiseDetector } from './noise';
+import { createStaircase } from './staircase';
+import { createTrend } from './trend';
 
-export function createRadar(): Radar {
-  let samples: { at: number; smoothed: number }[] = [];
-  let heldZone = createHeldZone('Far');
+/** One unbroken spell of hearing the device, from its first packet until it is lost. */
+interface Contact extends Radar {
+  isLost(now: number): boolean;
+}
 
-  function meanBetween(after: number, upTo: number): number {
-    const inside = samples.filter(({ at }) => at > after && at <= upTo);
-    return inside.reduce((sum, { smoothed }) => sum + smoothed, 0) / inside.length;
-  }
+function createContact(firstAt: number, firstRssi: number): Contact {
+  const detectNoise = createNoiseDetector();
+  const channelOffsetDb = createStaircase(firstAt, firstRssi);
+  const trend = createTrend();
+  const heldZone = createHeldZone(zoneOf(firstRssi));
+  let smoothed = firstRssi;
+  let lastHeardAt = firstAt;
+  let isNoisy = false;
+
+  const isLost = (now: number): boolean => now - lastHeardAt > LOST_AFTER_MS;
 
   return {
+    isLost,
     hear(at, rssi) {
-      if (!isUsableRssi(rssi)) return;
-      const last = samples.at(-1);
-      const previous = last && at - last.at <= LOST_AFTER_MS ? last.smoothed : null;
-      const smoothed = smooth(previous, rssi);
-      if (previous === null) heldZone = createHeldZone(zoneOf(smoothed));
+      isNoisy = detectNoise(at, rssi);
+      const levelled = rssi - channelOffsetDb(at, rssi);
+      const level = isNoisy ? withoutFade(levelled, smoothed, at - lastHeardAt) : rssi;
+      smoothed = smooth(smoothed, level);
+      lastHeardAt = at;
+      trend.add(at, level, smoothed);
       heldZone.update(at, zoneOf(smoothed));
-      samples = samples.filter((sample) => sample.at > at - 2 * ARROW_WINDOW_MS);
-      samples.push({ at, smoothed });
     },
-    read(now): RadarReading {
-      const last = samples.at(-1);
-      if (!last) return { state: 'waiting' };
-      const { at: lastHeardAt, smoothed } = last;
-      if (now - lastHeardAt > LOST_AFTER_MS) return { state: 'lost', lastHeardAt, lastSmoothed: smoothed };
-      const split = now - ARROW_WINDOW_MS;
-      const arrow = arrowOf(meanBetween(split, now) - meanBetween(split - ARROW_WINDOW_MS, split));
+    read(now) {
+      if (isLost(now)) return { state: 'lost', lastHeardAt, lastSmoothed: smoothed };
       const bar = barOf(smoothed);
+      const arrow = trend.arrowAt(now);
       return {
         state: 'live',
         lastHeardAt,
@@ -48,9 +46,21 @@ export function createRadar(): Radar {
         zone: zoneOf(smoothed),
         heldZone: heldZone.at(now),
         arrow,
-        firm: arrow !== 'steady',
+        firm: arrow !== 'steady' && (!isNoisy || trend.supports(arrow, now)),
         intervalMs: intervalOf(bar),
       };
     },
+  };
+}
+
+export function createRadar(): Radar {
+  let contact: Contact | null = null;
+  return {
+    hear(at, rssi) {
+      if (!isUsableRssi(rssi)) return;
+      if (contact === null || contact.isLost(at)) contact = createContact(at, rssi);
+      contact.hear(at, rssi);
+    },
+    read: (now): RadarReading => contact?.read(now) ?? { state: 'waiting' },
   };
 }
