@@ -12,7 +12,7 @@ const TRAVEL_FROM_MS = 4 * ARROW_WINDOW_MS;
 const STILL_HOLDS_DB = 2;
 /** Whole-dBm readings hide steps of about this size, so the usual step is never less. */
 const ROUNDING_STEP_DB = 0.25;
-const FIRM_ABOVE_SCORE = 3.5;
+const FIRM_ABOVE_SCORE = 3;
 
 interface Trend {
   /** `level` is the sample as it went into the smoothing. */
