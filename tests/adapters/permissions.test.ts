@@ -1,0 +1,56 @@
+import { createFakePhone, lastArgs } from './fakePhone';
+
+const NEARBY = ['BLUETOOTH_SCAN', 'BLUETOOTH_CONNECT'].map((name) => `android.permission.${name}`);
+const LOCATION = ['FINE', 'COARSE'].map((kind) => `android.permission.ACCESS_${kind}_LOCATION`);
+
+it.each([
+  [{ apiLevel: 29 }, LOCATION, false],
+  [{ apiLevel: 31 }, NEARBY, true],
+  [{ apiLevel: 34, beaconBuild: true }, [...NEARBY, ...LOCATION], false],
+])('asks for what %j needs, and misses each one', async (options, needed, worksWithLocationOff) => {
+  const { phone, PermissionsAndroid, denied, pocket } = createFakePhone(options);
+  await phone.permissions.requestScanning();
+  expect(lastArgs(PermissionsAndroid.requestMultiple)).toEqual([needed]);
+  expect(await phone.permissions.check()).toEqual({ scanning: true, locationOn: true, notifications: true });
+  for (const name of [...NEARBY, ...LOCATION]) {
+    denied.clear();
+    denied.add(name);
+    expect((await phone.permissions.check()).scanning).toBe(!needed.includes(name));
+  }
+  pocket.isLocationOn.mockReturnValue(false);
+  expect((await phone.permissions.check()).locationOn).toBe(worksWithLocationOff);
+});
+
+it('counts notifications as refused when undecided, denied or blocked by channel', async () => {
+  const { phone, notifee } = createFakePhone();
+  notifee.getNotificationSettings.mockResolvedValueOnce({ authorizationStatus: -1 });
+  notifee.getNotificationSettings.mockResolvedValueOnce({ authorizationStatus: 0 });
+  notifee.isChannelBlocked.mockResolvedValueOnce(true);
+  for (const allowed of [false, false, false, true]) {
+    expect((await phone.permissions.check()).notifications).toBe(allowed);
+  }
+});
+
+it('prompts for Bluetooth on Android, or else opens its settings', async () => {
+  const { phone, Linking } = createFakePhone();
+  Linking.sendIntent.mockRejectedValueOnce(new Error('Permission Denial'));
+  await phone.permissions.askToTurnBluetoothOn();
+  expect(Linking.sendIntent.mock.calls).toEqual([
+    ['android.bluetooth.adapter.action.REQUEST_ENABLE'],
+    ['android.settings.BLUETOOTH_SETTINGS'],
+  ]);
+  Linking.sendIntent.mockRejectedValue(new Error('No activity'));
+  await expect(phone.permissions.openLocationSettings()).rejects.toThrow('Could not open Settings');
+});
+
+it('on iOS asks only for notifications, and opens the app’s settings for the rest', async () => {
+  const { phone, PermissionsAndroid, Linking, notifee } = createFakePhone({ os: 'ios' });
+  await phone.permissions.requestScanning();
+  await phone.permissions.requestNotifications();
+  await phone.permissions.askToTurnBluetoothOn();
+  expect(phone.system).toEqual({ os: 'ios', apiLevel: 0, beaconBuild: false });
+  expect(await phone.permissions.check()).toEqual({ scanning: true, locationOn: true, notifications: true });
+  expect(PermissionsAndroid.requestMultiple).not.toHaveBeenCalled();
+  expect(lastArgs(notifee.requestPermission)[0]).toMatchObject({ alert: true, sound: true, badge: false });
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});

@@ -1,0 +1,177 @@
+import { parseAdvert } from '@/lib/protocols/advert';
+import { fromBase64 } from '@/lib/protocols/bytes';
+import { after, board, connectBoard, earbuds, startConnect, startScan, UUID } from './bleFixtures';
+import { toScanResult } from './fakeAdverts';
+import { CODE, nativeError } from './fakeGatt';
+import { createPlxHarness } from './plxHarness';
+
+const NOTHING = { scans: 0, attempts: 0, links: 0, monitors: 0, listeners: 0 };
+const SCAN_START_FAILED = 600;
+const argsOf = (world, name) => world.calls.filter((call) => call.name === name).map(({ args }) => args);
+const failWith = (error) => () => {
+  throw error;
+};
+
+describe.each(['android', 'ios'] as const)('on %s', (os) => {
+  it('leaves Bluetooth alone until it is used, then makes one restorable client', async () => {
+    const world = createPlxHarness(os);
+    await world.client.stopScan();
+    expect(world.calls).toEqual([]);
+    world.client.onRadioState(jest.fn());
+    startScan(world);
+    expect(argsOf(world, 'createClient')).toEqual([[expect.stringMatching(/.+/)]]);
+  });
+
+  it('leaks no scan when one is started over another', async () => {
+    const world = createPlxHarness(os);
+    startScan(world);
+    startScan(world);
+    await after(world, world.client.stopScan());
+    expect(world.leftovers()).toEqual(NOTHING);
+  });
+
+  it('leaves nothing behind, whichever native call a close falls after', async () => {
+    for (let callCount = 0; callCount < 18; callCount++) {
+      const world = createPlxHarness(os);
+      const attempt = startConnect(world, world.place(board()), null);
+      await world.runCalls(Math.min(callCount, 3));
+      if (callCount > 3) {
+        world.step();
+        await world.runCalls(callCount - 4);
+      }
+      attempt.close();
+      await world.pass(500);
+      expect({ callCount, ...world.leftovers() }).toEqual({ callCount, ...NOTHING });
+    }
+  });
+
+  it('leaves nothing behind after a drop', async () => {
+    const world = createPlxHarness(os);
+    const { id, connection, keyOf } = await connectBoard(world);
+    connection.subscribe(keyOf(UUID.stream), 'notify', jest.fn(), jest.fn());
+    await world.pass(100);
+    world.setPowered(id, false);
+    await world.pass(100);
+    expect(world.leftovers()).toEqual(NOTHING);
+  });
+
+  it('disconnects when discovery fails', async () => {
+    const world = createPlxHarness(os);
+    world.methods.discoverAllServicesAndCharacteristicsForDevice = failWith(nativeError(300));
+    await expect(connectBoard(world)).rejects.toMatchObject({ code: 'connectFailed' });
+    expect(world.leftovers()).toEqual(NOTHING);
+  });
+
+  it('reports once that a characteristic cannot be subscribed to', async () => {
+    const world = createPlxHarness(os);
+    const { connection, keyOf } = await connectBoard(world);
+    const onFailure = jest.fn();
+    connection.subscribe(keyOf(UUID.twin), 'notify', jest.fn(), onFailure);
+    await world.pass(100);
+    expect(onFailure.mock.calls).toEqual([[expect.objectContaining({ code: 'other' })]]);
+  });
+});
+
+describe('on Android', () => {
+  it('passes the scan record through untouched', async () => {
+    const world = createPlxHarness('android');
+    const id = world.place(earbuds());
+    const scan = startScan(world);
+    await world.pass(100);
+    expect(scan.packets[0].payload).toBe(toScanResult('android', id, earbuds(), -60).rawScanRecord);
+  });
+
+  it('takes every device for connectable on Android 7, which does not say', async () => {
+    const world = createPlxHarness('android', 25);
+    world.place(earbuds());
+    const scan = startScan(world);
+    await world.pass(100);
+    expect(scan.packets[0].connectable).toBe(true);
+  });
+
+  it('scans at low latency, and falls back to legacy adverts only until a scan has worked', async () => {
+    const world = createPlxHarness('android');
+    for (let start = 0; start < 3; start++) {
+      if (start === 1) world.place(earbuds());
+      startScan(world);
+      await world.pass(100);
+      world.failScans(nativeError(SCAN_START_FAILED));
+    }
+    expect(argsOf(world, 'startDeviceScan').map(([, options]) => options)).toEqual(
+      [false, true, true].map((legacyScan) => ({ scanMode: 2, legacyScan, filters: [] })),
+    );
+  });
+
+  it.each([
+    [nativeError(101), 'unauthorized'],
+    [nativeError(0, { reason: 'java.lang.SecurityException: Need BLUETOOTH_CONNECT' }), 'unauthorized'],
+    [nativeError(601), 'locationOff'],
+    [nativeError(SCAN_START_FAILED), 'scanFailed'],
+  ])('names the reason for scan failure %#', async (error, code) => {
+    const world = createPlxHarness('android');
+    const scan = startScan(world);
+    await world.pass(100);
+    world.failScans(error);
+    await world.pass(100);
+    expect(scan.failureCodes()).toEqual([code]);
+    expect(world.leftovers()).toEqual(NOTHING);
+  });
+
+  it.each([
+    [CODE.disconnected, { attErrorCode: 8 }, { code: 'disconnected' }],
+    [CODE.readFailed, { attErrorCode: 8 }, { code: 'insufficientAuthorization' }],
+    [CODE.readFailed, { attErrorCode: 15 }, { code: 'insufficientEncryption' }],
+    [CODE.readFailed, { androidErrorCode: 137 }, { code: 'insufficientAuthentication' }],
+    [CODE.readFailed, { androidErrorCode: 133 }, { code: 'other', message: expect.stringContaining('133') }],
+  ])('reads error %d with %j', async (errorCode, status, failure) => {
+    const world = createPlxHarness('android');
+    const { connection, keyOf } = await connectBoard(world);
+    world.methods.readCharacteristic = failWith(nativeError(errorCode, status));
+    await expect(after(world, connection.read(keyOf(UUID.twin)))).rejects.toMatchObject(failure);
+  });
+
+  it('asks for indications by name, since notifications win otherwise', async () => {
+    const world = createPlxHarness('android');
+    const { connection, keyOf } = await connectBoard(world);
+    connection.subscribe(keyOf(UUID.stream), 'indicate', jest.fn(), jest.fn());
+    expect(argsOf(world, 'monitorCharacteristic')[0][2]).toBe('indication');
+  });
+
+  it('keeps a connection whose MTU request fails', async () => {
+    const world = createPlxHarness('android');
+    world.methods.requestMTUForDevice = failWith(nativeError(206));
+    expect((await connectBoard(world)).connection.mtu).toBe(23);
+  });
+});
+
+describe('on iOS', () => {
+  it('follows a device whose advert keeps changing, past the size of its memory', async () => {
+    const world = createPlxHarness('ios');
+    const scan = startScan(world);
+    await world.runCalls();
+    const names = Array.from({ length: 5000 }, (_, index) => `Frame ${index % 2 ? index : 0}`);
+    for (const name of names) world.advertise(world.place({ ...earbuds(), advert: { name } }));
+    expect(scan.packets.map(({ payload }) => parseAdvert(fromBase64(payload)).name)).toEqual(names);
+  });
+
+  it('drops restored connections, except one that the app has asked for again', async () => {
+    const world = createPlxHarness('ios');
+    const wanted = world.place(board());
+    const stale = world.place({ ...board(), address: 'C0:11:22:33:44:09' });
+    const attempt = startConnect(world, wanted, null);
+    await world.runCalls();
+    world.restore([wanted, stale]);
+    await after(world, attempt.ready);
+    expect([world.isConnected(wanted), world.isConnected(stale)]).toEqual([true, false]);
+  });
+
+  it('reports a refused permission as a radio state', async () => {
+    const world = createPlxHarness('ios');
+    world.setState('Unknown');
+    const listener = jest.fn();
+    world.client.onRadioState(listener);
+    await world.pass(100);
+    world.setState('Unauthorized');
+    expect(listener.mock.calls).toEqual([['unknown'], ['unauthorized']]);
+  });
+});
