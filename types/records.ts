@@ -77,6 +77,7 @@ export interface TrackerSighting {
   type: TrackerType;
   /** The product or network, in words. */
   label: string;
+  canSound: boolean;
   firstSeen: number;
   lastSeen: number;
   /** Separate scans that heard it, not packets. */

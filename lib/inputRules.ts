@@ -1,0 +1,27 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+
+import type { Checked } from '@/types/common';
+
+export const MAX_NICKNAME_LENGTH = 40;
+export const MAX_HR_RANGE = { min: 100, max: 240 };
+
+const INVISIBLE = /^[\s\u00ad\u200b-\u200f\u2060\ufe0f]*$/;
+/** Far more than 40 of the longest emoji take, so longer text is refused without being counted. */
+const MAX_NICKNAME_CODE_UNITS = 2000;
+
+/** Counts characters as people see them, so an emoji counts once. */
+export function checkNickname(typed: string): Checked<string> {
+  const value = typed.replace(/[\s\u0000-\u001f]+/g, ' ').trim();
+  if (INVISIBLE.test(value)) return { ok: false, problem: 'Enter a nickname.' };
+  if (value.length > MAX_NICKNAME_CODE_UNITS || countGraphemes(value) > MAX_NICKNAME_LENGTH) {
+    return { ok: false, problem: `That is too long. Use ${MAX_NICKNAME_LENGTH} characters or fewer.` };
+  }
+  return { ok: true, value };
+}
+
+export function checkMaxHr(typed: string): Checked<number> {
+  const { min, max } = MAX_HR_RANGE;
+  const value = Number(/^\s*(\d+)\s*(bpm)?\s*$/i.exec(typed.normalize('NFKC'))?.[1]);
+  if (value >= min && value <= max) return { ok: true, value };
+  return { ok: false, problem: `Enter a whole number from ${min} to ${max}.` };
+}

@@ -1,0 +1,33 @@
+import type { BeaconFrame } from '@/lib/protocols/beacons';
+import type { Identity } from '@/lib/protocols/identity';
+import type { Tracker } from '@/lib/protocols/trackers';
+
+import type { Advert } from './advert';
+import type { Fingerprint } from './records';
+
+/** What stops all Bluetooth work until the user or the system changes it. */
+export type Blocker = 'starting' | 'unsupported' | 'unauthorized' | 'bluetoothOff' | 'locationOff';
+
+/** Why the phone is not listening. Silence says nothing about a device while one of these holds. */
+export type Deafness = Blocker | 'scanFailed' | 'rationed' | 'paused';
+
+/** All that has been heard from one address. Kept in memory only, and updated in place. */
+export interface NearbyDevice extends Fingerprint {
+  /** The advertised name, or else the one that the system remembers. */
+  name: string | null;
+  rssi: number;
+  smoothedRssi: number;
+  txPower: number | null;
+  /** The latest payload, decoded. */
+  advert: Advert;
+  identity: Identity;
+  /** The latest frame of each type. */
+  beacons: BeaconFrame[];
+  tracker: Tracker | null;
+  firstSeenAt: number;
+  /** When it last came back after a silence. */
+  appearedAt: number;
+  lastSeenAt: number;
+  /** Raw readings of at least the last minute, as parallel lists. */
+  history: { times: number[]; rssis: number[] };
+}
