@@ -1,0 +1,71 @@
+/**
+ * Step n takes the database from `user_version` n to n + 1. Released steps never change: add a new one,
+ * and keep a dump of the version before it under tests/db/.
+ */
+export const MIGRATIONS: string[] = [
+  `
+  CREATE TABLE saved_devices (
+    id TEXT PRIMARY KEY,
+    nickname TEXT NOT NULL,
+    deviceId TEXT NOT NULL UNIQUE,
+    advertisedName TEXT,
+    manufacturerId INTEGER,
+    serviceUuids TEXT NOT NULL,
+    serviceDataUuids TEXT NOT NULL,
+    connectable INTEGER NOT NULL,
+    kind TEXT NOT NULL,
+    createdAt INTEGER NOT NULL,
+    lastFoundAt INTEGER
+  );
+  CREATE TABLE search_sessions (
+    id TEXT PRIMARY KEY,
+    savedDeviceId TEXT REFERENCES saved_devices (id) ON DELETE SET NULL,
+    deviceId TEXT NOT NULL,
+    startedAt INTEGER NOT NULL,
+    endedAt INTEGER,
+    outcome TEXT NOT NULL,
+    soundOn INTEGER NOT NULL,
+    vibrationOn INTEGER NOT NULL,
+    checkedAt INTEGER NOT NULL,
+    wasLost INTEGER NOT NULL
+  );
+  CREATE TABLE watch_jobs (
+    id TEXT PRIMARY KEY,
+    savedDeviceId TEXT NOT NULL REFERENCES saved_devices (id) ON DELETE CASCADE,
+    startedAt INTEGER NOT NULL,
+    expiresAt INTEGER NOT NULL,
+    state TEXT NOT NULL,
+    listenedMs INTEGER NOT NULL
+  );
+  CREATE TABLE hr_sessions (
+    id TEXT PRIMARY KEY,
+    strapDeviceId TEXT NOT NULL,
+    strapName TEXT,
+    startedAt INTEGER NOT NULL,
+    endedAt INTEGER,
+    state TEXT NOT NULL,
+    avg INTEGER,
+    max INTEGER,
+    min INTEGER,
+    maxHr INTEGER NOT NULL,
+    saved INTEGER NOT NULL
+  );
+  CREATE TABLE hr_samples (
+    sessionId TEXT NOT NULL REFERENCES hr_sessions (id) ON DELETE CASCADE,
+    t INTEGER NOT NULL,
+    bpm INTEGER NOT NULL,
+    rr TEXT NOT NULL
+  );
+  CREATE INDEX hr_samples_by_session ON hr_samples (sessionId, t, bpm);
+  CREATE TABLE tracker_sightings (
+    deviceId TEXT PRIMARY KEY,
+    type TEXT NOT NULL,
+    label TEXT NOT NULL,
+    canSound INTEGER NOT NULL,
+    firstSeen INTEGER NOT NULL,
+    lastSeen INTEGER NOT NULL,
+    count INTEGER NOT NULL,
+    ignored INTEGER NOT NULL
+  );
+  `,
+];
