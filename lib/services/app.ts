@@ -1,0 +1,131 @@
+import { createAccess } from '@/lib/ble/access';
+import { createLinks } from '@/lib/ble/links';
+import { createNearby } from '@/lib/ble/nearby';
+import { createScanOwner } from '@/lib/ble/scanOwner';
+import { openDatabase } from '@/lib/db/database';
+import { closeInterruptedSearches } from '@/lib/db/searchSessions';
+import { createLocalAds } from '@/lib/phone/ads';
+import { type Clock, createClock } from '@/lib/phone/clock';
+import { NO_SEARCH } from '@/lib/stores/search';
+import { NO_WATCH } from '@/lib/stores/watch';
+import type { BleClient } from '@/types/ble';
+import type { Phone } from '@/types/phone';
+import type { Storage } from '@/types/storage';
+
+import type { Core } from './core';
+import { type DeviceList, type ListView, createDeviceList } from './deviceList';
+import { type HeartService, createHeartService } from './heart/service';
+import { type InspectorService, createInspectorService } from './inspector/service';
+import { createKeepAlive } from './keepAlive';
+import { type PermissionsService, createPermissionsService } from './permissions';
+import { createProblems } from './problems';
+import { type RewardsService, createRewardsService } from './rewards';
+import { type SavedDevicesService, createSavedDevicesService } from './savedDevices';
+import { type SearchService, createSearchService } from './search/service';
+import { openSettings } from './settings';
+import { type TrackersService, createTrackersService } from './trackers/service';
+import { type WatchService, createWatchService } from './watch/service';
+
+/** The three things that differ between a phone, the browser and a test. */
+export interface Hardware {
+  ble: BleClient;
+  phone: Phone;
+  storage: Storage;
+}
+
+/** All that screens may use. */
+export interface App extends Pick<Core, 'settings' | 'problems' | 'keepAlive'> {
+  clock: Clock;
+  permissions: PermissionsService;
+  saved: SavedDevicesService;
+  search: SearchService;
+  watch: WatchService;
+  heart: HeartService;
+  trackers: TrackersService;
+  inspector: InspectorService;
+  rewards: RewardsService;
+  createList(view: ListView): DeviceList;
+  onNotificationTap: Phone['notifications']['onTap'];
+  deleteAllData(): Promise<void>;
+}
+
+async function openCore({ ble, phone, storage }: Hardware): Promise<Core> {
+  const problems = createProblems();
+  const settings = await openSettings(storage.keyValue, problems);
+  const db = await openDatabase(await storage.openSqlFile());
+  const clock = createClock(phone.time);
+  const access = createAccess(ble, phone);
+  const nearby = createNearby();
+  const scans = createScanOwner({ ble, phone, clock, access, nearby });
+  const links = createLinks(ble, clock, phone.system.os);
+  const keepAlive = createKeepAlive(phone, clock);
+  return {
+    phone,
+    clock,
+    access,
+    nearby,
+    scans,
+    links,
+    db,
+    keepAlive,
+    problems,
+    settings,
+    newId: storage.newId,
+  };
+}
+
+/** Opens what is stored and takes up what was running. Rejects, changing nothing, if storage will not open. */
+export async function startApp(hardware: Hardware): Promise<App> {
+  const core = await openCore(hardware);
+  const { access, clock, db, keepAlive, nearby, phone, problems, settings } = core;
+  const permissions = createPermissionsService(core);
+  const saved = createSavedDevicesService(core);
+  const search = createSearchService(core, saved);
+  const watch = createWatchService(core, saved);
+  const heart = createHeartService(core);
+  const trackers = createTrackersService(core);
+  const rewards = createRewardsService(core, createLocalAds(clock));
+  const inspector = createInspectorService(core, rewards);
+
+  const load = (): Promise<unknown> => Promise.all([saved.reload(), heart.restore(), trackers.reload()]);
+
+  async function deleteAllData(): Promise<void> {
+    watch.cancel();
+    trackers.stopScan();
+    rewards.closeVideo();
+    inspector.disconnect();
+    heart.disconnect();
+    await Promise.all([search.stop(), heart.stop()]);
+    await db.wipe();
+    search.store.setState(NO_SEARCH);
+    watch.store.setState(NO_WATCH);
+    inspector.forgetLogs();
+    nearby.clear();
+    await Promise.all([load(), phone.notifications.cancelAll(), phone.exports.deleteAll()]);
+    // Last, because it returns the app to onboarding, which would hide a failure above.
+    await settings.wipe();
+  }
+
+  if (settings.store.getState().onboarded) access.open();
+  void problems.attempt('An unfinished search could not be closed.', closeInterruptedSearches(db));
+  await Promise.all([access.recheck(), load()]);
+  await watch.restore();
+
+  return {
+    clock,
+    settings,
+    problems,
+    keepAlive,
+    permissions,
+    saved,
+    search,
+    watch,
+    heart,
+    trackers,
+    inspector,
+    rewards,
+    createList: (view) => createDeviceList(core, view),
+    onNotificationTap: phone.notifications.onTap,
+    deleteAllData,
+  };
+}

@@ -1,0 +1,26 @@
+import type { Access } from '@/lib/ble/access';
+import type { Links } from '@/lib/ble/links';
+import type { Nearby } from '@/lib/ble/nearby';
+import type { ScanOwner } from '@/lib/ble/scanOwner';
+import type { Database } from '@/lib/db/database';
+import type { Clock } from '@/lib/phone/clock';
+import type { Phone } from '@/types/phone';
+
+import type { KeepAlive } from './keepAlive';
+import type { Problems } from './problems';
+import type { SettingsService } from './settings';
+
+/** What every job is built from. */
+export interface Core {
+  phone: Phone;
+  clock: Clock;
+  access: Access;
+  nearby: Nearby;
+  scans: ScanOwner;
+  links: Links;
+  db: Database;
+  newId(): string;
+  keepAlive: KeepAlive;
+  problems: Problems;
+  settings: SettingsService;
+}

@@ -1,0 +1,108 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import { LOST_AFTER_MS } from '@/lib/radar/formulas';
+import { type DeviceListState, type DeviceRow, createDeviceListStore } from '@/lib/stores/deviceList';
+import type { Cancel } from '@/types/common';
+import type { NearbyDevice } from '@/types/listening';
+import { SECOND_MS } from '@/utils/time';
+
+import type { Core } from './core';
+
+const PUBLISH_EVERY_MS = 500;
+const REORDER_EVERY_MS = 2 * SECOND_MS;
+/** A finger that has just lifted is often on its way to tap. */
+const SETTLE_AFTER_TOUCH_MS = SECOND_MS;
+const LONG_LISTEN_MS = 15 * SECOND_MS;
+/** Whatever is heard this soon after the scan opens was there all along. */
+const WARM_UP_MS = 5 * SECOND_MS;
+const JUST_APPEARED_MS = 15 * SECOND_MS;
+
+export interface ListView {
+  includes(row: DeviceRow): boolean;
+  compare(a: DeviceRow, b: DeviceRow): number;
+}
+
+/** A live list of nearby devices that keeps still enough to be read and tapped. */
+export interface DeviceList {
+  store: StoreApi<DeviceListState>;
+  /** Scans and publishes until cancelled. */
+  listen(): Cancel;
+  setView(view: ListView): void;
+  /** While a finger is on the list, no row moves or leaves. */
+  setTouched(touched: boolean): void;
+}
+
+export function createDeviceList({ clock, scans, nearby }: Core, initialView: ListView): DeviceList {
+  const store = createDeviceListStore();
+  let view = initialView;
+  let reorderAt = 0;
+  let stillUntil = 0;
+  let wideSince: number | null = null;
+
+  function rowOf(device: NearbyDevice, now: number): DeviceRow {
+    const { name, smoothedRssi, lastSeenAt, appearedAt } = device;
+    return {
+      device,
+      name,
+      rssi: Math.round(smoothedRssi),
+      secondsAgo: Math.floor((now - lastSeenAt) / SECOND_MS),
+      isLive: wideSince !== null && now - lastSeenAt <= LOST_AFTER_MS,
+      justAppeared:
+        wideSince !== null && appearedAt - wideSince > WARM_UP_MS && now - appearedAt < JUST_APPEARED_MS,
+    };
+  }
+
+  function publish(): void {
+    const now = clock.now();
+    const isStill = now < stillUntil;
+    const fresh = new Map(nearby.all(now).map((device) => [device.deviceId, rowOf(device, now)]));
+    const heardCount = fresh.size;
+    const kept: DeviceRow[] = [];
+    for (const { device } of store.getState().rows) {
+      const row = fresh.get(device.deviceId);
+      fresh.delete(device.deviceId);
+      if (isStill) kept.push(row ?? rowOf(device, now));
+      else if (row && view.includes(row)) kept.push(row);
+    }
+    const rows = [...kept, ...[...fresh.values()].filter(view.includes).sort(view.compare)];
+    if (!isStill && now >= reorderAt && kept.length > 0) {
+      rows.sort(view.compare);
+      reorderAt = now + REORDER_EVERY_MS;
+    }
+    store.setState({ rows, heardCount });
+  }
+
+  return {
+    store,
+    listen() {
+      const claim = scans.claim({ kind: 'stream', filters: [] });
+      const openedAt = clock.now();
+      const tick = (): void => {
+        wideSince = claim.wideSince();
+        const deafness = claim.deafness();
+        const listenedLong =
+          wideSince !== null && clock.now() - Math.max(wideSince, openedAt) >= LONG_LISTEN_MS;
+        const before = store.getState();
+        if (deafness !== before.deafness || listenedLong !== before.listenedLong) {
+          store.setState({ deafness, listenedLong });
+        }
+        publish();
+      };
+      const stopTicking = clock.every(PUBLISH_EVERY_MS, tick);
+      stillUntil = 0;
+      tick();
+      return () => {
+        stopTicking();
+        claim.release({ linger: true });
+      };
+    },
+    setView(next) {
+      view = next;
+      reorderAt = stillUntil = 0;
+      publish();
+    },
+    setTouched(touched) {
+      stillUntil = touched ? Infinity : clock.now() + SETTLE_AFTER_TOUCH_MS;
+    },
+  };
+}

@@ -1,0 +1,27 @@
+import type { SearchSignal } from '@/lib/stores/search';
+import { headlineOf } from '@/lib/wording/signal';
+import { SECOND_MS } from '@/utils/time';
+
+const CALM_GAP_MS = 4 * SECOND_MS;
+
+/** Tells a screen reader what has changed, no faster than it can be listened to. */
+export function createAnnouncer(
+  announce: (text: string) => void,
+): (signal: SearchSignal, now: number) => void {
+  let saidAt = -Infinity;
+  let saidHeadline = '';
+  let saidDirection = '';
+
+  return (signal, now) => {
+    if (now - saidAt < CALM_GAP_MS || signal.state === 'waiting') return;
+    const headline = headlineOf(signal);
+    const direction = signal.state === 'live' && signal.firm && signal.arrow !== 'steady' ? signal.arrow : '';
+    const news = [headline !== saidHeadline && headline, direction !== saidDirection && direction];
+    saidHeadline = headline;
+    saidDirection = direction;
+    const text = news.filter(Boolean).join(', ');
+    if (!text) return;
+    saidAt = now;
+    announce(text);
+  };
+}
