@@ -1,0 +1,56 @@
+import type { AdvertFields } from '@/lib/protocols/advert';
+import type { BleFailureCode, GattProperty, Uuid } from '@/types/ble';
+
+import type { Point } from './flat';
+
+/** What a characteristic's own code may do while a phone is connected. */
+export interface Firmware {
+  gadget: Gadget;
+  now: number;
+  notify(value: Uint8Array): void;
+  hangUp(): void;
+}
+
+export interface SimCharacteristic {
+  uuid: Uuid;
+  properties: GattProperty[];
+  value?: Uint8Array;
+  descriptors?: { uuid: Uuid; value: Uint8Array }[];
+  /** Every read and write fails with this. */
+  refusal?: BleFailureCode;
+  onWrite?(value: Uint8Array, firmware: Firmware): void;
+  /** Sent to a subscriber at this interval; null skips a turn. */
+  stream?: { everyMs: number; next(firmware: Firmware): Uint8Array | null };
+}
+
+export interface SimService {
+  uuid: Uuid;
+  characteristics: SimCharacteristic[];
+}
+
+/** A simulated device. Tests and the demo's panel change its fields as time passes. */
+export interface Gadget {
+  label: string;
+  address: string;
+  position: Point;
+  /** Its signal at one metre, in dBm. */
+  power: number;
+  intervalMs: number;
+  /** Sent in turn. */
+  adverts: AdvertFields[];
+  /** Null if it takes no connections. */
+  services: SimService[] | null;
+  on: boolean;
+  /** False for a device that is on but silent, as many are while connected to a phone. */
+  advertising: boolean;
+  /** Connected to the app, which also silences it. */
+  connected: boolean;
+  ringing: boolean;
+}
+
+export type GadgetSpec = Pick<Gadget, 'label' | 'address' | 'position' | 'adverts'> & Partial<Gadget>;
+
+export function createGadget(spec: GadgetSpec): Gadget {
+  const usual = { power: -58, intervalMs: 250, services: null };
+  return { ...usual, on: true, advertising: true, connected: false, ringing: false, ...spec };
+}

@@ -1,0 +1,84 @@
+import type { Cancel } from '@/types/common';
+import type { TimeSource } from '@/types/phone';
+import { SECOND_MS } from '@/utils/time';
+
+import { type Handset, type HandsetState, NOTHING_HELD } from './handset';
+import type { Timeline } from './timeline';
+
+/** How long iOS lets a background app run after a Bluetooth event or a sound. */
+const IOS_WAKE_MS = 10 * SECOND_MS;
+
+/** One launch of the app: when its timers may run, and what ends when it is killed. */
+export interface AppProcess {
+  time: TimeSource;
+  isAlive(): boolean;
+  /** Keeps a subscription until the app is killed. */
+  own(cancel: Cancel): Cancel;
+  /** Calls the listener whenever this part of the handset's state changes. */
+  follow<T>(select: (state: HandsetState) => T, listener: (value: T) => void): Cancel;
+  /** A killed app changes nothing. */
+  set(changes: Partial<HandsetState>): void;
+  wake(): void;
+  kill(): void;
+}
+
+export function startProcess({ store, profile }: Handset, timeline: Timeline): AppProcess {
+  const owned = new Set<Cancel>();
+  let isAlive = true;
+  let awakeUntil = 0;
+  let alarm: { ring(): void; isDue: boolean; cancel: Cancel } | null = null;
+
+  function mayRunTimers(): boolean {
+    const { locked, wakeLockUntil } = store.getState();
+    return (
+      isAlive && (!locked || timeline.now() < (profile.system.os === 'ios' ? awakeUntil : wakeLockUntil))
+    );
+  }
+
+  function ringIfDue(): void {
+    if (!alarm?.isDue || !mayRunTimers()) return;
+    const { ring } = alarm;
+    alarm = null;
+    ring();
+  }
+
+  function own(cancel: Cancel): Cancel {
+    owned.add(cancel);
+    return () => {
+      owned.delete(cancel);
+      cancel();
+    };
+  }
+
+  const ringSoon = (): void => void (alarm?.isDue && timeline.after(0, ringIfDue));
+  own(store.subscribe(ringSoon));
+
+  return {
+    time: {
+      wallMs: () => timeline.now() + store.getState().clockShiftMs,
+      setAlarm(delayMs, ring) {
+        alarm?.cancel();
+        const onDue = (): void => {
+          next.isDue = true;
+          ringIfDue();
+        };
+        const next = { ring, isDue: false, cancel: timeline.after(delayMs, onDue) };
+        alarm = next;
+      },
+    },
+    isAlive: () => isAlive,
+    own,
+    follow: (select, listener) =>
+      own(store.subscribe((state, before) => select(state) !== select(before) && listener(select(state)))),
+    set: (changes) => void (isAlive && store.setState(changes)),
+    wake() {
+      awakeUntil = timeline.now() + IOS_WAKE_MS;
+      ringSoon();
+    },
+    kill() {
+      isAlive = false;
+      owned.forEach((cancel) => cancel());
+      store.setState(NOTHING_HELD);
+    },
+  };
+}

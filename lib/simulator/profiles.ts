@@ -1,0 +1,31 @@
+import type { PhoneSystem } from '@/types/phone';
+import { MINUTE_MS } from '@/utils/time';
+
+export interface Profile {
+  label: string;
+  system: PhoneSystem;
+  /** A scan that has run this long goes quiet without a word. */
+  scanDecaysAfterMs: number;
+  hasPocketModule: boolean;
+}
+
+const android = (label: string, apiLevel: number, decayMinutes: number, beaconBuild = false): Profile => ({
+  label,
+  system: { os: 'android', apiLevel, beaconBuild },
+  scanDecaysAfterMs: decayMinutes * MINUTE_MS,
+  hasPocketModule: true,
+});
+
+export const PROFILES = {
+  android10: android('Android 10', 29, 30),
+  android14: android('Android 14', 34, 10),
+  android14Beacons: android('Android 14, beacon build', 34, 10, true),
+  ios: {
+    label: 'iPhone',
+    system: { os: 'ios', apiLevel: 0, beaconBuild: false },
+    scanDecaysAfterMs: Infinity,
+    hasPocketModule: true,
+  },
+} satisfies Record<string, Profile>;
+
+export type ProfileName = keyof typeof PROFILES;
