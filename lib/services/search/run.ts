@@ -16,7 +16,7 @@ import { startTracking } from './tracking';
 export const SEARCH_LIMIT_MS = 30 * MINUTE_MS;
 export const TRAIL_SECONDS = 60;
 const TICK_MS = 250;
-const CHECKPOINT_EVERY_MS = 30 * SECOND_MS;
+const CHECKPOINT_EVERY_MS = 10 * SECOND_MS;
 
 /** Everything that one search holds while it runs. */
 export interface Run {

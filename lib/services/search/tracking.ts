@@ -14,6 +14,8 @@ import { explainSilence } from './silence';
 
 /** Early enough that, when the silence has to be explained, other devices have had time to be heard. */
 const LOOK_AROUND_AFTER_MS = 5 * SECOND_MS;
+/** The signal is asked for several times a second, so a gap this long means that the app was not running. */
+const FROZEN_AFTER_MS = 3 * SECOND_MS;
 
 /** Listens for one target, through its adverts or over a connection, and says what is heard. */
 export interface Tracking {
@@ -37,13 +39,16 @@ export function startTracking(
   matcher: Matcher,
   listener: Listener,
 ): Tracking {
-  const { clock, phone, scans, access } = core;
+  const { clock, phone, scans, access, nearby } = core;
   const need: ScanNeed = { kind: 'stream', filters: filtersFor(target) };
   let radar = createRadar();
   let source: { deviceId: string; via: 'adverts' | 'connection' } | null = null;
   let last: { at: number; rssi: number } | null = null;
   let listeningSince = clock.now();
+  /** When the phone was last known to be listening; null while it is not. */
+  let listeningAt: number | null = null;
   let otherHeardAt: number | null = null;
+  const hadCompany = nearby.all(clock.now()).some(({ deviceId }) => deviceId !== target.deviceId);
   let advertHeardAt: number | null = null;
   let isLookingAround = false;
   let mustConnect = false;
@@ -82,9 +87,10 @@ export function startTracking(
       listener.onNewSource();
     }
     const reason = poller.isConnected() ? null : claim.deafness();
+    if (listeningAt === null || now - listeningAt > FROZEN_AFTER_MS) listeningSince = now;
+    listeningAt = reason ? null : now;
     if (reason) {
       radar = createRadar();
-      listeningSince = now;
       return { state: 'deaf', reason };
     }
     const reading = radar.read(now);
@@ -98,7 +104,7 @@ export function startTracking(
       lastRssi: last?.rssi ?? null,
       wideForMs: wideSince === null ? 0 : now - wideSince,
       othersHeardLately: otherHeardAt !== null && now - otherHeardAt < LOST_AFTER_MS,
-      othersHeardEver: otherHeardAt !== null,
+      othersHeardEver: hadCompany || otherHeardAt !== null,
     });
     return { state: 'silent', cause, lastHeardAt: last?.at ?? null };
   }
