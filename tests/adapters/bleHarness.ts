@@ -1,7 +1,7 @@
 import type { AdvertFields } from '@/lib/protocols/advert';
 import type { BleClient, GattProperty, Uuid } from '@/types/ble';
 
-export type Refusal = 'readNotPermitted' | 'writeNotPermitted' | 'insufficientAuthentication';
+type Refusal = 'readNotPermitted' | 'writeNotPermitted' | 'insufficientAuthentication';
 
 export interface TestCharacteristic {
   uuid: Uuid;
