@@ -82,7 +82,7 @@ export interface Connection {
   read(characteristicKey: number): Promise<Uint8Array>;
   readDescriptor(descriptorKey: number): Promise<Uint8Array>;
   write(characteristicKey: number, value: Uint8Array, kind: 'write' | 'writeWithoutResponse'): Promise<void>;
-  /** `onFailure` ends the subscription. It is not called for a cancel. */
+  /** `onFailure` ends the subscription. It is called just before `onDisconnect`, but not for a cancel. */
   subscribe(
     characteristicKey: number,
     kind: 'notify' | 'indicate',

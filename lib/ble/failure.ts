@@ -21,7 +21,3 @@ const MESSAGES: Record<BleFailureCode, string> = {
 export function bleFailure(code: BleFailureCode, detail?: string): BleFailure {
   return Object.assign(new Error(detail ? `${MESSAGES[code]} (${detail})` : MESSAGES[code]), { code });
 }
-
-export function failedWith(error: unknown, code: BleFailureCode): boolean {
-  return error instanceof Error && 'code' in error && error.code === code;
-}

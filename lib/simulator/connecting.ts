@@ -1,5 +1,6 @@
 import { bleFailure } from '@/lib/ble/failure';
 import type { BleFailureCode, ConnectAttempt, ConnectRequest, Connection } from '@/types/ble';
+import { createListeners } from '@/utils/listeners';
 
 import type { Gadget } from './gadget';
 import { serve } from './gattServer';
@@ -29,6 +30,7 @@ export function connectTo(parts: RadioParts, deviceId: string, request: ConnectR
   const giveUpAt = timeline.now() + (request.timeoutMs ?? Infinity);
   let peer: Gadget | undefined;
   let isOpen = true;
+  const drops = createListeners();
   let settle: { resolve(connection: Connection): void; reject(failure: Error): void };
   const ready = new Promise<Connection>((resolve, reject) => (settle = { resolve, reject }));
 
@@ -45,6 +47,7 @@ export function connectTo(parts: RadioParts, deviceId: string, request: ConnectR
     settle.reject(bleFailure(code));
     if (code === 'cancelled') return;
     app.wake();
+    drops.emit();
     if (peer) request.onDisconnect();
   }
 
@@ -68,7 +71,7 @@ export function connectTo(parts: RadioParts, deviceId: string, request: ConnectR
       hangUp: () => end('disconnected'),
       measure: () => world.measure(gadget),
     };
-    settle.resolve(serve({ gadget, timeline, onEvent: app.wake, ...link }));
+    settle.resolve(serve({ gadget, timeline, onEvent: app.wake, onDrop: drops.add, ...link }));
   }
 
   const stopChecking = timeline.every(CHECK_EVERY_MS, check);

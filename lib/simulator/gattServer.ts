@@ -13,13 +13,14 @@ interface Link {
   timeline: Timeline;
   isOpen(): boolean;
   hangUp(): void;
+  onDrop(listener: () => void): Cancel;
   /** Tells the phone that the radio had something for the app. */
   onEvent(): void;
   measure(): number | null;
 }
 
 /** A device's side of one connection. */
-export function serve({ gadget, timeline, isOpen, hangUp, onEvent, measure }: Link): Connection {
+export function serve({ gadget, timeline, isOpen, hangUp, onDrop, onEvent, measure }: Link): Connection {
   const characteristics = new Map<number, SimCharacteristic>();
   const descriptorValues = new Map<number, Uint8Array>();
   const subscribers = new Map<number, (value: Uint8Array) => void>();
@@ -98,8 +99,10 @@ export function serve({ gadget, timeline, isOpen, hangUp, onEvent, measure }: Li
       }
       subscribers.set(key, onValue);
       const stopStream = stream(key);
+      const ignoreDrop = onDrop(() => onFailure(bleFailure('disconnected')));
       return () => {
         subscribers.delete(key);
+        ignoreDrop();
         stopStream?.();
       };
     },
