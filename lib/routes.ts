@@ -1,9 +1,19 @@
-/** Routes that notifications and services point to. They carry record ids only, never a device's text. */
+const withParam = (path: string, name: string, value: string): string =>
+  `${path}?${name}=${encodeURIComponent(value)}`;
+
+/** Routes carry ids only, never a device's name or a user's text. */
 export const ROUTES = {
   home: '/',
+  permissions: '/permissions',
+  pick: '/pick',
   radar: '/radar',
+  checklist: '/checklist',
   watch: '/watch',
   heart: '/heart',
-  radarFor: (savedDeviceId: string): string => `/radar?saved=${encodeURIComponent(savedDeviceId)}`,
-  checklistFor: (savedDeviceId: string): string => `/checklist?saved=${encodeURIComponent(savedDeviceId)}`,
+  /** Starts a search for the saved device. */
+  radarFor: (savedDeviceId: string): string => withParam('/radar', 'saved', savedDeviceId),
+  checklistFor: (savedDeviceId: string): string => withParam('/checklist', 'saved', savedDeviceId),
+  detailsFor: (deviceId: string): string => withParam('/details', 'device', deviceId),
+  gattFor: (deviceId: string): string => withParam('/gatt', 'device', deviceId),
+  heartSession: (id: string): string => withParam('/heart-session', 'id', id),
 };

@@ -1,0 +1,1 @@
+export { DemoPage as Frame } from '@/components/demo/DemoPage';

@@ -1,0 +1,83 @@
+import { router, usePathname } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
+import Bell from 'lucide-react-native/icons/bell';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Radar from 'lucide-react-native/icons/radar';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Icon } from '@/components/ui/Icon';
+import { STEADY_DIGITS, Text } from '@/components/ui/Text';
+import { useApp } from '@/lib/hooks/useApp';
+import { useSavedDevice } from '@/lib/hooks/useSavedDevice';
+import { useSearch } from '@/lib/hooks/useSearch';
+import { ROUTES } from '@/lib/routes';
+import { headlineOf } from '@/lib/wording/signal';
+import { formatCountdown, formatTimer } from '@/utils/time';
+
+interface JobBarProps {
+  icon: LucideIcon;
+  title: string;
+  status: string;
+  route: string;
+}
+
+function JobBar({ icon, title, status, route }: JobBarProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      className="min-h-11 flex-row items-center gap-2 rounded-lg bg-primary px-3 active:opacity-80"
+      onPress={() => router.navigate(route)}
+    >
+      <Icon of={icon} color="on-primary" size={18} />
+      <Text variant="label" numberOfLines={1} className="flex-1 text-left text-on-primary">
+        {title}
+      </Text>
+      <Text variant="small" numberOfLines={1} style={STEADY_DIGITS} className="max-w-[55%] text-on-primary">
+        {status}
+      </Text>
+    </Pressable>
+  );
+}
+
+export function SearchBar(): ReactNode {
+  const active = useSearch((state) => state.active);
+  const status = useSearch(
+    ({ signal, now }) => `${headlineOf(signal)} · ${formatTimer(now - (active?.startedAt ?? now))}`,
+  );
+  const saved = useSavedDevice('deviceId', active?.target.deviceId);
+  return (
+    active && (
+      <JobBar icon={Radar} title={saved?.nickname ?? active.name} status={status} route={ROUTES.radar} />
+    )
+  );
+}
+
+function WatchBar(): ReactNode {
+  const { job, remainingMs, deafness } = useStore(useApp().watch.store);
+  const saved = useSavedDevice('id', job?.savedDeviceId);
+  if (!saved || !job || job.state === 'cancelled') return null;
+  const running = `${deafness ? 'Not listening' : 'Watching'} · ${formatCountdown(remainingMs)}`;
+  const status = { running, detected: 'Was heard', expired: 'Watch ended' }[job.state];
+  return <JobBar icon={Bell} title={saved.nickname} status={status} route={ROUTES.watch} />;
+}
+
+function HeartBar(): ReactNode {
+  const { session, pulse, now } = useStore(useApp().heart.store);
+  const isOnScreen = usePathname() === ROUTES.heart;
+  if (!session || isOnScreen) return null;
+  const status = `${pulse.state === 'beating' ? `${pulse.bpm} BPM` : 'No reading'} · ${formatTimer(now - session.startedAt)}`;
+  return <JobBar icon={HeartPulse} title="Heart session" status={status} route={ROUTES.heart} />;
+}
+
+/** Whatever is running stays one tap away. */
+export function JobBars(): ReactNode {
+  return (
+    <View className="gap-1.5 px-4 pb-1.5">
+      <SearchBar />
+      <WatchBar />
+      <HeartBar />
+    </View>
+  );
+}

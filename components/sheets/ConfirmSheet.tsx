@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Problem } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { useSubmit } from '@/lib/hooks/useSubmit';
+
+import { Sheet } from './Sheet';
+
+interface Props {
+  title: string;
+  text: string;
+  confirmLabel: string;
+  onConfirm(): Promise<void>;
+  onClose(): void;
+}
+
+/** Asks before something is deleted. */
+export function ConfirmSheet({ title, text, confirmLabel, onConfirm, onClose }: Props): ReactNode {
+  const { isBusy, problem, submit } = useSubmit('Deleting did not finish.');
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Text>{text}</Text>
+      <Problem text={problem} />
+      <Button
+        label={confirmLabel}
+        variant="danger"
+        disabled={isBusy}
+        onPress={() => submit(() => onConfirm().then(onClose))}
+      />
+      <Button label="Cancel" variant="outline" onPress={onClose} />
+    </Sheet>
+  );
+}

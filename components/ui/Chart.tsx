@@ -1,0 +1,60 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { LineChart } from 'react-native-chart-kit/v2';
+
+import { useTheme } from '@/lib/theme/colors';
+import type { ChartPoint } from '@/types/common';
+
+const HEIGHT = 160;
+/** The axis moves in steps of this size, so that it does not twitch with every reading. */
+const AXIS_STEP = 10;
+
+interface Props {
+  label: string;
+  points: ChartPoint[];
+  formatOffset(offsetMs: number): string;
+}
+
+export function Chart({ label, points, formatOffset }: Props): ReactNode {
+  const { colors } = useTheme();
+  const [width, setWidth] = useState(0);
+  const values = points.flatMap(({ value }) => value ?? []);
+  const min = Math.ceil(Math.min(...values) / AXIS_STEP - 1) * AXIS_STEP;
+  const max = Math.floor(Math.max(...values) / AXIS_STEP + 1) * AXIS_STEP;
+  return (
+    <View
+      role="img"
+      aria-label={label}
+      style={{ height: HEIGHT }}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      {width > 0 && values.length > 0 && (
+        <View aria-hidden className="absolute">
+          <LineChart
+            data={points}
+            xKey="offsetMs"
+            series={[{ yKey: 'value', color: colors.accent, strokeWidth: 2 }]}
+            width={width}
+            height={HEIGHT}
+            yDomain={[min, max]}
+            showDots={false}
+            showHorizontalGridLines
+            legend={false}
+            labelMinGap={32}
+            formatXLabel={(offsetMs) => formatOffset(Number(offsetMs))}
+            formatYLabel={(value) => String(Math.round(value)).replace('-', '−')}
+            theme={{
+              background: colors.card,
+              plotBackground: colors.card,
+              grid: colors.border,
+              axis: colors.border,
+              text: colors.foreground,
+              mutedText: colors['muted-foreground'],
+              typography: { fontFamily: 'Body' },
+            }}
+          />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { useTheme } from '@/lib/theme/colors';
+import { cn } from '@/utils/cn';
+
+import { Problem } from './Notice';
+import { Text } from './Text';
+
+interface Props extends TextInputProps {
+  label: string;
+  /** Puts the label inside the box, for a filter above a list. */
+  compact?: boolean;
+  problem?: string | null;
+}
+
+export function Field({ label, compact, problem, className, ...props }: Props): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View className="gap-1.5">
+      {!compact && <Text variant="label">{label}</Text>}
+      <TextInput
+        aria-label={label}
+        placeholder={compact ? label : undefined}
+        placeholderTextColor={colors['muted-foreground']}
+        autoCorrect={false}
+        className={cn(
+          'min-h-12 rounded-lg border bg-card px-3 font-body text-base text-foreground',
+          problem ? 'border-danger' : 'border-input',
+          className,
+        )}
+        {...props}
+      />
+      <Problem text={problem} />
+    </View>
+  );
+}

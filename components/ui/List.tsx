@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { FlatList, type FlatListProps } from 'react-native';
+
+const CONTENT = { flexGrow: 1, gap: 8, padding: 16 };
+const SECTION = { gap: 12 };
+
+/** A screen's list. It draws little beyond what is in view, and in small batches, so that no frame is long. */
+export function List<Item>(props: FlatListProps<Item>): ReactNode {
+  return (
+    <FlatList
+      keyboardShouldPersistTaps="handled"
+      initialNumToRender={8}
+      maxToRenderPerBatch={4}
+      windowSize={3}
+      contentContainerStyle={CONTENT}
+      ListHeaderComponentStyle={SECTION}
+      ListFooterComponentStyle={SECTION}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { type VariantProps, cva } from 'class-variance-authority';
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+
+import { cn } from '@/utils/cn';
+
+const textStyles = cva('text-foreground', {
+  variants: {
+    variant: {
+      body: 'font-body text-base',
+      small: 'font-body text-sm',
+      muted: 'font-body text-sm text-muted-foreground',
+      strong: 'font-strong text-base',
+      label: 'font-strong text-sm',
+      title: 'font-strong text-xl',
+      display: 'font-heavy text-3xl',
+      code: 'font-code text-sm',
+    },
+  },
+  defaultVariants: { variant: 'body' },
+});
+
+/** Large type is large already, and would push everything else off the screen. */
+const MAX_SCALE = { display: 1.2, title: 1.4 } as Record<string, number | undefined>;
+
+export function Text({
+  variant,
+  className,
+  ...props
+}: TextProps & VariantProps<typeof textStyles>): ReactNode {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_SCALE[variant ?? '']}
+      className={cn(textStyles({ variant }), className)}
+      {...props}
+    />
+  );
+}
+
+/** Digits of equal width, for numbers that change in place. */
+export const STEADY_DIGITS: TextProps['style'] = { fontVariant: ['tabular-nums'] };

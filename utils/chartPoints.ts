@@ -1,0 +1,25 @@
+import type { ChartPoint } from '@/types/common';
+
+import { SECOND_MS } from './time';
+
+/** A line is broken where nothing came for longer than this. */
+const GAP_MS = 5 * SECOND_MS;
+
+/** The readings of the last `spanMs`, on an axis that always covers that span and ends at `now`. */
+export function recentPoints(times: number[], values: number[], now: number, spanMs: number): ChartPoint[] {
+  const points: ChartPoint[] = [{ offsetMs: -spanMs, value: null }];
+  let lastOffsetMs = -spanMs;
+  times.forEach((time, index) => {
+    const offsetMs = Math.min(-1, time - now);
+    if (offsetMs <= lastOffsetMs) return;
+    if (offsetMs - lastOffsetMs > GAP_MS) points.push({ offsetMs: offsetMs - 1, value: null });
+    points.push({ offsetMs, value: values[index] ?? null });
+    lastOffsetMs = offsetMs;
+  });
+  return [...points, { offsetMs: 0, value: null }];
+}
+
+export function formatSecondsBack(offsetMs: number): string {
+  const seconds = Math.round(-offsetMs / SECOND_MS);
+  return seconds === 0 ? 'now' : `−${seconds} s`;
+}
