@@ -14,7 +14,7 @@ export function putWatchJob(db: Database, job: WatchJob): Promise<void> {
   ]);
 }
 
-export async function latestWatchJob(db: Database): Promise<WatchJob | null> {
-  const [job] = await db.read<WatchJob>('SELECT * FROM watch_jobs ORDER BY rowid DESC LIMIT 1');
+export async function runningWatchJob(db: Database): Promise<WatchJob | null> {
+  const [job] = await db.read<WatchJob>("SELECT * FROM watch_jobs WHERE state = 'running'");
   return job ?? null;
 }

@@ -7,7 +7,6 @@ import { closeInterruptedSearches } from '@/lib/db/searchSessions';
 import { createLocalAds } from '@/lib/phone/ads';
 import { type Clock, createClock } from '@/lib/phone/clock';
 import { NO_SEARCH } from '@/lib/stores/search';
-import { NO_WATCH } from '@/lib/stores/watch';
 import type { BleClient } from '@/types/ble';
 import type { Phone } from '@/types/phone';
 import type { Storage } from '@/types/storage';
@@ -87,6 +86,11 @@ export async function startApp(hardware: Hardware): Promise<App> {
   const rewards = createRewardsService(core, createLocalAds(clock));
   const inspector = createInspectorService(core, rewards);
 
+  // Starting a search answers a finished watch's result.
+  search.store.subscribe(
+    ({ active }, before) => active && active.id !== before.active?.id && watch.dismiss(),
+  );
+
   const load = (): Promise<unknown> => Promise.all([saved.reload(), heart.restore(), trackers.reload()]);
 
   async function deleteAllData(): Promise<void> {
@@ -98,7 +102,7 @@ export async function startApp(hardware: Hardware): Promise<App> {
     await Promise.all([search.stop(), heart.stop()]);
     await db.wipe();
     search.store.setState(NO_SEARCH);
-    watch.store.setState(NO_WATCH);
+    watch.dismiss();
     inspector.forgetLogs();
     nearby.clear();
     await Promise.all([load(), phone.notifications.cancelAll(), phone.exports.deleteAll()]);

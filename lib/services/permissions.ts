@@ -18,7 +18,6 @@ export interface PermissionsService {
   finishOnboarding(): Promise<void>;
   /** Resolves to whether notifications are allowed now. */
   askForNotifications(): Promise<boolean>;
-  askForScanning(): Promise<void>;
   openAppSettings(): void;
   openLocationSettings(): void;
   askToTurnBluetoothOn(): void;
@@ -50,7 +49,6 @@ export function createPermissionsService({ phone, access, problems, settings }: 
       await ask(permissions.requestNotifications());
       return access.mayNotify();
     },
-    askForScanning: () => ask(permissions.requestScanning()),
     openAppSettings: () => open(permissions.openAppSettings()),
     openLocationSettings: () => open(permissions.openLocationSettings()),
     askToTurnBluetoothOn: () => open(permissions.askToTurnBluetoothOn()),

@@ -15,7 +15,7 @@ interface RewardsState {
   toolsUnlocked: boolean;
   /** Null while no ad is to be shown. */
   banner: string | null;
-  video: { reward: Reward; endsAt: number } | null;
+  video: { endsAt: number } | null;
 }
 
 export interface RewardsService {
@@ -67,7 +67,7 @@ export function createRewardsService({ clock, phone, settings }: Core, ads: AdsC
     async watchVideo(reward) {
       if (playing || !store.getState().online) return;
       playing = ads.showRewarded();
-      store.setState({ video: { reward, endsAt: clock.now() + playing.lengthMs } });
+      store.setState({ video: { endsAt: clock.now() + playing.lengthMs } });
       const watched = await playing.finished;
       playing = null;
       store.setState({ video: null });

@@ -11,6 +11,9 @@ export interface SavedDevicesService {
   store: StoreApi<{ devices: SavedDevice[] }>;
   byId(id: string): SavedDevice | undefined;
   byAddress(deviceId: string): SavedDevice | undefined;
+  lookAlikeOf(device: Fingerprint): SavedDevice | undefined;
+  /** What the Save sheet starts with. */
+  suggestFor(device: Fingerprint): { nickname: string; kind: DeviceKind; isSaved: boolean };
   /** Saves or renames, and resolves to the record's id. `nickname` has passed `checkNickname`. */
   save(device: Fingerprint, nickname: string, kind: DeviceKind): Promise<string>;
   remove(id: string): Promise<void>;
@@ -49,7 +52,17 @@ export function createSavedDevicesService({ db, clock, newId, nearby }: Core): S
     store,
     byId: (id) => find((saved) => saved.id === id),
     byAddress,
+    lookAlikeOf: (device) => find((saved) => looksAlike(saved, device)),
     reload,
+    suggestFor({ deviceId, advertisedName }) {
+      const record = byAddress(deviceId);
+      const heard = nearby.get(deviceId);
+      return {
+        nickname: record?.nickname ?? heard?.name ?? advertisedName ?? '',
+        kind: record?.kind ?? heard?.identity.kind ?? 'other',
+        isSaved: record !== undefined,
+      };
+    },
     save: (device, nickname, kind) =>
       inTurn(async () => {
         const { id, createdAt } = earlierRecordOf(device, nickname) ?? {

@@ -4,7 +4,7 @@ import type { Deafness } from '@/types/listening';
 import type { WatchJob } from '@/types/records';
 
 export interface WatchState {
-  /** The running watch, or else the last one. */
+  /** The running watch, or one whose result has not been dismissed. */
   job: WatchJob | null;
   remainingMs: number;
   deafness: Deafness | null;

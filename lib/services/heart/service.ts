@@ -124,7 +124,7 @@ export function createHeartService(core: Core): HeartService {
   }
 
   async function remove(id: string): Promise<void> {
-    if (!(await problems.attempt('The session was not deleted.', records.deleteHeartSession(db, id)))) return;
+    await records.deleteHeartSession(db, id);
     unsaved.delete(id);
     store.setState(({ past }) => ({ past: past.filter((old) => old.id !== id) }));
   }

@@ -33,8 +33,11 @@ export function createTrackersService(core: Core): TrackersService {
   let sightings = new Map<string, TrackerSighting>();
   const unstored = new Set<string>();
   let endScan: Cancel | null = null;
+  let scanStartedAt = Infinity;
 
-  const sorted = (): TrackerSighting[] => [...sightings.values()].sort((a, b) => b.lastSeen - a.lastSeen);
+  /** The tags of the latest scan tie, so that they do not swap places with every packet. */
+  const recency = ({ lastSeen }: TrackerSighting): number => Math.min(lastSeen, scanStartedAt);
+  const sorted = (): TrackerSighting[] => [...sightings.values()].sort((a, b) => recency(b) - recency(a));
 
   async function storeChanges(): Promise<void> {
     if (unstored.size === 0) return;
@@ -52,8 +55,8 @@ export function createTrackersService(core: Core): TrackersService {
   function startScan(): void {
     if (endScan) return;
     const heardIds = new Set<string>();
-    const startedAt = clock.now();
-    let countedTo = startedAt;
+    scanStartedAt = clock.now();
+    let countedTo = scanStartedAt;
 
     function onDevice({ deviceId, tracker, lastSeenAt: at }: NearbyDevice): void {
       if (!tracker) return;
@@ -76,7 +79,7 @@ export function createTrackersService(core: Core): TrackersService {
     }
 
     function tick(): void {
-      if (publish(true) === TRACKER_SCAN_MS || clock.now() - startedAt > GIVE_UP_AFTER_MS) endScan?.();
+      if (publish(true) === TRACKER_SCAN_MS || clock.now() - scanStartedAt > GIVE_UP_AFTER_MS) endScan?.();
     }
 
     const held = [clock.every(SECOND_MS, tick), phone.screen.onChange(tick), claim.release];

@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import { latestWatchJob, putWatchJob } from '@/lib/db/watchJobs';
+import { runningWatchJob, putWatchJob } from '@/lib/db/watchJobs';
 import { ROUTES } from '@/lib/routes';
 import { NO_WATCH, type WatchState, createWatchStore } from '@/lib/stores/watch';
 import { DEAFNESS } from '@/lib/wording/signal';
@@ -28,6 +28,8 @@ export interface WatchService {
   /** Replaces any running watch. */
   start(device: SavedDevice): void;
   cancel(): void;
+  /** Takes a finished watch's result off the screen. */
+  dismiss(): void;
   /** Rules out the look-alikes that ended the last watch, and watches again. */
   keepWatching(device: SavedDevice): void;
   worksWithScreenOff(device: SavedDevice): boolean;
@@ -161,17 +163,22 @@ export function createWatchService(core: Core, saved: SavedDevicesService): Watc
     store,
     start,
     cancel,
+    dismiss() {
+      if (!run) store.setState(NO_WATCH);
+    },
     keepWatching(device) {
       store.getState().lookAlikeIds.forEach((id) => saved.ruledOutFor(device.deviceId).add(id));
       start(device);
     },
-    worksWithScreenOff: (device) => canWatchWithScreenOff(phone, device),
+    worksWithScreenOff: (device) =>
+      canWatchWithScreenOff(phone, device) &&
+      (phone.system.os === 'ios' || !keepAlive.store.getState().screenMustStayOn),
     async restore() {
-      const job = await latestWatchJob(db);
+      const job = await runningWatchJob(db);
       const device = job && saved.byId(job.savedDeviceId);
       if (!job || !device) return;
       const now = clock.now();
-      if (job.state === 'running' && now < job.expiresAt) {
+      if (now < job.expiresAt) {
         // If the clock was set back meanwhile, the watch still lasts no longer than its 30 minutes.
         const setBackMs = Math.max(0, job.startedAt + job.listenedMs - now);
         return begin(device, {
@@ -181,9 +188,9 @@ export function createWatchService(core: Core, saved: SavedDevicesService): Watc
         });
       }
       // The system has shown the scheduled result already.
-      const last: WatchJob = job.state === 'running' ? { ...job, state: 'expired' } : job;
-      if (last !== job) put(last);
-      store.setState({ job: last });
+      const expired: WatchJob = { ...job, state: 'expired' };
+      put(expired);
+      store.setState({ job: expired });
     },
   };
 }

@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import BatteryMedium from 'lucide-react-native/icons/battery-medium';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Screen } from '@/components/layout/Screen';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { ROUTES } from '@/lib/routes';
+import { FINDING_RULE } from '@/lib/wording/signal';
+
+import { Point } from './Point';
+
+export function WelcomeScreen(): ReactNode {
+  return (
+    <Screen
+      title="Bluetooth Finder"
+      kind="alone"
+      footer={
+        <Button label="Continue" icon={ArrowRight} onPress={() => router.navigate(ROUTES.permissions)} />
+      }
+    >
+      <View className="grow justify-center gap-4">
+        <Text role="heading" variant="display">
+          Play hot and cold with what you lost
+        </Text>
+        <Point
+          icon={Footprints}
+          title="Walk, and follow the signal"
+          text="The bar rises and the beeps speed up as you get closer. There is no map and no exact distance."
+        />
+        <Point
+          icon={BatteryMedium}
+          title="It has to be on and near"
+          text={`${FINDING_RULE} Earbuds in a closed case are usually silent.`}
+        />
+        <Point
+          icon={Lock}
+          title="It all stays on this phone"
+          text="No account, and your location is never read."
+        />
+      </View>
+    </Screen>
+  );
+}

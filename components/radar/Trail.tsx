@@ -1,0 +1,69 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { type ReactNode, memo } from 'react';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { IconButton } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { useApp } from '@/lib/hooks/useApp';
+import { useSearch } from '@/lib/hooks/useSearch';
+import { TRAIL_SECONDS } from '@/lib/services/search/run';
+import { useTheme } from '@/lib/theme/colors';
+
+const BOX = { width: 180, height: 40, margin: 3 };
+/** The trail scales to its own range, but never so far that mere noise looks like a climb. */
+const MIN_RANGE_DB = 20;
+
+function pathOf(trail: (number | null)[]): string {
+  const heard = trail.filter((value) => value !== null);
+  const [low, high] = [Math.min(...heard), Math.max(...heard)];
+  const pxPerDb = (BOX.height - 2 * BOX.margin) / Math.max(MIN_RANGE_DB, high - low);
+  const step = (BOX.width - 2 * BOX.margin) / (TRAIL_SECONDS - 1);
+  return trail
+    .map((value, index) => {
+      if (value === null) return '';
+      const x = BOX.width - BOX.margin - (trail.length - 1 - index) * step;
+      const y = BOX.height / 2 - (value - (low + high) / 2) * pxPerDb;
+      const point = `${x.toFixed(1)} ${y.toFixed(1)}`;
+      return typeof trail[index - 1] === 'number' ? `L${point}` : `M${point}h0.1`;
+    })
+    .join('');
+}
+
+export const Trail = memo(function Trail(): ReactNode {
+  const { colors } = useTheme();
+  const { search } = useApp();
+  const trail = useSearch((state) => state.trail);
+  return (
+    <View className="flex-row items-end">
+      <View className="flex-1 gap-0.5">
+        <Text variant="muted" className="text-xs">
+          Last minute
+        </Text>
+        <View role="img" aria-label="The signal over the last minute" className="h-11 rounded-md bg-muted">
+          <Svg
+            width="100%"
+            height="100%"
+            viewBox={`0 0 ${BOX.width} ${BOX.height}`}
+            preserveAspectRatio="none"
+          >
+            <Path
+              d={pathOf(trail)}
+              fill="none"
+              stroke={colors.accent}
+              strokeWidth={2.5}
+              strokeLinecap="round"
+              strokeLinejoin="round"
+            />
+          </Svg>
+        </View>
+      </View>
+      <IconButton
+        label="Reset the best mark"
+        icon={RotateCcw}
+        color="muted-foreground"
+        onPress={search.resetBest}
+      />
+    </View>
+  );
+});
