@@ -1,0 +1,1 @@
+export { WatchScreen as default } from '@/components/watch/WatchScreen';

@@ -1,0 +1,3 @@
+export { FlowStack as default } from '@/components/layout/FlowStack';
+
+export const unstable_settings = { anchor: 'welcome' };

@@ -1,0 +1,1 @@
+export { HeartScreen as default } from '@/components/heart/HeartScreen';

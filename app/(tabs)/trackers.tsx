@@ -1,0 +1,1 @@
+export { TrackersScreen as default } from '@/components/trackers/TrackersScreen';

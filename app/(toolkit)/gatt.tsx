@@ -1,0 +1,1 @@
+export { GattScreen as default } from '@/components/gatt/GattScreen';

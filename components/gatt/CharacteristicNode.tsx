@@ -1,0 +1,87 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Choices } from '@/components/ui/Choices';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Text } from '@/components/ui/Text';
+import { useApp } from '@/lib/hooks/useApp';
+import { DESCRIPTOR } from '@/lib/protocols/gatt';
+import { attributeName } from '@/lib/protocols/names';
+import { shortUuid } from '@/lib/protocols/uuid';
+import { VALUE_FORMATS, type ValueFormat } from '@/lib/protocols/values';
+import type { GattCharacteristic, GattDescriptor, GattProperty } from '@/types/ble';
+
+import { Branch } from './Branch';
+import { Value } from './Value';
+import { WriteForm } from './WriteForm';
+
+const BADGES: Record<GattProperty, string> = {
+  read: 'R',
+  write: 'W',
+  writeWithoutResponse: 'WnR',
+  notify: 'N',
+  indicate: 'I',
+};
+const SUBSCRIPTIONS = [
+  ['notify', 'Notify'],
+  ['indicate', 'Indicate'],
+] as const;
+
+function DescriptorRow({ descriptor }: { descriptor: GattDescriptor }): ReactNode {
+  const { inspector } = useApp();
+  const { key, uuid } = descriptor;
+  const name = `${attributeName(uuid) ?? 'Descriptor'} (${shortUuid(uuid)})`;
+  return (
+    <View>
+      <View className="flex-row items-center gap-2">
+        <Text variant="muted" className="flex-1">
+          {name}
+        </Text>
+        <Button
+          label="Read"
+          aria-label={`Read ${name}`}
+          variant="ghost"
+          size="small"
+          onPress={() => inspector.readDescriptor(descriptor)}
+        />
+      </View>
+      <Value attributeKey={key} format={uuid === DESCRIPTOR.userDescription ? 'text' : 'hex'} />
+    </View>
+  );
+}
+
+export function CharacteristicNode({ characteristic }: { characteristic: GattCharacteristic }): ReactNode {
+  const { inspector } = useApp();
+  const { key, uuid, properties, descriptors } = characteristic;
+  const subscription = useStore(inspector.store, ({ subscriptions }) => subscriptions[key]);
+  const [format, setFormat] = useState<ValueFormat>('hex');
+  const badges = properties.map((property) => (
+    <Badge key={property} label={BADGES[property]} tone={property === subscription ? 'accent' : 'neutral'} />
+  ));
+  return (
+    <Branch uuid={uuid} kind="characteristic" badges={badges}>
+      <View className="gap-2 pb-3">
+        <Choices label="Format (little-endian)" options={VALUE_FORMATS} value={format} onChange={setFormat} />
+        {properties.includes('read') && (
+          <Button label="Read" size="small" onPress={() => inspector.read(characteristic)} />
+        )}
+        {SUBSCRIPTIONS.filter(([kind]) => properties.includes(kind)).map(([kind, label]) => (
+          <SwitchRow
+            key={kind}
+            label={label}
+            checked={subscription === kind}
+            onChange={(on) => inspector.setSubscription(characteristic, on ? kind : undefined)}
+          />
+        ))}
+        <Value attributeKey={key} format={format} />
+        <WriteForm characteristic={characteristic} format={format} />
+        {descriptors.map((descriptor) => (
+          <DescriptorRow key={descriptor.key} descriptor={descriptor} />
+        ))}
+      </View>
+    </Branch>
+  );
+}

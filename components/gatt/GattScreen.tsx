@@ -1,0 +1,109 @@
+import { useFocusEffect } from 'expo-router';
+import Unplug from 'lucide-react-native/icons/unplug';
+import { type ReactNode, useCallback, useState } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { BlockerNotice } from '@/components/access/DeafnessNotice';
+import { DeadEnd } from '@/components/layout/DeadEnd';
+import { Screen } from '@/components/layout/Screen';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Choices } from '@/components/ui/Choices';
+import { Facts } from '@/components/ui/Facts';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { useApp } from '@/lib/hooks/useApp';
+import { useParam } from '@/lib/hooks/useParam';
+
+import { Branch } from './Branch';
+import { CharacteristicNode } from './CharacteristicNode';
+import { LogView } from './LogView';
+
+const VIEWS = ['Services', 'Log'] as const;
+
+function Tree(): ReactNode {
+  const { store } = useApp().inspector;
+  const services = useStore(store, (state) => state.services);
+  const facts = useStore(store, (state) => state.facts);
+  return (
+    <>
+      {facts.length > 0 && (
+        <Card className="p-3">
+          <Facts facts={facts} />
+        </Card>
+      )}
+      {services.length === 0 && <Text variant="muted">This device offers no services.</Text>}
+      {services.map(({ key, uuid, characteristics }) => (
+        <Branch key={key} uuid={uuid} kind="service">
+          {characteristics.map((characteristic) => (
+            <CharacteristicNode key={characteristic.key} characteristic={characteristic} />
+          ))}
+        </Branch>
+      ))}
+    </>
+  );
+}
+
+function Inspector({ deviceId }: { deviceId: string }): ReactNode {
+  const { inspector } = useApp();
+  const link = useStore(inspector.store, (state) => state.link);
+  const mtu = useStore(inspector.store, (state) => state.mtu);
+  const problem = useStore(inspector.store, (state) => state.problem);
+  const [view, setView] = useState<(typeof VIEWS)[number]>('Services');
+
+  useFocusEffect(
+    useCallback(() => {
+      inspector.connect(deviceId);
+      return inspector.disconnect;
+    }, [inspector, deviceId]),
+  );
+
+  const status = {
+    connecting: 'Connecting…',
+    connected: `Connected · MTU ${mtu}`,
+    disconnected: 'Not connected',
+  }[link];
+  return (
+    <Screen
+      title="GATT inspector"
+      subtitle={
+        <Text variant="muted" className="-mt-1">
+          {status}
+        </Text>
+      }
+    >
+      <BlockerNotice />
+      {link === 'disconnected' && (
+        <Notice
+          icon={Unplug}
+          title="Disconnected"
+          text={problem ?? 'The device hung up or went out of range. The log is kept.'}
+        >
+          <Button
+            label="Reconnect"
+            variant="outline"
+            size="small"
+            onPress={() => inspector.connect(deviceId)}
+          />
+        </Notice>
+      )}
+      <Choices label="View" hideLabel options={VIEWS} value={view} onChange={setView} />
+      {/* Hidden, not removed, so that open branches and typed values survive a look at the log. */}
+      <View className={view === 'Services' ? 'gap-2' : 'hidden'}>{link === 'connected' && <Tree />}</View>
+      {view === 'Log' && <LogView deviceId={deviceId} />}
+    </Screen>
+  );
+}
+
+export function GattScreen(): ReactNode {
+  const deviceId = useParam('device');
+  if (deviceId) return <Inspector deviceId={deviceId} />;
+  return (
+    <DeadEnd
+      screen="GATT inspector"
+      title="No device is chosen"
+      text="Turn on Pro mode in Settings, then pick one in the Scanner."
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import Save from 'lucide-react-native/icons/save';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Button } from '@/components/ui/Button';
+import { List } from '@/components/ui/List';
+import { Text } from '@/components/ui/Text';
+import { useApp } from '@/lib/hooks/useApp';
+import { ROUTES } from '@/lib/routes';
+import type { HrSession } from '@/types/records';
+import { formatDateTime } from '@/utils/dates';
+import { formatSpan } from '@/utils/time';
+
+import { DeleteSessionButton } from './DeleteSessionButton';
+import { Figures } from './Figures';
+import { StrapPicker } from './StrapPicker';
+
+function UnsavedSession({ session }: { session: HrSession }): ReactNode {
+  const { heart } = useApp();
+  return (
+    <View className="gap-2 pb-2">
+      <Text role="heading" variant="strong">{`Not saved yet: ${formatDateTime(session.startedAt)}`}</Text>
+      <Figures session={session} />
+      <Button label="Save session" icon={Save} onPress={() => heart.save(session.id)} />
+      <DeleteSessionButton label="Discard session" onDelete={() => heart.remove(session.id)} />
+    </View>
+  );
+}
+
+function SessionRow({ id, startedAt, endedAt, avg }: HrSession): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      className="items-start rounded-lg border border-border bg-card p-3 active:opacity-60"
+      onPress={() => router.navigate(ROUTES.heartSession(id))}
+    >
+      <Text variant="strong">{formatDateTime(startedAt)}</Text>
+      <Text variant="muted">{`${formatSpan((endedAt ?? startedAt) - startedAt)} · ${avg === null ? 'no readings' : `average ${avg} BPM`}`}</Text>
+    </Pressable>
+  );
+}
+
+export function SessionList(): ReactNode {
+  const past = useStore(useApp().heart.store, (state) => state.past);
+  return (
+    <List
+      data={past.filter(({ saved }) => saved)}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <SessionRow {...item} />}
+      ListHeaderComponent={
+        <>
+          {past.map((session) => !session.saved && <UnsavedSession key={session.id} session={session} />)}
+          <StrapPicker />
+          <Text role="heading" variant="strong">
+            Past sessions
+          </Text>
+        </>
+      }
+      ListEmptyComponent={<Text variant="muted">None yet. Pick a strap and press Start.</Text>}
+    />
+  );
+}

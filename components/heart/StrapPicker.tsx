@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { DeafnessNotice } from '@/components/access/DeafnessNotice';
+import { RowSignal, barsOf } from '@/components/pick/RowSignal';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { useApp } from '@/lib/hooks/useApp';
+import { useDeviceList } from '@/lib/hooks/useDeviceList';
+import { strapView } from '@/lib/services/listViews';
+import { UNNAMED, cluesOf } from '@/lib/wording/devices';
+
+export function StrapPicker(): ReactNode {
+  const { heart } = useApp();
+  const list = useDeviceList(strapView);
+  const { rows, deafness } = useStore(list.store);
+  return (
+    <>
+      <DeafnessNotice reason={deafness} />
+      <Card title="Pick a strap">
+        {rows.length === 0 && (
+          <Text variant="muted">
+            None heard yet. Put the strap on to wake it, and disconnect it from any watch or other app.
+          </Text>
+        )}
+        {rows.map((row) => (
+          <Pressable
+            key={row.device.deviceId}
+            role="button"
+            className="min-h-12 flex-row items-center gap-3 active:opacity-60"
+            onPressIn={() => list.setTouched(true)}
+            onPressOut={() => list.setTouched(false)}
+            onPress={() => heart.connect({ deviceId: row.device.deviceId, name: row.name })}
+          >
+            <RowSignal bars={barsOf(row)} secondsAgo={row.secondsAgo} />
+            <View className="flex-1 items-start">
+              <Text variant="strong" numberOfLines={1} className="max-w-full text-accent">
+                {row.name ?? UNNAMED}
+              </Text>
+              <Text variant="muted">{cluesOf(row.device)}</Text>
+            </View>
+          </Pressable>
+        ))}
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import { type ReactNode, memo } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Facts } from '@/components/ui/Facts';
+import { Text } from '@/components/ui/Text';
+import { useApp } from '@/lib/hooks/useApp';
+import { explainStructure } from '@/lib/protocols/adStructures';
+import { describeBeacon } from '@/lib/protocols/beaconText';
+import { toHex, toSpacedHex } from '@/lib/protocols/bytes';
+import { attributeName, companyLabel } from '@/lib/protocols/names';
+import { shortUuid } from '@/lib/protocols/uuid';
+import type { NearbyDevice } from '@/types/listening';
+
+function FactsCard({
+  title,
+  facts,
+}: {
+  title: string;
+  facts: { label: string; value: string }[];
+}): ReactNode {
+  return (
+    <Card title={title}>
+      {facts.length > 0 ? <Facts facts={facts} /> : <Text variant="muted">None advertised.</Text>}
+    </Card>
+  );
+}
+
+export const AdvertCards = memo(function AdvertCards(
+  props: Pick<NearbyDevice, 'advert' | 'beacons' | 'serviceUuids'>,
+): ReactNode {
+  const { advert, beacons, serviceUuids } = props;
+  const isRebuilt = useApp().permissions.system.os === 'ios';
+  return (
+    <>
+      {beacons.map(describeBeacon).map(({ title, fields }) => (
+        <FactsCard key={title} title={title} facts={fields} />
+      ))}
+      <FactsCard
+        title="Service UUIDs"
+        facts={serviceUuids.map((uuid) => ({
+          label: attributeName(uuid) ?? 'Unknown service',
+          value: shortUuid(uuid),
+        }))}
+      />
+      <FactsCard
+        title="Manufacturer data"
+        facts={advert.manufacturerData.map(({ companyId, data }) => ({
+          label: companyLabel(companyId),
+          value: toSpacedHex(data) || 'Empty',
+        }))}
+      />
+      <Card title="Advertising structures">
+        <Text variant="muted">
+          {isRebuilt
+            ? 'Rebuilt from the latest packet’s fields, as an iPhone does not give apps the raw bytes.'
+            : 'From the latest packet.'}
+        </Text>
+        {advert.structures.map((structure, index) => {
+          const { name, explanation } = explainStructure(structure);
+          return (
+            <View key={index} className="gap-0.5">
+              <Text variant="label">{`0x${toHex(Uint8Array.of(structure.type))} ${name}`}</Text>
+              <Text variant="code" selectable>
+                {toSpacedHex(structure.data)}
+              </Text>
+              <Text variant="muted">{explanation}</Text>
+            </View>
+          );
+        })}
+      </Card>
+    </>
+  );
+});

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { useApp } from '@/lib/hooks/useApp';
+import { formatDateTime } from '@/utils/dates';
+
+import { RewardButton } from './RewardButton';
+
+export function AdsCard(): ReactNode {
+  const { rewards, settings } = useApp();
+  const { adFree, toolsUnlocked } = useStore(rewards.store);
+  const { adFreeUntil, toolsUnlockedUntil } = useStore(settings.store);
+  return (
+    <Card title="Ads and extra tools">
+      <Text variant="muted">
+        {adFree && adFreeUntil
+          ? `Ad-free until ${formatDateTime(adFreeUntil)}.`
+          : 'Ads are on. The Radar never shows one.'}
+      </Text>
+      <RewardButton reward="adFreeUntil" />
+      <Text variant="muted">
+        {toolsUnlocked && toolsUnlockedUntil
+          ? `Extra tools are unlocked until ${formatDateTime(toolsUnlockedUntil)}.`
+          : 'The extra tools are CSV export and unlimited length for the GATT log.'}
+      </Text>
+      <RewardButton reward="toolsUnlockedUntil" />
+    </Card>
+  );
+}

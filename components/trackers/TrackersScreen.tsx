@@ -1,0 +1,46 @@
+import { type ReactNode, useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { Screen } from '@/components/layout/Screen';
+import { List } from '@/components/ui/List';
+import { useApp } from '@/lib/hooks/useApp';
+import { useNow } from '@/lib/hooks/useNow';
+import { isStillNear, isTravellingWithYou } from '@/lib/services/trackers/sightings';
+import { SECOND_MS } from '@/utils/time';
+
+import { Advice, Limits } from './Advice';
+import { ScanCard } from './ScanCard';
+import { SightingCard } from './SightingCard';
+
+export function TrackersScreen(): ReactNode {
+  const sightings = useStore(useApp().trackers.store, (state) => state.sightings);
+  const now = useNow(10 * SECOND_MS);
+  const { travelling, others } = useMemo(() => {
+    const first = new Set(sightings.filter((sighting) => isTravellingWithYou(sighting, now)));
+    return { travelling: first, others: sightings.filter((sighting) => !first.has(sighting)) };
+  }, [sightings, now]);
+  const needsAdvice = [...travelling].some(({ ignored }) => !ignored);
+  return (
+    <Screen title="Trackers" kind="tab" scrolls={false}>
+      <List
+        data={[...travelling, ...others]}
+        keyExtractor={({ deviceId }) => deviceId}
+        renderItem={({ item }) => (
+          <SightingCard sighting={item} isTravelling={travelling.has(item)} isNear={isStillNear(item, now)} />
+        )}
+        ListHeaderComponent={
+          <>
+            <ScanCard />
+            {needsAdvice && <Advice />}
+          </>
+        }
+        ListFooterComponent={
+          <>
+            {sightings.length > 0 && !needsAdvice && <Advice />}
+            <Limits />
+          </>
+        }
+      />
+    </Screen>
+  );
+}
