@@ -1,7 +1,7 @@
 import { chromium } from '@playwright/test';
 
 import brand from '../../assets/brand.json';
-import { findChromium } from '../chromium';
+import { BROWSER } from '../chromium';
 
 /** Pictures are drawn on a square of 100 units, centred on the origin. */
 const RING_RADII = [27, 45];
@@ -49,7 +49,7 @@ function toSvg({ sizePx, markShare, groundCorner }: Picture): string {
 
 /** Every picture, by file name. */
 export async function makePictures(): Promise<Map<string, Buffer>> {
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await chromium.launch(BROWSER);
   try {
     const page = await browser.newPage();
     const pictures = new Map<string, Buffer>();
