@@ -10,6 +10,8 @@ export const CONNECT_TIMEOUT_MS = 15 * SECOND_MS;
 const RETRY_AFTER_MS = 3 * SECOND_MS;
 
 export interface LinkKeeper {
+  /** For a long wait: lets Android connect at its leisure, which costs far less battery. */
+  isPatient?: boolean;
   /** Called for each connection. What it returns is called when that connection ends. */
   onConnect(connection: Connection): Cancel | void;
   onFailure?(error: unknown): void;
@@ -74,7 +76,7 @@ export function createLinks(ble: BleClient, clock: Clock, os: PhoneSystem['os'])
 
   function keep(deviceId: string, keeper: LinkKeeper): Cancel {
     // A suspended iPhone runs no timers, but the system completes a pending connection and wakes the app.
-    const timeoutMs = os === 'ios' ? null : CONNECT_TIMEOUT_MS;
+    const timeoutMs = os === 'ios' || keeper.isPatient ? null : CONNECT_TIMEOUT_MS;
     let isKept = true;
     let attempt: ConnectAttempt;
     let cleanUp: Cancel | void;

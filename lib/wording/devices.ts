@@ -10,8 +10,8 @@ export const KIND_LABELS: Record<DeviceKind, string> = {
 
 export const UNNAMED = 'Unnamed';
 
-/** Enough of an address or identifier to tell two devices apart. */
-export const idEnd = (deviceId: string): string => `…${deviceId.slice(-5)}`;
+/** Enough of an address or identifier to tell two devices apart. No line breaks after the dots. */
+export const idEnd = (deviceId: string): string => `…\u2060${deviceId.slice(-5)}`;
 
 export function cluesOf({ identity, deviceId }: NearbyDevice): string {
   return [identity.maker, identity.label, idEnd(deviceId)].filter(Boolean).join(' · ');

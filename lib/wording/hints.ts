@@ -9,6 +9,7 @@ const WALKING_HINTS = [
   'Keep the phone the same way round. Turning it changes the signal.',
   'Your body blocks the signal. If it drops as you turn, the device is behind you.',
   'A muffled device may never read Very close. Look where the bar is at its best.',
+  'No beeps? They play through any earbuds connected to this phone.',
 ];
 
 /** The one line under the meter. */
@@ -16,6 +17,6 @@ export function hintFor({ active, signal, now, ringing }: SearchState): string {
   if (ringing.state === 'failed') return ringing.problem;
   if (ringing.state === 'ringing') return 'It has been asked to ring. Listen for it.';
   if (signal.state !== 'live' || !active) return FINDING_RULE;
-  if (signal.heldZone === 'Very close') return 'Sweep the phone slowly over cushions, bags and pockets.';
+  if (signal.heldZone === 'Very close') return 'Sweep the phone slowly over cushions, bags and coat pockets.';
   return WALKING_HINTS[Math.floor((now - active.startedAt) / EACH_FOR_MS) % WALKING_HINTS.length] ?? '';
 }

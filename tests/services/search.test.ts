@@ -9,6 +9,8 @@ const gaps = (outputs) => outputs.slice(1).map(({ at }, i) => at - outputs[i].at
 async function searching(options?) {
   const rig = await startRig(options);
   const { earbuds } = rig.household;
+  // Without connections, the radar has only the scripted adverts to go by.
+  earbuds.services = null;
   await rig.search(earbuds);
   return { rig, earbuds, search: rig.app.search };
 }

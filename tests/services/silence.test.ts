@@ -105,3 +105,11 @@ test('without the local module the app says that the screen must stay on, and pa
   await rig.pass(20 * SECOND);
   expect(rig.signal()).toEqual({ state: 'deaf', reason: 'paused' });
 });
+
+test('a device that connects to this phone mid-search is picked up again over a connection', async () => {
+  const rig = await searchSaved(({ world }) => world.standAt({ x: 9, y: 2 }));
+  await rig.pass(3 * SECOND);
+  rig.household.earbuds.advertising = false;
+  await rig.pass(14 * SECOND);
+  expect([rig.signal().state, rig.state().connections]).toEqual(['live', 1]);
+});

@@ -9,10 +9,13 @@ const POLL_EVERY_MS = SECOND_MS / 2;
 export interface Poller {
   /** Keeps a connection to this device, or to none. */
   aimAt(deviceId: string | null): void;
-  isConnected(): boolean;
+  isConnected(deviceId: string): boolean;
 }
 
-export function createPoller({ links, clock }: Core, onRssi: (rssi: number) => void): Poller {
+export function createPoller(
+  { links, clock }: Core,
+  onRssi: (deviceId: string, rssi: number) => void,
+): Poller {
   let aim: { deviceId: string; cancel: Cancel } | null = null;
   let isConnected = false;
 
@@ -27,7 +30,7 @@ export function createPoller({ links, clock }: Core, onRssi: (rssi: number) => v
           isReading = true;
           connection
             .readRssi()
-            .then((rssi) => isOpen && onRssi(rssi))
+            .then((rssi) => isOpen && onRssi(deviceId, rssi))
             // A missed reading is silence, which the search already explains.
             .catch(() => undefined)
             .finally(() => (isReading = false));
@@ -43,7 +46,7 @@ export function createPoller({ links, clock }: Core, onRssi: (rssi: number) => v
   }
 
   return {
-    isConnected: () => isConnected,
+    isConnected: (deviceId) => isConnected && aim?.deviceId === deviceId,
     aimAt(deviceId) {
       if (deviceId === (aim?.deviceId ?? null)) return;
       aim?.cancel();

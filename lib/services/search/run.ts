@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import { ROUTES } from '@/lib/routes';
-import type { ActiveSearch, SearchSignal, SearchState } from '@/lib/stores/search';
+import type { ActiveSearch, Ringing, SearchSignal, SearchState } from '@/lib/stores/search';
 import { headlineOf } from '@/lib/wording/signal';
 import type { Cancel } from '@/types/common';
 import { MINUTE_MS, SECOND_MS } from '@/utils/time';
@@ -16,6 +16,7 @@ import { startTracking } from './tracking';
 export const SEARCH_LIMIT_MS = 30 * MINUTE_MS;
 export const TRAIL_SECONDS = 60;
 const TICK_MS = 250;
+const SHOW_RING_FAILURE_MS = 10 * SECOND_MS;
 const CHECKPOINT_EVERY_MS = 10 * SECOND_MS;
 
 /** Everything that one search holds while it runs. */
@@ -51,6 +52,7 @@ export function startRun(core: Core, { target, startedAt }: ActiveSearch, owner:
     onNewSource: () => store.setState({ bestBar: null, trail: [] }),
   });
   let stopRinging: Cancel | null = null;
+  let ringingChangedAt = 0;
 
   function show(now: number): SearchSignal {
     const signal = tracking.signal(now);
@@ -81,17 +83,24 @@ export function startRun(core: Core, { target, startedAt }: ActiveSearch, owner:
     tracking.steer(now);
     extendTrail(signal, now);
     announce(signal, now);
+    if (store.getState().ringing.state === 'failed' && now - ringingChangedAt > SHOW_RING_FAILURE_MS) {
+      showRinging({ state: 'idle' });
+    }
     keepAlive.refresh();
   }
 
+  function showRinging(ringing: Ringing): void {
+    if (ringing.state === 'idle' || ringing.state === 'failed') stopRinging = null;
+    ringingChangedAt = clock.now();
+    tracking.setConnected(ringing.state === 'ringing');
+    store.setState({ ringing });
+  }
+
   function toggleRinging(): void {
-    if (stopRinging) return stopRinging();
-    if (!target.connectable) return store.setState({ ringing: { state: 'failed', problem: CANNOT_RING } });
-    stopRinging = ring(core, matcher.followedId() ?? target.deviceId, (ringing) => {
-      if (ringing.state === 'idle' || ringing.state === 'failed') stopRinging = null;
-      tracking.setConnected(ringing.state === 'ringing');
-      store.setState({ ringing });
-    });
+    if (stopRinging) stopRinging();
+    else if (target.connectable)
+      stopRinging = ring(core, matcher.followedId() ?? target.deviceId, showRinging);
+    else showRinging({ state: 'failed', problem: CANNOT_RING });
   }
 
   function status(): string {

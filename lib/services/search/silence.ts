@@ -15,6 +15,8 @@ export interface SilenceEvidence {
   othersHeardEver: boolean;
 }
 
+export const hasFaded = (lastRssi: number): boolean => lastRssi < FADING_BELOW_DBM;
+
 export function explainSilence(evidence: SilenceEvidence): SilenceCause {
   const { lastRssi, wideForMs, othersHeardLately, othersHeardEver } = evidence;
   const isAllQuiet = wideForMs >= ENOUGH_LISTENING_MS && !othersHeardLately;
@@ -22,7 +24,7 @@ export function explainSilence(evidence: SilenceEvidence): SilenceCause {
     if (isAllQuiet) return 'nothingHeard';
     return othersHeardLately ? 'othersOnly' : 'neverHeard';
   }
-  if (lastRssi < FADING_BELOW_DBM) return 'faded';
+  if (hasFaded(lastRssi)) return 'faded';
   // A device does not take its neighbours with it when it switches off.
   return isAllQuiet && othersHeardEver ? 'nothingHeard' : 'stoppedStrong';
 }

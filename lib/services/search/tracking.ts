@@ -10,7 +10,7 @@ import { SECOND_MS } from '@/utils/time';
 import type { Core } from '../core';
 import type { Matcher } from './matcher';
 import { createPoller } from './polling';
-import { explainSilence } from './silence';
+import { explainSilence, hasFaded } from './silence';
 
 /** Early enough that, when the silence has to be explained, other devices have had time to be heard. */
 const LOOK_AROUND_AFTER_MS = 5 * SECOND_MS;
@@ -49,11 +49,12 @@ export function startTracking(
   let listeningAt: number | null = null;
   let otherHeardAt: number | null = null;
   const hadCompany = nearby.all(clock.now()).some(({ deviceId }) => deviceId !== target.deviceId);
-  let advertHeardAt: number | null = null;
   let isLookingAround = false;
   let mustConnect = false;
 
   const address = (): string => matcher.followedId() ?? target.deviceId;
+
+  const quietMs = (now: number): number => now - Math.max(last?.at ?? 0, listeningSince);
 
   function take(via: 'adverts' | 'connection', at: number, rssi: number): void {
     if (source?.deviceId !== address() || source.via !== via) {
@@ -70,23 +71,22 @@ export function startTracking(
       otherHeardAt = device.lastSeenAt;
       return;
     }
-    advertHeardAt = device.lastSeenAt;
-    if (!poller.isConnected()) take('adverts', device.lastSeenAt, device.rssi);
+    if (!poller.isConnected(address())) take('adverts', device.lastSeenAt, device.rssi);
   }
 
-  const poller = createPoller(core, (rssi) => {
-    if (isUsableRssi(rssi)) take('connection', clock.now(), rssi);
+  const poller = createPoller(core, (deviceId, rssi) => {
+    if (deviceId === address() && isUsableRssi(rssi)) take('connection', clock.now(), rssi);
   });
   const claim = scans.claim(need, onDevice);
 
   function signal(now: number): SearchSignal {
     if (source && source.deviceId !== address()) {
-      source = last = advertHeardAt = null;
+      source = last = null;
       radar = createRadar();
       listeningSince = now;
       listener.onNewSource();
     }
-    const reason = poller.isConnected() ? null : claim.deafness();
+    const reason = poller.isConnected(address()) ? null : claim.deafness();
     if (listeningAt === null || now - listeningAt > FROZEN_AFTER_MS) listeningSince = now;
     listeningAt = reason ? null : now;
     if (reason) {
@@ -112,15 +112,14 @@ export function startTracking(
   /** Adverts are preferred: a connection can silence the device and take its only slot. */
   function wantsConnection(now: number): boolean {
     if (access.blocker() || !(target.connectable || mustConnect)) return false;
-    if (mustConnect || claim.deafness() === 'paused') return true;
-    if (advertHeardAt !== null) return false;
+    if (mustConnect || poller.isConnected(address()) || claim.deafness() === 'paused') return true;
     // A watch or earbuds that are connected to this phone do not advertise, but they do answer.
-    return poller.isConnected() || now - listeningSince > LOST_AFTER_MS;
+    return quietMs(now) > LOST_AFTER_MS && !(last && hasFaded(last.rssi));
   }
 
   function steer(now: number): void {
     poller.aimAt(wantsConnection(now) ? address() : null);
-    const isQuiet = now - Math.max(last?.at ?? 0, listeningSince) > LOOK_AROUND_AFTER_MS;
+    const isQuiet = quietMs(now) > LOOK_AROUND_AFTER_MS;
     if (isQuiet === isLookingAround) return;
     isLookingAround = isQuiet;
     claim.update({ ...need, lookAround: isQuiet });

@@ -11,11 +11,11 @@ import { createMatcher } from '../search/matcher';
 const needFor = (device: Fingerprint): ScanNeed => ({ kind: 'sighting', filters: filtersFor(device) });
 
 /** An iPhone completes a pending connection even while it is locked and the app is suspended. */
-const waitsOnConnection = ({ system }: Phone, device: Fingerprint): boolean =>
+const canRelyOnConnection = ({ system }: Phone, device: Fingerprint): boolean =>
   system.os === 'ios' && device.connectable;
 
 export function canWatchWithScreenOff(phone: Phone, device: Fingerprint): boolean {
-  return waitsOnConnection(phone, device) || screenOffFilters(needFor(device), phone.system.os).length > 0;
+  return canRelyOnConnection(phone, device) || screenOffFilters(needFor(device), phone.system.os).length > 0;
 }
 
 export interface WatchListener {
@@ -39,9 +39,9 @@ export function listenFor(
   let stopConnecting: Cancel | null = null;
 
   function steerConnection(): void {
-    const isWanted = waitsOnConnection(phone, device) && !access.blocker();
-    if (isWanted) {
-      stopConnecting ??= links.keep(device.deviceId, { onConnect: () => onSighting([]) });
+    // A device that connects to this phone as it wakes may never advertise, but it does answer.
+    if (device.connectable && !access.blocker()) {
+      stopConnecting ??= links.keep(device.deviceId, { isPatient: true, onConnect: () => onSighting([]) });
     } else {
       stopConnecting?.();
       stopConnecting = null;
@@ -51,7 +51,7 @@ export function listenFor(
   const stopFollowingAccess = access.onChange(steerConnection);
 
   return {
-    deafness: () => (stopConnecting ? null : claim.deafness()),
+    deafness: () => (stopConnecting && canRelyOnConnection(phone, device) ? null : claim.deafness()),
     review(now) {
       const { deviceId, candidates } = matcher.review(now);
       const ids = deviceId ? [deviceId] : candidates.map((candidate) => candidate.deviceId);

@@ -61,6 +61,17 @@ export function createWatchService(core: Core, saved: SavedDevicesService): Watc
     notify(() => notifications.schedule(note, expiresAt - clock.now() + BACKUP_DELAY_MS));
   }
 
+  /** Puts the result, if there is one, in the place of the scheduled note. */
+  async function postResult(device: SavedDevice, job: WatchJob, isLookAlike: boolean): Promise<void> {
+    await notifications.cancel(NOTE_ID);
+    if (job.state === 'cancelled' || !access.mayNotify()) return;
+    const result =
+      job.state === 'detected'
+        ? { ...detectedResult(device.nickname, isLookAlike), route: ROUTES.radarFor(device.id) }
+        : { ...expiredResult(device.nickname, job), route: ROUTES.checklistFor(device.id) };
+    await notifications.show({ id: NOTE_ID, ...result });
+  }
+
   function finish(state: WatchJob['state'], lookAlikeIds: string[] = []): void {
     const running = store.getState().job;
     if (!run || !running) return;
@@ -71,19 +82,9 @@ export function createWatchService(core: Core, saved: SavedDevicesService): Watc
     store.setState({ ...NO_WATCH, job, lookAlikeIds });
     if (saved.byId(device.id)) put(job);
     if (state === 'detected') phone.vibrator.buzz('alert');
-    const result =
-      state === 'detected'
-        ? { ...detectedResult(device.nickname, lookAlikeIds.length > 0), route: ROUTES.radarFor(device.id) }
-        : { ...expiredResult(device.nickname, job), route: ROUTES.checklistFor(device.id) };
-    notify(async () => {
-      // The wake lock goes last, so that the phone cannot sleep before the result is out.
-      try {
-        await notifications.cancel(NOTE_ID);
-        if (state !== 'cancelled' && access.mayNotify()) await notifications.show({ id: NOTE_ID, ...result });
-      } finally {
-        held.forEach((cancel) => cancel());
-      }
-    });
+    // The wake lock goes last, so that the phone cannot sleep before the result is out.
+    const release = (): void => held.forEach((cancel) => cancel());
+    notify(() => postResult(device, job, lookAlikeIds.length > 0).finally(release));
   }
 
   function tick(): void {
@@ -187,10 +188,13 @@ export function createWatchService(core: Core, saved: SavedDevicesService): Watc
           expiresAt: job.expiresAt - setBackMs,
         });
       }
-      // The system has shown the scheduled result already.
       const expired: WatchJob = { ...job, state: 'expired' };
       put(expired);
       store.setState({ job: expired });
+      // On screen the app shows the result itself, and the scheduled note must not come late on top of it.
+      notify(() =>
+        phone.screen.isVisible() ? notifications.cancel(NOTE_ID) : postResult(device, expired, false),
+      );
     },
   };
 }

@@ -1,0 +1,50 @@
+import { HOUR, MINUTE, SECOND, startRig } from '../support/rig';
+
+const rewardsOf = (rig) => rig.app.rewards.store.getState();
+
+async function watched(reward) {
+  const rig = await startRig();
+  rig.only();
+  rig.app.rewards.watchVideo(reward);
+  await rig.pass(5 * SECOND, 100);
+  return rig;
+}
+
+test.each([
+  ['adFreeUntil', 'adFree', 10 * MINUTE],
+  ['toolsUnlockedUntil', 'toolsUnlocked', 24 * HOUR],
+])('%s ends on time, also across a relaunch', async (reward, flag, lengthMs) => {
+  const rig = await watched(reward);
+  rig.set({ clockShiftMs: lengthMs - 2 * SECOND });
+  await rig.relaunch();
+  await rig.pass(SECOND);
+  expect(rewardsOf(rig)[flag]).toBe(true);
+  await rig.pass(SECOND);
+  expect(rewardsOf(rig)).toMatchObject({ [flag]: false, banner: expect.any(String) });
+});
+
+test('setting the clock back does not stretch a reward', async () => {
+  const rig = await watched('adFreeUntil');
+  rig.set({ clockShiftMs: -100 * HOUR });
+  await rig.relaunch();
+  await rig.pass(10 * MINUTE);
+  expect(rewardsOf(rig).adFree).toBe(false);
+});
+
+test.each([
+  ['closed early', (rig) => rig.app.rewards.closeVideo()],
+  ['left for the lock screen', (rig) => rig.set({ locked: true })],
+])('a video that is %s grants nothing', async (_, leave) => {
+  const rig = await startRig();
+  rig.app.rewards.watchVideo('adFreeUntil');
+  await rig.pass(4 * SECOND);
+  leave(rig);
+  await rig.pass(5 * SECOND);
+  expect(rewardsOf(rig)).toMatchObject({ adFree: false, video: null });
+});
+
+test('offline there is no video and no banner', async () => {
+  const rig = await startRig({ switches: { online: false } });
+  await rig.app.rewards.watchVideo('adFreeUntil');
+  expect(rewardsOf(rig)).toMatchObject({ adFree: false, video: null, banner: null });
+});
