@@ -1,7 +1,6 @@
 const moduleNameMapper = {
   '\\.css$': '<rootDir>/tests/support/empty.ts',
   '^@/(.*)$': '<rootDir>/$1',
-  '^expo-sqlite$': '<rootDir>/tests/support/sqlite.ts',
 };
 
 const untranspiledPackages = [
@@ -35,6 +34,7 @@ module.exports = {
       displayName: 'native',
       preset: 'jest-expo',
       testMatch: ['<rootDir>/tests/screens/**/*.test.tsx', '<rootDir>/tests/adapters/**/*.test.ts'],
+      setupFiles: ['<rootDir>/tests/screens/setup.ts'],
       resolver: 'react-native-worklets/jest/resolver.js',
       transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns,

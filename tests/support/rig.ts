@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers';
+
 import { startApp } from '@/lib/services/app';
 import { PROFILES } from '@/lib/simulator/profiles';
 import { deviceIdOn } from '@/lib/simulator/reception';
@@ -11,7 +13,7 @@ export const HOUR = 60 * MINUTE;
 export const PHONES = ['android10', 'android14', 'ios'];
 export const EVERYTHING = { includes: () => true, compare: (a, b) => b.rssi - a.rssi };
 
-/** Lets every pending promise settle. */
+/** Lets every pending promise settle, also where a screen test has faked the timers. */
 const settle = () => new Promise((resolve) => setImmediate(resolve));
 
 /** A simulated phone with real SQL, on which the app can be launched, killed and launched again. */

@@ -1,4 +1,4 @@
-// Stands in for expo-sqlite, over sql.js, so that tests run real SQL.
+// Stands in for expo-sqlite's database, over sql.js, so that tests run real SQL.
 import initSqlJs from 'sql.js';
 
 let engine;
@@ -42,5 +42,3 @@ export function asSqlFile(db, guard = (_sql) => {}) {
     closeAsync: async () => {},
   };
 }
-
-export const openDatabaseAsync = async () => asSqlFile(await newSqlDatabase());
