@@ -132,6 +132,18 @@ test('a search goes on in a bar above the tabs, and can be walked with the keys'
   await expect(phone.button('Found it!')).toBeVisible();
 });
 
+test('a link to a saved device starts one search, from a cold start', async ({ phone }) => {
+  await phone.onboard();
+  await phone.save('Pocket Buds', 'Gym buds');
+  await phone.button('Notify me').click();
+  await phone.text('Gym buds is nearby').waitFor();
+  const route = await phone.page.evaluate(() => demo.simulation.handset.store.getState().notes[0].route);
+  await phone.open(route.slice(1));
+  await phone.button('Found it!').click();
+  await phone.button('Done').click();
+  await expect(phone.text('Earbuds · Found just now')).toBeVisible();
+});
+
 test('a second tab says why it cannot open, and a bad link lands somewhere useful', async ({
   phone,
   context,

@@ -24,7 +24,7 @@ const Entry = memo(function Entry({
 }): ReactNode {
   return (
     <View role="listitem">
-      <Text variant="code" numberOfLines={1} className="text-xs text-muted-foreground">
+      <Text variant="code" className="text-xs text-muted-foreground">
         {`${lightFormat(at, 'HH:mm:ss.SSS')} ${kind} ${attributeName(charUuid) ?? shortUuid(charUuid)}`}
       </Text>
       <Text variant="code" selectable>

@@ -73,13 +73,15 @@ export function LivePulse(): ReactNode {
         <Text variant="muted" style={STEADY_DIGITS}>
           {detailOf(pulse, rr)}
         </Text>
+      </Card>
+      {session && <Figures session={session} now={now} />}
+      <Card>
         <Chart
           label="Heart rate over the last two minutes"
           points={points}
           formatOffset={formatSecondsBack}
         />
       </Card>
-      {session && <Figures session={session} now={now} />}
     </>
   );
 }

@@ -27,14 +27,14 @@ function JobBar({ icon, title, status, route }: JobBarProps): ReactNode {
   return (
     <Pressable
       role="button"
-      className="min-h-11 flex-row items-center gap-2 rounded-lg bg-primary px-3 active:opacity-80"
+      className="min-h-11 flex-row items-center gap-2 rounded-lg border border-accent/40 bg-accent-surface px-3 active:opacity-80"
       onPress={() => router.navigate(route)}
     >
-      <Icon of={icon} color="on-primary" size={18} />
-      <Text variant="label" numberOfLines={1} className="flex-1 text-left text-on-primary">
+      <Icon of={icon} color="accent" size={18} />
+      <Text variant="label" numberOfLines={1} className="flex-1 text-left">
         {title}
       </Text>
-      <Text variant="small" numberOfLines={1} style={STEADY_DIGITS} className="max-w-[55%] text-on-primary">
+      <Text variant="small" numberOfLines={1} style={STEADY_DIGITS} className="max-w-[55%]">
         {status}
       </Text>
     </Pressable>

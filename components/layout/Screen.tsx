@@ -61,7 +61,7 @@ export function Screen({
         ) : (
           children
         )}
-        {footer ? <View className="gap-2 px-4 pb-3 pt-1">{footer}</View> : null}
+        {footer ? <View className="gap-2 px-4 pb-3 pt-2">{footer}</View> : null}
       </KeyboardAvoidingView>
     </View>
   );

@@ -65,7 +65,7 @@ export function PickScreen(): ReactNode {
         </>
       }
     >
-      <View className="gap-2 px-4 pt-3">
+      <View className="px-4 pb-1 pt-3">
         <Field
           compact
           label="Filter by name, maker or id"
@@ -78,10 +78,10 @@ export function PickScreen(): ReactNode {
         list={list}
         header={
           hearsAny ? (
-            <Text variant="muted">
-              Tap yours to search for it. If you have it at hand, open its case or switch it on: its row is
-              marked New.
-            </Text>
+            <Text
+              variant="muted"
+              className="text-xs"
+            >{`${FINDING_RULE} Open its case or switch it on, and its row is marked New.`}</Text>
           ) : undefined
         }
         empty={
@@ -96,16 +96,13 @@ export function PickScreen(): ReactNode {
           )
         }
         footer={
-          <>
-            {hiddenIds.length > 0 && (
-              <Button
-                label={`Show ${hiddenIds.length} hidden`}
-                variant="ghost"
-                onPress={() => setHiddenIds([])}
-              />
-            )}
-            {hearsAny && <Text variant="muted">{FINDING_RULE}</Text>}
-          </>
+          hiddenIds.length > 0 ? (
+            <Button
+              label={`Show ${hiddenIds.length} hidden`}
+              variant="ghost"
+              onPress={() => setHiddenIds([])}
+            />
+          ) : undefined
         }
         renderRow={(row) => {
           const nickname = nicknames.get(row.device.deviceId);

@@ -54,19 +54,23 @@ export function Footnote(): ReactNode {
   const { screenMustStayOn } = useStore(useApp().keepAlive.store);
   const hint = useSearch(hintFor);
   const isAboutRinging = useSearch(({ ringing }) => ringing.state !== 'idle');
-  const standInId = useSearch(({ match }) => (match.by === 'address' ? null : match.deviceId));
-  if (standInId !== null && !isAboutRinging) return <MatchNote deviceId={standInId} />;
+  const standInId = useSearch(({ match, signal }) =>
+    signal.state === 'live' && match.by !== 'address' ? match.deviceId : null,
+  );
   return (
-    <View className="min-h-11 justify-center">
-      <Text
-        variant={isAboutRinging ? 'small' : 'muted'}
-        aria-live={isAboutRinging ? 'polite' : 'off'}
-        className="text-center"
-      >
-        {screenMustStayOn && !isAboutRinging
-          ? 'Keep the screen on: this phone cannot search with it off.'
-          : hint}
-      </Text>
-    </View>
+    <>
+      {standInId !== null && <MatchNote deviceId={standInId} />}
+      <View className="min-h-10 justify-center">
+        <Text
+          variant={isAboutRinging ? 'small' : 'muted'}
+          aria-live={isAboutRinging ? 'polite' : 'off'}
+          className="text-center"
+        >
+          {screenMustStayOn && !isAboutRinging
+            ? 'Keep the screen on: this phone cannot search with it off.'
+            : hint}
+        </Text>
+      </View>
+    </>
   );
 }

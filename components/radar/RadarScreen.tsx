@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { ScrollView } from 'react-native';
 
@@ -62,20 +62,23 @@ function RunningSearch({ active }: { active: ActiveSearch }): ReactNode {
 }
 
 export function RadarScreen(): ReactNode {
-  const { search } = useApp();
+  const { search, saved } = useApp();
   const requestedId = useParam('saved');
-  const requested = useSavedDevice('id', requestedId);
+  const isRequestKnown = useSavedDevice('id', requestedId) !== undefined;
+  const navigation = useNavigation<{ setParams(params: { saved: undefined }): void }>();
   const active = useSearch((state) => state.active);
   const ended = useSearch((state) => state.ended);
 
+  // The request is used up at once, so that it starts one search however often the screen is drawn.
   useEffect(() => {
-    if (!requested) return;
-    search.start(requested, requested.nickname);
-    router.setParams({ saved: undefined });
-  }, [requested, search]);
+    const device = saved.byId(requestedId ?? '');
+    if (!device) return;
+    search.start(device, device.nickname);
+    navigation.setParams({ saved: undefined });
+  }, [requestedId, saved, search, navigation]);
 
-  if (requested) return null;
   if (requestedId !== undefined) {
+    if (isRequestKnown) return null;
     return (
       <DeadEnd
         screen="Radar"

@@ -5,7 +5,9 @@ import { LineChart } from 'react-native-chart-kit/v2';
 import { useTheme } from '@/lib/theme/colors';
 import type { ChartPoint } from '@/types/common';
 
-const HEIGHT = 160;
+import { Text } from './Text';
+
+const HEIGHT = 140;
 /** The axis moves in steps of this size, so that it does not twitch with every reading. */
 const AXIS_STEP = 10;
 
@@ -25,11 +27,11 @@ export function Chart({ label, points, formatOffset }: Props): ReactNode {
     <View
       role="img"
       aria-label={label}
-      style={{ height: HEIGHT }}
+      style={{ paddingTop: HEIGHT }}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {width > 0 && values.length > 0 && (
-        <View aria-hidden className="absolute">
+        <View aria-hidden className="absolute top-0">
           <LineChart
             data={points}
             xKey="offsetMs"
@@ -40,8 +42,8 @@ export function Chart({ label, points, formatOffset }: Props): ReactNode {
             showDots={false}
             showHorizontalGridLines
             legend={false}
-            labelMinGap={32}
-            formatXLabel={(offsetMs) => formatOffset(Number(offsetMs))}
+            labelStrategy="hide"
+            axisLabelAnimation={false}
             formatYLabel={(value) => String(Math.round(value)).replace('-', '−')}
             theme={{
               background: colors.card,
@@ -55,6 +57,13 @@ export function Chart({ label, points, formatOffset }: Props): ReactNode {
           />
         </View>
       )}
+      <View className="flex-row justify-between pl-8">
+        {[points[0], points.at(-1)].map((point, end) => (
+          <Text key={end} variant="muted" className="text-xs">
+            {point && formatOffset(point.offsetMs)}
+          </Text>
+        ))}
+      </View>
     </View>
   );
 }
