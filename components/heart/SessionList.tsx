@@ -33,6 +33,7 @@ function SessionRow({ id, startedAt, endedAt, avg }: HrSession): ReactNode {
   return (
     <Pressable
       role="button"
+      testID="past-session"
       className="items-start rounded-lg border border-border bg-card p-3 active:opacity-60"
       onPress={() => router.navigate(ROUTES.heartSession(id))}
     >

@@ -31,6 +31,9 @@ async function openSqlFile(): Promise<SqlFile> {
   throw new Error('The demo is open in another tab. Close that tab, then reload this one.');
 }
 
+// Lets the benchmarks fill the database.
+Object.assign(globalThis, { demoStorage: expoStorage });
+
 export function createHardware(): Hardware {
   const { ble, phone } = demo.simulation.launch();
   return { ble, phone: { ...phone, sound: audible(phone.sound) }, storage: { ...expoStorage, openSqlFile } };
