@@ -1,14 +1,16 @@
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, type ReactNode, memo, useDeferredValue, useState } from 'react';
+import { View, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import { DeafnessNotice } from '@/components/access/DeafnessNotice';
-import { List } from '@/components/ui/List';
+import { LIST_GAP, List } from '@/components/ui/List';
 import type { DeviceList } from '@/lib/services/deviceList';
 import type { DeviceRow } from '@/lib/stores/deviceList';
 
 interface Props {
   list: DeviceList;
+  /** At the usual text size. Rows of one known height spare the list from measuring them at each reorder. */
+  rowHeight: number;
   renderRow(row: DeviceRow): ReactElement;
   header?: ReactElement;
   footer?: ReactElement;
@@ -17,10 +19,12 @@ interface Props {
 
 const keyOf = ({ device }: DeviceRow): string => device.deviceId;
 
-/** Nearby devices, held still under a finger or a pointer. */
-export function LiveList({ list, renderRow, header, footer, empty }: Props): ReactNode {
-  const rows = useStore(list.store, (state) => state.rows);
+const Rows = memo(function Rows(props: Props & { rows: DeviceRow[] }): ReactNode {
+  const { list, rows, renderRow, header, footer, empty } = props;
   const deafness = useStore(list.store, (state) => state.deafness);
+  const height = Math.round(props.rowHeight * Math.max(1, useWindowDimensions().fontScale));
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const step = height + LIST_GAP;
   const hold = (): void => list.setTouched(true);
   const letGo = (): void => list.setTouched(false);
   return (
@@ -35,18 +39,30 @@ export function LiveList({ list, renderRow, header, footer, empty }: Props): Rea
       <List
         data={rows}
         keyExtractor={keyOf}
-        renderItem={({ item }) => renderRow(item)}
+        renderItem={({ item }) => (
+          <View className="web:[contain:strict]" style={{ height }}>
+            {renderRow(item)}
+          </View>
+        )}
+        getItemLayout={(_, index) => ({ index, length: step, offset: headerHeight + index * step })}
+        windowSize={2}
         onScrollBeginDrag={hold}
         onScrollEndDrag={letGo}
         ListHeaderComponent={
-          <>
+          <View className="gap-3" onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
             <DeafnessNotice reason={deafness} />
             {header}
-          </>
+          </View>
         }
         ListFooterComponent={footer}
         ListEmptyComponent={deafness ? null : empty}
       />
     </View>
   );
+});
+
+/** Nearby devices, held still under a finger. New rows are drawn in slices, so that taps never wait for them. */
+export function LiveList(props: Props): ReactNode {
+  const rows = useDeferredValue(useStore(props.list.store, (state) => state.rows));
+  return <Rows {...props} rows={rows} />;
 }

@@ -27,15 +27,17 @@ interface Props {
   onHide(device: NearbyDevice): void;
 }
 
+export const PICK_ROW_HEIGHT = 68;
+
 export const PickRow = memo(function PickRow(props: Props): ReactNode {
   const { device, title, clues, isSaved, resembles, justAppeared } = props;
   return (
     <View
-      className={`flex-row items-center rounded-lg border bg-card pr-1 ${justAppeared ? 'border-accent' : 'border-border'}`}
+      className={`flex-1 flex-row items-center rounded-lg border bg-card pr-1 ${justAppeared ? 'border-accent' : 'border-border'}`}
     >
       <Pressable
         role="button"
-        className="min-h-16 flex-1 flex-row items-center gap-2.5 py-2 pl-2.5 active:opacity-60"
+        className="flex-1 flex-row items-center gap-2.5 self-stretch pl-2.5 active:opacity-60"
         onPress={() => props.onPick(device)}
       >
         <RowSignal bars={props.bars} secondsAgo={props.secondsAgo} />

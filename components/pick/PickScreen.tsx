@@ -22,7 +22,7 @@ import { FINDING_RULE } from '@/lib/wording/signal';
 import type { NearbyDevice } from '@/types/listening';
 
 import { LiveList } from './LiveList';
-import { PickRow } from './PickRow';
+import { PICK_ROW_HEIGHT, PickRow } from './PickRow';
 import { barsOf } from './RowSignal';
 
 export function PickScreen(): ReactNode {
@@ -76,6 +76,7 @@ export function PickScreen(): ReactNode {
       </View>
       <LiveList
         list={list}
+        rowHeight={PICK_ROW_HEIGHT}
         header={
           hearsAny ? (
             <Text

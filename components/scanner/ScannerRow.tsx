@@ -27,7 +27,7 @@ const RowFacts = memo(function RowFacts({
       <Text variant="code" numberOfLines={1} className="text-left text-xs text-muted-foreground">
         {deviceId}
       </Text>
-      <View className="flex-row flex-wrap gap-1">
+      <View className="flex-row gap-1">
         {manufacturerId !== null && <Badge label={companyLabel(manufacturerId)} />}
         <Badge
           label={connectable ? 'Connectable' : 'Not connectable'}
@@ -47,6 +47,8 @@ interface Props extends Facts {
   secondsAgo: number;
 }
 
+export const SCANNER_ROW_HEIGHT = 88;
+
 export const ScannerRow = memo(function ScannerRow({
   name,
   rssi,
@@ -57,7 +59,7 @@ export const ScannerRow = memo(function ScannerRow({
   return (
     <Pressable
       role="button"
-      className="flex-row items-center gap-2.5 rounded-lg border border-border bg-card p-2.5 active:opacity-60"
+      className="flex-1 flex-row items-center gap-2.5 rounded-lg border border-border bg-card px-2.5 active:opacity-60"
       onPress={() => router.navigate(ROUTES.detailsFor(facts.deviceId))}
     >
       <RowSignal bars={bars} secondsAgo={secondsAgo} />

@@ -18,7 +18,7 @@ import type { DeviceRow } from '@/lib/stores/deviceList';
 import { hiddenBeaconsNote } from '@/lib/wording/platform';
 
 import { FilterSheet } from './FilterSheet';
-import { ScannerRow } from './ScannerRow';
+import { SCANNER_ROW_HEIGHT, ScannerRow } from './ScannerRow';
 
 const SORT_LABELS = { rssi: 'RSSI', name: 'Name', lastSeen: 'Last seen' };
 
@@ -63,6 +63,7 @@ export function ScannerScreen(): ReactNode {
     >
       <LiveList
         list={list}
+        rowHeight={SCANNER_ROW_HEIGHT}
         renderRow={renderRow}
         header={
           <>

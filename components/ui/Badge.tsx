@@ -12,7 +12,7 @@ const TONES = {
 export function Badge({ label, tone = 'neutral' }: { label: string; tone?: keyof typeof TONES }): ReactNode {
   const [surface, ink] = TONES[tone];
   return (
-    <View className={`max-w-full self-start rounded px-1.5 py-0.5 ${surface}`}>
+    <View className={`max-w-full shrink self-start rounded px-1.5 py-0.5 ${surface}`}>
       <Text variant="label" numberOfLines={1} className={`text-xs ${ink}`}>
         {label}
       </Text>

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
 
-const CONTENT = { flexGrow: 1, gap: 8, padding: 16 };
+export const LIST_GAP = 8;
+const CONTENT = { flexGrow: 1, gap: LIST_GAP, padding: 16 };
 const SECTION = { gap: 12 };
 
 /** A screen's list. It draws little beyond what is in view, and in small batches, so that no frame is long. */
