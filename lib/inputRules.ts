@@ -2,7 +2,7 @@ import { countGraphemes } from 'unicode-segmenter/grapheme';
 
 import type { Checked } from '@/types/common';
 
-export const MAX_NICKNAME_LENGTH = 40;
+const MAX_NICKNAME_LENGTH = 40;
 export const MAX_HR_RANGE = { min: 100, max: 240 };
 
 const INVISIBLE = /^[\s\u00ad\u200b-\u200f\u2060\ufe0f]*$/;

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 
 import { goBack } from './navigation';
 
-export const CONTENT_CLASS = 'grow gap-3 p-4';
+const CONTENT_CLASS = 'grow gap-3 p-4';
 
 interface Props {
   title: string;

@@ -26,7 +26,7 @@ export function FilterSheet({ options, onChange, onClose }: Props): ReactNode {
     <Sheet title="Filters" onClose={onClose}>
       <Field
         label="Name contains"
-        value={options.text}
+        defaultValue={options.text}
         onChangeText={(text) => onChange({ text })}
         autoCapitalize="none"
       />
@@ -53,7 +53,10 @@ export function FilterSheet({ options, onChange, onClose }: Props): ReactNode {
           label="Reset"
           variant="outline"
           className="flex-1"
-          onPress={() => onChange({ ...DEFAULT_SCANNER_OPTIONS, sort: options.sort })}
+          onPress={() => {
+            onChange({ ...DEFAULT_SCANNER_OPTIONS, sort: options.sort });
+            onClose();
+          }}
         />
         <Button label="Done" className="flex-1" onPress={onClose} />
       </View>

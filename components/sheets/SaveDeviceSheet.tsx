@@ -49,7 +49,7 @@ export function SaveDeviceSheet({ device, onSaved, onClose, children }: Props): 
     >
       <Field
         label="Nickname"
-        value={nickname}
+        defaultValue={initial.nickname}
         onChangeText={setNickname}
         onSubmitEditing={save}
         selectTextOnFocus

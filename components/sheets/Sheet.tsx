@@ -22,7 +22,10 @@ interface Props {
   children: ReactNode;
 }
 
-/** A bottom sheet, open for as long as it is rendered. */
+/**
+ * A bottom sheet, open for as long as it is rendered. On a phone its content is drawn one pass late, through
+ * a portal, so a text field in it takes `defaultValue`: a late `value` would fight the keyboard.
+ */
 export function Sheet({ title, hasUnsavedInput, onClose, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const container = use(SheetContainer);

@@ -9,7 +9,7 @@ import type { Packet } from '@/types/ble';
 import type { NearbyDevice } from '@/types/listening';
 import { MINUTE_MS, SECOND_MS } from '@/utils/time';
 
-export const HISTORY_MS = MINUTE_MS;
+const HISTORY_MS = MINUTE_MS;
 const FORGET_AFTER_MS = 2 * MINUTE_MS;
 const SWEEP_EVERY_MS = 5 * SECOND_MS;
 /** Enough for a beacon that takes turns between its frames. */

@@ -2,7 +2,7 @@ import type { Tracker } from '@/lib/protocols/trackers';
 import type { TrackerSighting } from '@/types/records';
 import { HOUR_MS, MINUTE_MS } from '@/utils/time';
 
-export const TRAVELLING_AFTER = { spanMs: 10 * MINUTE_MS, scans: 3 };
+const TRAVELLING_AFTER = { spanMs: 10 * MINUTE_MS, scans: 3 };
 /** After a gap this long, a tag's story starts again. */
 const SAME_JOURNEY_MS = 12 * HOUR_MS;
 const STILL_NEAR_MS = 2 * MINUTE_MS;
