@@ -35,6 +35,7 @@ const Rows = memo(function Rows(props: Props & { rows: DeviceRow[] }): ReactNode
       onTouchCancel={letGo}
       onPointerDown={hold}
       onPointerUp={letGo}
+      onPointerLeave={letGo}
     >
       <List
         data={rows}

@@ -1,5 +1,5 @@
-import { useNavigation } from 'expo-router';
-import { type ReactNode, useEffect } from 'react';
+import { useFocusEffect, useNavigation } from 'expo-router';
+import { type ReactNode, useCallback } from 'react';
 import { ScrollView } from 'react-native';
 
 import { DeadEnd } from '@/components/layout/DeadEnd';
@@ -70,12 +70,15 @@ export function RadarScreen(): ReactNode {
   const ended = useSearch((state) => state.ended);
 
   // The request is used up at once, so that it starts one search however often the screen is drawn.
-  useEffect(() => {
-    const device = saved.byId(requestedId ?? '');
-    if (!device) return;
-    search.start(device, device.nickname);
-    navigation.setParams({ saved: undefined });
-  }, [requestedId, saved, search, navigation]);
+  // On a cold start only a focus effect runs late enough for navigation to take the change.
+  useFocusEffect(
+    useCallback(() => {
+      const device = saved.byId(requestedId ?? '');
+      if (!device) return;
+      search.start(device, device.nickname);
+      navigation.setParams({ saved: undefined });
+    }, [requestedId, saved, search, navigation]),
+  );
 
   if (requestedId !== undefined) {
     if (isRequestKnown) return null;

@@ -105,6 +105,12 @@ test('a notification tapped before launch opens the Radar, searching', async () 
   expect(rig.rows('SELECT outcome FROM search_sessions')).toEqual([{ outcome: 'found' }]);
 });
 
+test('a link that launches the app opens the Radar, searching', async () => {
+  const { press } = await openApp({ url: '/radar?saved=id-1', arrange: saveEarbuds });
+  await press('Found it!');
+  expect(screen.getByText('Found!')).toBeOnTheScreen();
+});
+
 test('with notifications refused, "Notify me" explains before it starts', async () => {
   const { rig, press } = await openApp({ switches: { notifyPermission: 'denied' }, arrange: saveEarbuds });
   rig.only();
