@@ -203,6 +203,7 @@ for (const { name: setup, textScale = 1, ...options } of SETUPS) {
       await button('Scan 60 s').click();
       await phone.skip(95);
       await look('trackers-empty', text('Nothing tracker-like found'));
+      await expect(text('Still near')).toHaveCount(0);
     });
   });
 }

@@ -12,6 +12,7 @@ import { TRACKER_SCAN_MS } from '@/lib/services/trackers/service';
 import type { TrackersState } from '@/lib/stores/trackers';
 import { formatSpan } from '@/utils/time';
 
+const NOTHING_FOUND = 'Nothing tracker-like found';
 const HOW_TO =
   'A tag counts as travelling with you after 3 scans over at least 10 minutes. Scan again in about 5 minutes, and move somewhere else first: from one place, a neighbour’s tag looks the same.';
 
@@ -21,9 +22,7 @@ function titleOf({ scan, sightings }: TrackersState): string {
   if (scan.listenedMs < TRACKER_SCAN_MS) return `Stopped after ${formatSpan(scan.listenedMs)} of listening`;
   const heard = new Set(scan.heardIds);
   const count = sightings.filter(({ deviceId, ignored }) => !ignored && heard.has(deviceId)).length;
-  return count === 0
-    ? 'Nothing tracker-like found'
-    : `${count} tracker-like ${count === 1 ? 'device' : 'devices'} nearby`;
+  return count === 0 ? NOTHING_FOUND : `${count} tracker-like ${count === 1 ? 'device' : 'devices'} nearby`;
 }
 
 export function ScanCard(): ReactNode {
@@ -46,6 +45,9 @@ export function ScanCard(): ReactNode {
     <>
       <BlockerNotice />
       <Card title={titleOf(state)}>
+        {titleOf(state) === NOTHING_FOUND && (
+          <Text variant="small">That does not prove that there is no tracker.</Text>
+        )}
         {permissions.system.os === 'ios' && (
           <Text variant="small">This iPhone cannot see AirTags or other Find My tags.</Text>
         )}
