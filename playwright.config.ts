@@ -11,6 +11,8 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),
+  // The demo runs in real time, so a stalled machine can miss a passing state. A retry is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   use: {
     viewport: { width: 1360, height: 860 },
     launchOptions: BROWSER,
