@@ -144,6 +144,17 @@ test('a link to a saved device starts one search, from a cold start', async ({ p
   await expect(phone.text('Earbuds · Found just now')).toBeVisible();
 });
 
+test('the theme follows the system while the app runs', async ({ phone }) => {
+  await phone.onboard();
+  await phone.searchFor('Pocket Buds');
+  await phone.page.emulateMedia({ colorScheme: 'dark' });
+  await expect(phone.app.getByRole('heading', { name: 'Pocket Buds' })).toHaveCSS(
+    'color',
+    'rgb(250, 250, 250)',
+  );
+  await expect(phone.button('Back').locator('svg')).toHaveCSS('stroke', 'rgb(250, 250, 250)');
+});
+
 test('a second tab says why it cannot open, and a bad link lands somewhere useful', async ({
   phone,
   context,

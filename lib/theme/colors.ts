@@ -1,5 +1,6 @@
 import { vars } from 'nativewind';
-import { useColorScheme } from 'react-native';
+import { Appearance } from 'react-native';
+import { create } from 'zustand';
 
 import tokens from './tokens.json';
 
@@ -25,6 +26,8 @@ function themeOf(scheme: keyof typeof tokens): Theme {
 
 const THEMES = { light: themeOf('light'), dark: themeOf('dark') };
 
-export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
-}
+const systemTheme = (): Theme => (Appearance.getColorScheme() === 'dark' ? THEMES.dark : THEMES.light);
+
+/** One subscription for the whole app: react-native-web's `useColorScheme` misses changes in some components. */
+export const useTheme = create(systemTheme);
+Appearance.addChangeListener(() => useTheme.setState(systemTheme(), true));
