@@ -29,11 +29,12 @@ export function ScanCard(): ReactNode {
   const { trackers, permissions } = useApp();
   const state = useStore(trackers.store);
   const { scan } = state;
+  const title = titleOf(state);
   if (scan?.running) {
     return (
       <>
         <DeafnessNotice reason={scan.deafness} />
-        <Card title={titleOf(state)}>
+        <Card title={title}>
           <Progress label="Scan progress" share={scan.listenedMs / TRACKER_SCAN_MS} />
           <Text variant="muted">Keep the app on screen. The scan waits while it is not.</Text>
           <Button label="Stop" variant="outline" onPress={trackers.stopScan} />
@@ -44,8 +45,8 @@ export function ScanCard(): ReactNode {
   return (
     <>
       <BlockerNotice />
-      <Card title={titleOf(state)}>
-        {titleOf(state) === NOTHING_FOUND && (
+      <Card title={title}>
+        {title === NOTHING_FOUND && (
           <Text variant="small">That does not prove that there is no tracker.</Text>
         )}
         {permissions.system.os === 'ios' && (

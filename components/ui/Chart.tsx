@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 
+import { signed } from '@/lib/protocols/wording';
 import { useTheme } from '@/lib/theme/colors';
 import type { ChartPoint } from '@/types/common';
 
@@ -44,7 +45,7 @@ export function Chart({ label, points, formatOffset }: Props): ReactNode {
             legend={false}
             labelStrategy="hide"
             axisLabelAnimation={false}
-            formatYLabel={(value) => String(Math.round(value)).replace('-', '−')}
+            formatYLabel={(value) => signed(Math.round(value))}
             theme={{
               background: colors.card,
               plotBackground: colors.card,

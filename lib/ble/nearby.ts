@@ -56,7 +56,6 @@ function absorb(entry: Entry, advert: Advert): void {
     const others = entry.beacons.filter(({ type }) => type !== frame.type);
     entry.beacons = [...others, frame].sort((a, b) => a.type.localeCompare(b.type));
   }
-  if (identifyTracker(advert)) entry.tracker = flagTracker(advert);
 }
 
 /** Nearly every packet repeats an earlier one, so each payload is decoded once. */
@@ -67,9 +66,9 @@ function takePayload(entry: Entry, payload: string): void {
     if (entry.decoded.size >= REMEMBERED_PAYLOADS) entry.decoded.clear();
     entry.decoded.set(payload, advert);
     absorb(entry, advert);
-  } else if (identifyTracker(advert)) {
-    entry.tracker = flagTracker(advert);
   }
+  // Also for a remembered payload, since a tag goes back and forth between near its owner and away.
+  if (identifyTracker(advert)) entry.tracker = flagTracker(advert);
   entry.payload = payload;
   entry.advert = advert;
 }

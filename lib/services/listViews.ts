@@ -1,5 +1,6 @@
 import { SERVICE } from '@/lib/protocols/gatt';
 import type { DeviceRow } from '@/lib/stores/deviceList';
+import { UNNAMED } from '@/lib/wording/devices';
 
 import type { ListView } from './deviceList';
 
@@ -51,7 +52,7 @@ function textFilter(
 
 export function pickView(text: string, hiddenIds: string[], nicknames: Map<string, string>): ListView {
   const matchesText = textFilter(text, ({ name, device: { deviceId, identity } }) => [
-    name ?? 'Unnamed',
+    name ?? UNNAMED,
     nicknames.get(deviceId),
     identity.maker,
     identity.label,

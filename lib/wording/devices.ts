@@ -1,3 +1,4 @@
+import { signed } from '@/lib/protocols/wording';
 import type { NearbyDevice } from '@/types/listening';
 import type { DeviceKind } from '@/types/records';
 
@@ -22,4 +23,4 @@ export function shortNameOf({ name, identity, deviceId }: NearbyDevice): string 
   return name ?? `${identity.label ?? UNNAMED} ${idEnd(deviceId)}`;
 }
 
-export const formatDbm = (rssi: number): string => `${String(rssi).replace('-', '−')} dBm`;
+export const formatDbm = (rssi: number): string => `${signed(rssi)} dBm`;

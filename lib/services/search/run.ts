@@ -120,6 +120,7 @@ export function startRun(core: Core, { target, startedAt }: ActiveSearch, owner:
     }),
     clock.every(TICK_MS, tick),
     clock.every(CHECKPOINT_EVERY_MS, owner.checkpoint),
+    // An iPhone may be suspended before the next tick, so its connection is asked for as the screen locks.
     phone.screen.onChange(tick),
   ];
 

@@ -39,7 +39,7 @@ export function startTracking(
   matcher: Matcher,
   listener: Listener,
 ): Tracking {
-  const { clock, phone, scans, access, nearby } = core;
+  const { clock, scans, access, nearby } = core;
   const need: ScanNeed = { kind: 'stream', filters: filtersFor(target) };
   let radar = createRadar();
   let source: { deviceId: string; via: 'adverts' | 'connection' } | null = null;
@@ -125,9 +125,6 @@ export function startTracking(
     claim.update({ ...need, lookAround: isQuiet });
   }
 
-  // An iPhone may be suspended before the next tick, so the connection is asked for as the screen locks.
-  const stopFollowingScreen = phone.screen.onChange(() => steer(clock.now()));
-
   return {
     signal,
     steer,
@@ -136,7 +133,6 @@ export function startTracking(
       steer(clock.now());
     },
     stop() {
-      stopFollowingScreen();
       poller.aimAt(null);
       claim.release();
     },
