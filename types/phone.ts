@@ -10,7 +10,10 @@ export interface PhoneSystem {
 
 /** The phone's time, and one alarm on which the app's Clock builds all its timers. */
 export interface TimeSource {
+  /** The date, which the user can set. */
   wallMs(): number;
+  /** From any origin. It counts sleep, and nobody can set it. */
+  elapsedMs(): number;
   /** Replaces the previous alarm. With the screen off it may ring late, unless Background is held. */
   setAlarm(delayMs: number, ring: () => void): void;
 }

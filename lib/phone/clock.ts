@@ -2,8 +2,10 @@ import type { Cancel } from '@/types/common';
 import type { TimeSource } from '@/types/phone';
 
 export interface Clock {
-  /** The phone's time, except that it never runs backwards while the app lives. */
+  /** For durations and deadlines. It starts from the date at launch, and ignores later changes to that. */
   now(): number;
+  /** For times that are stored or shown as dates. */
+  wall(): number;
   after(delayMs: number, run: () => void): Cancel;
   /** Beats that were missed while the app was suspended are skipped, not made up. */
   every(intervalMs: number, run: () => void): Cancel;
@@ -20,15 +22,9 @@ interface Timer {
 export function createClock(source: TimeSource): Clock {
   const timers = new Set<Timer>();
   let alarmAt = Infinity;
-  let latest = source.wallMs();
-  let setBackMs = 0;
+  const originMs = source.wallMs() - source.elapsedMs();
 
-  function now(): number {
-    const reading = source.wallMs() + setBackMs;
-    if (reading < latest) setBackMs += latest - reading;
-    else latest = reading;
-    return latest;
-  }
+  const now = (): number => Math.round(originMs + source.elapsedMs());
 
   function wakeBy(dueAt: number): void {
     if (dueAt >= alarmAt) return;
@@ -61,11 +57,12 @@ export function createClock(source: TimeSource): Clock {
 
   return {
     now,
+    wall: source.wallMs,
     after: (delayMs, run) => add(delayMs, null, run),
     every: (intervalMs, run) => add(intervalMs, intervalMs, run),
     catchUp() {
       if (now() >= alarmAt) runDueTimers();
-      return latest;
+      return now();
     },
   };
 }

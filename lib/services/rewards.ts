@@ -36,7 +36,7 @@ export function createRewardsService({ clock, phone, settings }: Core, ads: AdsC
   let playing: RewardedVideo | null = null;
   let cancelExpiry: Cancel | undefined;
 
-  const leftMs = (reward: Reward): number => (settings.store.getState()[reward] ?? 0) - clock.now();
+  const leftMs = (reward: Reward): number => (settings.store.getState()[reward] ?? 0) - clock.wall();
 
   function review(): void {
     const adFree = leftMs('adFreeUntil') > 0;
@@ -48,7 +48,7 @@ export function createRewardsService({ clock, phone, settings }: Core, ads: AdsC
   }
 
   const grant = (reward: Reward): Promise<boolean> =>
-    settings.change({ [reward]: clock.now() + REWARD_MS[reward] });
+    settings.change({ [reward]: clock.wall() + REWARD_MS[reward] });
 
   // A clock that was set back between launches must not stretch a reward.
   for (const reward of ['adFreeUntil', 'toolsUnlockedUntil'] as const) {

@@ -15,6 +15,8 @@ export interface HandsetSwitches {
   locationOn: boolean;
   online: boolean;
   locked: boolean;
+  /** A battery saver has stopped the app: it runs no timers and hears nothing. */
+  frozen: boolean;
   scanPermission: Permission;
   notifyPermission: Permission;
   /** How far the phone's clock has been set from the true time. */
@@ -69,6 +71,7 @@ export function createHandset(
     locationOn: true,
     online: true,
     locked: false,
+    frozen: false,
     scanPermission: 'unasked',
     notifyPermission: 'unasked',
     clockShiftMs: 0,

@@ -29,9 +29,11 @@ export function startProcess({ store, profile }: Handset, timeline: Timeline): A
   let alarm: { ring(): void; isDue: boolean; cancel: Cancel } | null = null;
 
   function mayRunTimers(): boolean {
-    const { locked, wakeLockUntil } = store.getState();
+    const { locked, frozen, wakeLockUntil } = store.getState();
     return (
-      isAlive && (!locked || timeline.now() < (profile.system.os === 'ios' ? awakeUntil : wakeLockUntil))
+      isAlive &&
+      !frozen &&
+      (!locked || timeline.now() < (profile.system.os === 'ios' ? awakeUntil : wakeLockUntil))
     );
   }
 
@@ -56,6 +58,7 @@ export function startProcess({ store, profile }: Handset, timeline: Timeline): A
   return {
     time: {
       wallMs: () => timeline.now() + store.getState().clockShiftMs,
+      elapsedMs: timeline.now,
       setAlarm(delayMs, ring) {
         alarm?.cancel();
         const onDue = (): void => {

@@ -46,7 +46,8 @@ export function createSimulatedRadio(parts: RadioParts): SimulatedRadio {
   const lacksLocation = (): boolean => scanNeedsLocation(system) && !store.getState().locationOn;
 
   function isListening({ filters, mode, startedAt }: Scan): boolean {
-    const { locked, notice } = store.getState();
+    const { locked, frozen, notice } = store.getState();
+    if (frozen) return false;
     const ageMs = timeline.now() - startedAt;
     if (radioFault(handset) || lacksLocation() || ageMs > profile.scanDecaysAfterMs) return false;
     if (locked && filters.length === 0) return false;

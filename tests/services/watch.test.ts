@@ -41,9 +41,11 @@ test('a watch that never could listen does not say "Not found"', async () => {
   expect(rig.state().notes[0].title).toBe('Could not listen');
 });
 
-test('a sighting after the clock has passed the deadline is ignored', async () => {
+test('a sighting after the deadline is ignored', async () => {
   const { rig, earbuds } = await watching();
-  rig.set({ clockShiftMs: HOUR });
+  rig.set({ frozen: true });
+  await rig.pass(HOUR, MINUTE);
+  rig.set({ frozen: false });
   rig.world.play(earbuds, [{ atMs: 0, rssi: -50 }]);
   await rig.pass(2 * SECOND);
   expect(states(rig)).toEqual(['expired']);

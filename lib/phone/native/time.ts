@@ -18,6 +18,7 @@ export function createTimeSource({ android }: Pocket): TimeSource {
 
   return {
     wallMs: () => Date.now(),
+    elapsedMs: () => performance.now(),
     setAlarm(delayMs, ring) {
       if (alarm) clearTimeout(alarm.timer);
       const id = ++lastId;
