@@ -66,6 +66,9 @@ export interface HrSession {
   max: number | null;
   min: number | null;
   maxHr: number;
+  /** Time with usable readings, and time without. Together they are the session's length. */
+  recordedMs: number;
+  pausedMs: number;
   /** False until "Save session". */
   saved: boolean;
 }

@@ -68,4 +68,22 @@ export const MIGRATIONS: string[] = [
     ignored INTEGER NOT NULL
   );
   `,
+  `
+  ALTER TABLE hr_sessions ADD COLUMN recordedMs INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE hr_sessions ADD COLUMN pausedMs INTEGER NOT NULL DEFAULT 0;
+  -- A sample stands for the time since the one before it, unless that was over 5 s: a pause.
+  UPDATE hr_sessions SET recordedMs = counted.ms
+  FROM (
+    SELECT sessionId, SUM(CASE WHEN gapMs BETWEEN 0 AND 5000 THEN gapMs ELSE 0 END) AS ms
+    FROM (
+      SELECT sessionId, t - LAG(t, 1, startedAt) OVER (PARTITION BY sessionId ORDER BY t) AS gapMs
+      FROM hr_samples JOIN hr_sessions ON id = sessionId
+    )
+    GROUP BY sessionId
+  ) AS counted
+  WHERE counted.sessionId = id;
+  UPDATE hr_sessions SET pausedMs = MAX(0, COALESCE(
+    endedAt, (SELECT MAX(t) FROM hr_samples WHERE sessionId = id), startedAt
+  ) - startedAt - recordedMs);
+  `,
 ];

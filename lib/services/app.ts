@@ -24,6 +24,7 @@ import { type SearchService, createSearchService } from './search/service';
 import { openSettings } from './settings';
 import { type TrackersService, createTrackersService } from './trackers/service';
 import { type WatchService, createWatchService } from './watch/service';
+import { openWipe } from './wipe';
 
 /** The three things that differ between a phone, the browser and a test. */
 export interface Hardware {
@@ -58,6 +59,7 @@ async function openCore({ ble, phone, storage }: Hardware): Promise<Core> {
   const scans = createScanOwner({ ble, phone, clock, access, nearby });
   const links = createLinks(ble, clock, phone.system.os);
   const keepAlive = createKeepAlive(phone, clock);
+  const wipe = await openWipe({ db, phone, settings, keyValue: storage.keyValue });
   return {
     phone,
     clock,
@@ -69,6 +71,7 @@ async function openCore({ ble, phone, storage }: Hardware): Promise<Core> {
     keepAlive,
     problems,
     settings,
+    wipe,
     newId: storage.newId,
   };
 }
@@ -76,7 +79,7 @@ async function openCore({ ble, phone, storage }: Hardware): Promise<Core> {
 /** Opens what is stored and takes up what was running. Rejects, changing nothing, if storage will not open. */
 export async function startApp(hardware: Hardware): Promise<App> {
   const core = await openCore(hardware);
-  const { access, clock, db, keepAlive, nearby, phone, problems, settings } = core;
+  const { access, clock, db, keepAlive, nearby, phone, problems, settings, wipe } = core;
   const permissions = createPermissionsService(core);
   const saved = createSavedDevicesService(core);
   const search = createSearchService(core, saved);
@@ -93,22 +96,23 @@ export async function startApp(hardware: Hardware): Promise<App> {
 
   const load = (): Promise<unknown> => Promise.all([saved.reload(), heart.restore(), trackers.reload()]);
 
-  async function deleteAllData(): Promise<void> {
-    watch.cancel();
-    trackers.stopScan();
-    rewards.closeVideo();
-    inspector.disconnect();
-    heart.disconnect();
-    await Promise.all([search.stop(), heart.stop()]);
-    await db.wipe();
-    search.store.setState(NO_SEARCH);
-    watch.dismiss();
-    inspector.forgetLogs();
-    nearby.clear();
-    await Promise.all([load(), phone.notifications.cancelAll(), phone.exports.deleteAll()]);
-    // Last, because it returns the app to onboarding, which would hide a failure above.
-    await settings.wipe();
-  }
+  wipe.register({
+    async stop() {
+      watch.cancel();
+      trackers.stopScan();
+      rewards.closeVideo();
+      inspector.disconnect();
+      heart.disconnect();
+      await Promise.all([search.stop(), heart.stop()]);
+    },
+    reset() {
+      search.store.setState(NO_SEARCH);
+      watch.dismiss();
+      inspector.forgetLogs();
+      nearby.clear();
+      void load();
+    },
+  });
 
   if (settings.store.getState().onboarded) access.open();
   void problems.attempt('An unfinished search could not be closed.', closeInterruptedSearches(db));
@@ -130,6 +134,6 @@ export async function startApp(hardware: Hardware): Promise<App> {
     rewards,
     createList: (view) => createDeviceList(core, view),
     onNotificationTap: phone.notifications.onTap,
-    deleteAllData,
+    deleteAllData: wipe.run,
   };
 }

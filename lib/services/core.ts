@@ -9,6 +9,7 @@ import type { Phone } from '@/types/phone';
 import type { KeepAlive } from './keepAlive';
 import type { Problems } from './problems';
 import type { SettingsService } from './settings';
+import type { Wipe } from './wipe';
 
 /** What every job is built from. */
 export interface Core {
@@ -23,4 +24,5 @@ export interface Core {
   keepAlive: KeepAlive;
   problems: Problems;
   settings: SettingsService;
+  wipe: Wipe;
 }

@@ -28,6 +28,16 @@ export interface SimService {
   characteristics: SimCharacteristic[];
 }
 
+/** What the phone's Bluetooth settings know of a device. */
+export interface Pairing {
+  name: string;
+  /** Null when it is the address that the device advertises under, as for a bond over Low Energy. */
+  classicAddress: string | null;
+  category: 'headphones' | 'wearable' | 'car' | 'input' | 'unknown';
+  /** How it connects to this phone while it is on and in range: null if it does not. */
+  link: 'le' | 'audio' | null;
+}
+
 /** A simulated device. Tests and the demo's panel change its fields as time passes. */
 export interface Gadget {
   label: string;
@@ -46,11 +56,16 @@ export interface Gadget {
   /** Connected to the app, which also silences it. */
   connected: boolean;
   ringing: boolean;
+  pairing: Pairing | null;
+  /** Uses extended advertising, which a legacy scan does not hear. */
+  extended: boolean;
+  /** How it fails a phone that connects. */
+  fault: 'hangsUpAtOnce' | 'neverAnswers' | null;
 }
 
 export type GadgetSpec = Pick<Gadget, 'label' | 'address' | 'position' | 'adverts'> & Partial<Gadget>;
 
 export function createGadget(spec: GadgetSpec): Gadget {
-  const usual = { power: -58, intervalMs: 250, services: null };
+  const usual = { power: -58, intervalMs: 250, services: null, pairing: null, extended: false, fault: null };
   return { ...usual, on: true, advertising: true, connected: false, ringing: false, ...spec };
 }

@@ -24,10 +24,13 @@ export async function createRig({
   switches = {},
   onboarded = true,
   sqlBytes,
+  ...world
 } = {}) {
   const sim = createSimulation({
     profile: { ...PROFILES[phone], ...profile },
     seed,
+    signal: 'clean',
+    ...world,
     startMs: Date.UTC(2027, 0, 6, 12),
     switches: onboarded ? { scanPermission: 'granted', notifyPermission: 'granted', ...switches } : switches,
   });

@@ -82,6 +82,8 @@ export function createHeartService(core: Core): HeartService {
       max: null,
       min: null,
       maxHr: settings.store.getState().maxHr,
+      recordedMs: 0,
+      pausedMs: 0,
       saved: false,
     });
     const job = {
