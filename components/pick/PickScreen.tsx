@@ -52,7 +52,6 @@ export function PickScreen(): ReactNode {
       scrolls={false}
       footer={
         <>
-          {' '}
           {listenedLong && (
             <Button
               label="Not listed? Open the Checklist"

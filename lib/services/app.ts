@@ -34,7 +34,7 @@ export interface Hardware {
 }
 
 /** All that screens may use. */
-export interface App extends Pick<Core, 'settings' | 'problems' | 'keepAlive'> {
+export interface App extends Pick<Core, 'settings' | 'problems' | 'keepAlive' | 'wipe'> {
   clock: Clock;
   permissions: PermissionsService;
   saved: SavedDevicesService;
@@ -124,6 +124,7 @@ export async function startApp(hardware: Hardware): Promise<App> {
     settings,
     problems,
     keepAlive,
+    wipe,
     permissions,
     saved,
     search,

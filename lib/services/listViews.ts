@@ -1,6 +1,7 @@
 import { SERVICE } from '@/lib/protocols/gatt';
 import type { DeviceRow } from '@/lib/stores/deviceList';
 import { UNNAMED } from '@/lib/wording/devices';
+import { matchesTyped } from '@/utils/typedFilter';
 
 import type { ListView } from './deviceList';
 
@@ -35,19 +36,12 @@ export const DEFAULT_SCANNER_OPTIONS: ScannerOptions = {
   sort: 'rssi',
 };
 
-/** Case, spaces and separators are ignored, so "jbl tune" finds "JBL_Tune" and "a1b2" finds "A1:B2". */
-const fold = (text: string): string => text.toLowerCase().replace(/[\s:_'’.-]/g, '');
-
 function textFilter(
   typed: string,
   textsOf: (row: DeviceRow) => (string | null | undefined)[],
 ): ListView['includes'] {
-  const words = typed.split(/\s+/).map(fold).filter(Boolean);
-  return (row) => {
-    if (words.length === 0) return true;
-    const haystack = fold(textsOf(row).join('/'));
-    return words.every((word) => haystack.includes(word));
-  };
+  const matches = matchesTyped(typed);
+  return (row) => matches(textsOf(row));
 }
 
 export function pickView(text: string, hiddenIds: string[], nicknames: Map<string, string>): ListView {
