@@ -22,7 +22,10 @@ export interface Database {
 /** Inserts a row or updates it in place. Table and column names come from the code, values are bound. */
 export function upsert(table: string, key: string, row: Record<string, SqlValue>): Statement {
   const columns = Object.keys(row);
-  const updates = columns.map((column) => `${column} = excluded.${column}`);
+  // Setting the key, even to itself, makes SQLite look through every row that refers to it.
+  const updates = columns
+    .filter((column) => column !== key)
+    .map((column) => `${column} = excluded.${column}`);
   return [
     `INSERT INTO ${table} (${columns.join()}) VALUES (${columns.map(() => '?').join()})
      ON CONFLICT (${key}) DO UPDATE SET ${updates.join()}`,
