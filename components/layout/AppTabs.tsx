@@ -1,4 +1,9 @@
-import { BottomTabBar, type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
+import {
+  BottomTabBar,
+  type BottomTabBarButtonProps,
+  type BottomTabBarProps,
+  Tabs,
+} from 'expo-router/js-tabs';
 import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Radar from 'lucide-react-native/icons/radar';
@@ -10,6 +15,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { Icon } from '@/components/ui/Icon';
+import { Pressable } from '@/components/ui/Pressable';
 import { useApp } from '@/lib/hooks/useApp';
 import { useTheme } from '@/lib/theme/colors';
 
@@ -33,6 +39,21 @@ const tabBar = (props: BottomTabBarProps): ReactNode => (
   </View>
 );
 
+const tabBarButton = (props: BottomTabBarButtonProps): ReactNode => (
+  <Pressable
+    role={props.role}
+    aria-label={props['aria-label']}
+    aria-selected={props['aria-selected']}
+    accessibilityShowsLargeContentViewer={props.accessibilityShowsLargeContentViewer}
+    accessibilityLargeContentTitle={props.accessibilityLargeContentTitle}
+    style={props.style}
+    className="active:opacity-70"
+    onPress={props.onPress}
+  >
+    {props.children}
+  </Pressable>
+);
+
 export function AppTabs(): ReactNode {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
@@ -42,6 +63,7 @@ export function AppTabs(): ReactNode {
       tabBar={tabBar}
       screenOptions={{
         headerShown: false,
+        tabBarButton,
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors['muted-foreground'],
         tabBarLabelPosition: 'below-icon',

@@ -1,12 +1,13 @@
 import { cva } from 'class-variance-authority';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps } from 'react-native';
+import type { PressableProps } from 'react-native';
 
 import type { ColorName } from '@/lib/theme/colors';
 import { cn } from '@/utils/cn';
 
 import { Icon } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 const buttonStyles = cva('flex-row items-center justify-center gap-2 rounded-lg py-2 active:opacity-70', {
@@ -61,15 +62,17 @@ interface IconButtonProps {
   icon: LucideIcon;
   color?: ColorName;
   disabled?: boolean;
+  repeats?: boolean;
   onPress(): void;
 }
 
-export function IconButton({ label, icon, color, disabled, onPress }: IconButtonProps): ReactNode {
+export function IconButton({ label, icon, color, disabled, repeats, onPress }: IconButtonProps): ReactNode {
   return (
     <Pressable
       role="button"
       aria-label={label}
       disabled={disabled}
+      repeats={repeats}
       className={cn(
         'h-11 w-11 items-center justify-center rounded-lg active:bg-muted',
         disabled && 'opacity-40',

@@ -1,6 +1,8 @@
+import * as RadioGroup from '@rn-primitives/radio-group';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 interface Props<T extends string> {
@@ -24,23 +26,26 @@ export function Choices<T extends string>({
   return (
     <View className="gap-1.5">
       {!hideLabel && <Text variant="label">{label}</Text>}
-      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+      <RadioGroup.Root
+        value={value}
+        onValueChange={(chosen) => onChange(chosen as T)}
+        aria-label={label}
+        className="flex-row flex-wrap gap-2"
+      >
         {options.map((option) => (
-          <Pressable
-            key={option}
-            role="radio"
-            aria-checked={option === value}
-            onPress={() => onChange(option)}
-            className={`min-h-11 min-w-11 grow items-center justify-center rounded-lg border px-2.5 active:opacity-70 ${
-              option === value ? 'border-primary bg-primary' : 'border-border bg-card'
-            }`}
-          >
-            <Text variant="label" className={option === value ? 'text-on-primary' : undefined}>
-              {labels?.[option] ?? option}
-            </Text>
-          </Pressable>
+          <RadioGroup.Item key={option} value={option} asChild>
+            <Pressable
+              className={`min-h-11 min-w-11 grow items-center justify-center rounded-lg border px-2.5 active:opacity-70 ${
+                option === value ? 'border-primary bg-primary' : 'border-border bg-card'
+              }`}
+            >
+              <Text variant="label" className={option === value ? 'text-on-primary' : undefined}>
+                {labels?.[option] ?? option}
+              </Text>
+            </Pressable>
+          </RadioGroup.Item>
         ))}
-      </View>
+      </RadioGroup.Root>
     </View>
   );
 }

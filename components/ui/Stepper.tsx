@@ -23,6 +23,7 @@ export function Stepper({ label, value, min, max, step, format, onChange }: Prop
       <IconButton
         label={`Lower ${label}`}
         icon={Minus}
+        repeats
         disabled={value <= min}
         onPress={() => onChange(Math.max(min, value - step))}
       />
@@ -32,6 +33,7 @@ export function Stepper({ label, value, min, max, step, format, onChange }: Prop
       <IconButton
         label={`Raise ${label}`}
         icon={Plus}
+        repeats
         disabled={value >= max}
         onPress={() => onChange(Math.min(max, value + step))}
       />
