@@ -27,23 +27,35 @@ export const START: Point = { x: 3.6, y: 3.4 };
 const WALL_LOSS_DB = 4;
 /** Loss for each tenfold distance; 20 dB in free space, more among furniture. */
 const DECADE_LOSS_DB = 24;
-const NEAREST_M = 0.3;
+
+/** Each lies where one coordinate equals `at`, and reaches `from` and `to` along the other. */
+const WALLS = [
+  ...[0, 5, 7, FLAT_SIZE.width].map((at) => ({ across: 'x', at, from: 0, to: FLAT_SIZE.height }) as const),
+  ...[0, FLAT_SIZE.height].map((at) => ({ across: 'y', at, from: 0, to: FLAT_SIZE.width }) as const),
+  { across: 'y', at: 5, from: 0, to: 5 },
+  { across: 'y', at: 4.5, from: 7, to: FLAT_SIZE.width },
+] as const;
 
 export const distanceBetween = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.y - b.y);
 
+export const bearingTo = (from: Point, to: Point): number => Math.atan2(to.y - from.y, to.x - from.x);
+
+export const stepFrom = ({ x, y }: Point, headingRad: number, lengthM: number): Point => ({
+  x: x + Math.cos(headingRad) * lengthM,
+  y: y + Math.sin(headingRad) * lengthM,
+});
+
 function wallsBetween(a: Point, b: Point): number {
-  const crosses = (from: number, to: number, line: number): boolean => from < line !== to < line;
-  const crossesAcross = (y: number, fromX: number, toX: number): boolean => {
-    if (!crosses(a.y, b.y, y)) return false;
-    const x = a.x + ((y - a.y) / (b.y - a.y)) * (b.x - a.x);
-    return x >= fromX && x <= toX;
-  };
-  const upright = [0, 5, 7, FLAT_SIZE.width].filter((x) => crosses(a.x, b.x, x)).length;
-  return upright + Number(crossesAcross(5, 0, 5)) + Number(crossesAcross(4.5, 7, FLAT_SIZE.width));
+  return WALLS.filter(({ across, at, from, to }) => {
+    if (a[across] < at === b[across] < at) return false;
+    const along = across === 'x' ? 'y' : 'x';
+    const crossing = a[along] + ((at - a[across]) / (b[across] - a[across])) * (b[along] - a[along]);
+    return crossing >= from && crossing <= to;
+  }).length;
 }
 
 /** How much weaker a signal is than at one metre with nothing in the way. */
-export function lossBetween(a: Point, b: Point): number {
-  const distance = Math.max(NEAREST_M, distanceBetween(a, b));
+export function lossBetween(a: Point, b: Point, nearestM: number): number {
+  const distance = Math.max(nearestM, distanceBetween(a, b));
   return DECADE_LOSS_DB * Math.log10(distance) + WALL_LOSS_DB * wallsBetween(a, b);
 }

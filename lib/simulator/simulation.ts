@@ -7,7 +7,9 @@ import { startProcess } from './process';
 import type { Profile } from './profiles';
 import { type SimulatedRadio, createSimulatedRadio } from './radio';
 import { type Random, createRandom } from './random';
+import { type Receiver, createCleanSignal, createRealSignal } from './signal';
 import { type Timeline, createTimeline } from './timeline';
+import { createWalker } from './walker';
 import { type World, createWorld } from './world';
 
 interface Launch {
@@ -32,12 +34,25 @@ interface SimulationOptions {
   seed: number;
   startMs: number;
   switches?: Partial<HandsetSwitches>;
+  /** `clean` has only a little noise, for tests of exact formulas. */
+  signal?: 'real' | 'clean';
 }
 
-export function createSimulation({ profile, seed, startMs, switches = {} }: SimulationOptions): Simulation {
+/** Half of the recorded Android phones step through the channels: here, those of even seeds. */
+const receiverOf = ({ system }: Profile, seed: number): Receiver =>
+  system.os === 'android' && seed % 2 === 0 ? 'stepping' : 'hopping';
+
+export function createSimulation(options: SimulationOptions): Simulation {
+  const { profile, seed, startMs, switches = {}, signal = 'real' } = options;
   const timeline = createTimeline(startMs);
   const random = createRandom(seed);
-  const world = createWorld(timeline, random);
+  // With a generator of its own, reading the accelerometer changes no packet.
+  const walker = createWalker(timeline, createRandom(seed));
+  const model =
+    signal === 'clean'
+      ? createCleanSignal(random)
+      : createRealSignal({ timeline, random, walker, receiver: receiverOf(profile, seed) });
+  const world = createWorld({ timeline, random, walker, signal: model });
   const household = createHousehold();
   const handset = createHandset(profile, timeline, switches);
   Object.values(household).forEach(world.add);

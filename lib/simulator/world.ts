@@ -2,16 +2,17 @@ import type { AdvertFields } from '@/lib/protocols/advert';
 import type { Cancel } from '@/types/common';
 import { createListeners } from '@/utils/listeners';
 
-import { type Point, START, distanceBetween, lossBetween } from './flat';
+import { lossBetween } from './flat';
 import type { Gadget } from './gadget';
 import { randomAddress } from './gadgets/crowd';
 import type { Random } from './random';
+import type { SignalModel } from './signal';
 import type { Timeline } from './timeline';
+import type { Walker } from './walker';
 
-const WALKING_M_PER_MS = 1.1 / 1000;
 const HEARING_LIMIT_DBM = -97;
-const NOISE_DB = 2;
-const PACKET_LOSS = 0.1;
+/** A receiver reports nothing stronger than this. */
+const SATURATION_DBM = -20;
 /** Advertisers add a random delay, so that two of them do not collide for ever. */
 const MAX_ADVERT_DELAY_MS = 10;
 
@@ -22,12 +23,9 @@ export interface Transmission {
 }
 
 /** The flat, the devices in it, and the person who carries the phone. */
-export interface World {
+export interface World extends Walker {
   gadgets: Set<Gadget>;
   add(gadget: Gadget): Cancel;
-  position(): Point;
-  walkTo(destination: Point): void;
-  standAt(position: Point): void;
   /** Without noise; null when the device is off or out of range. */
   signalOf(gadget: Gadget): number | null;
   /** One noisy reading. */
@@ -38,25 +36,25 @@ export interface World {
   onTransmission(listener: (transmission: Transmission) => void): Cancel;
 }
 
-export function createWorld(timeline: Timeline, random: Random): World {
+interface WorldParts {
+  timeline: Timeline;
+  random: Random;
+  walker: Walker;
+  signal: SignalModel;
+}
+
+export function createWorld({ timeline, random, walker, signal }: WorldParts): World {
   const gadgets = new Set<Gadget>();
   const transmissions = createListeners<Transmission>();
-  let walk = { from: START, to: START, startedAt: 0 };
-
-  function position(): Point {
-    const { from, to, startedAt } = walk;
-    const done = ((timeline.now() - startedAt) * WALKING_M_PER_MS) / distanceBetween(from, to);
-    return done < 1 ? { x: from.x + (to.x - from.x) * done, y: from.y + (to.y - from.y) * done } : to;
-  }
 
   function signalOf(gadget: Gadget): number | null {
-    const rssi = gadget.power - lossBetween(position(), gadget.position);
+    const rssi = gadget.power - lossBetween(walker.position(), gadget.position, signal.nearestM);
     return gadget.on && rssi >= HEARING_LIMIT_DBM ? rssi : null;
   }
 
   function measure(gadget: Gadget): number | null {
     const rssi = signalOf(gadget);
-    return rssi === null ? null : Math.round(rssi + random.noise() * NOISE_DB);
+    return rssi === null ? null : Math.min(SATURATION_DBM, Math.round(rssi + signal.deviationOf(gadget)));
   }
 
   function transmit(gadget: Gadget, turn: number, rssi: number): void {
@@ -70,7 +68,7 @@ export function createWorld(timeline: Timeline, random: Random): World {
       cancel = timeline.after(gadget.intervalMs + random.next() * MAX_ADVERT_DELAY_MS, advertise);
       const rssi = gadget.advertising && !gadget.connected ? measure(gadget) : null;
       turn += 1;
-      if (rssi !== null && random.next() >= PACKET_LOSS) transmit(gadget, turn, rssi);
+      if (rssi !== null && !signal.isLost(rssi)) transmit(gadget, turn, rssi);
     }
     let cancel = timeline.after(random.next() * gadget.intervalMs, advertise);
     gadgets.add(gadget);
@@ -81,11 +79,9 @@ export function createWorld(timeline: Timeline, random: Random): World {
   }
 
   return {
+    ...walker,
     gadgets,
     add,
-    position,
-    walkTo: (to) => void (walk = { from: position(), to, startedAt: timeline.now() }),
-    standAt: (to) => void (walk = { from: to, to, startedAt: 0 }),
     signalOf,
     measure,
     rotateAddress: (gadget) => void (gadget.address = randomAddress(random)),
