@@ -1,9 +1,10 @@
-import type { Advert, ManufacturerData } from '@/types/advert';
+import type { Advert } from '@/types/advert';
 import type { Uuid } from '@/types/ble';
 import type { TrackerType } from '@/types/records';
 import { parseFindMy } from './apple';
 import { EDDYSTONE_FRAME, EDDYSTONE_UUID } from './eddystone';
 import { uint8At } from './numbers';
+import { AIRTAG_SOUND, DULT_SOUND, FIND_MY_SOUND, PEBBLEBEE_SOUND, type SoundCommand } from './soundCommands';
 import { fullUuid } from './uuid';
 
 export interface Tracker {
@@ -16,19 +17,14 @@ export interface Tracker {
   canSound: boolean;
 }
 
-type TrackerKind = Omit<Tracker, 'nearOwner'>;
+/** `away` includes tags that do not say. Null means that the advert is not from this kind of tag. */
+type Match = 'away' | 'nearOwner' | null;
+type Signature = (advert: Advert) => Match[];
 
-interface ServiceSignature {
-  kind: TrackerKind;
-  /** Absent for tags that do not say. */
-  isNearOwner?: (data: Uint8Array) => boolean;
+interface TrackerKind extends Pick<Tracker, 'type' | 'label'> {
+  signature: Signature;
+  sound: SoundCommand | null;
 }
-
-const FIND_MY_KINDS = {
-  airTag: { type: 'airtag_like', label: 'AirTag', canSound: true },
-  accessory: { type: 'generic_find_my', label: 'Find My accessory', canSound: true },
-  airPods: { type: 'generic_find_my', label: 'AirPods', canSound: true },
-} satisfies Record<string, TrackerKind>;
 
 const SMARTTAG_BYTES = 20;
 const SMARTTAG_HEADER_MASK = 0xf8;
@@ -39,38 +35,58 @@ const SMARTTAG_LAST_AWAY_STATE = 3;
 const DULT_NEAR_OWNER_BIT = 0x01;
 
 // Chipolo and Pebblebee count as Tile-like because, like Tile, they use their maker's own network.
-// Only old Chipolo firmware sets an "away" bit, so a clear bit does not show that the owner is near.
-const SERVICE_SIGNATURES = new Map<Uuid, ServiceSignature>([
-  [fullUuid(0xfeed), { kind: { type: 'tile_like', label: 'Tile tag', canSound: false } }],
-  [fullUuid(0xfe33), { kind: { type: 'tile_like', label: 'Chipolo tag', canSound: false } }],
-  [fullUuid(0xfa25), { kind: { type: 'tile_like', label: 'Pebblebee tag', canSound: true } }],
-  [
-    fullUuid(0xfd5a),
-    {
-      kind: { type: 'smarttag_like', label: 'Samsung SmartTag', canSound: false },
-      isNearOwner: isSmartTagConnected,
-    },
-  ],
-  [
-    fullUuid(0xfcb2),
-    {
-      kind: { type: 'generic_find_my', label: 'Location tag', canSound: true },
-      isNearOwner: (data) => (uint8At(data, 1) & DULT_NEAR_OWNER_BIT) !== 0,
-    },
-  ],
-]);
+const TRACKER_KINDS: TrackerKind[] = [
+  { label: 'AirTag', type: 'airtag_like', signature: byFindMy('airTag'), sound: AIRTAG_SOUND },
+  {
+    label: 'Find My accessory',
+    type: 'generic_find_my',
+    signature: byFindMy('accessory'),
+    sound: FIND_MY_SOUND,
+  },
+  { label: 'AirPods', type: 'generic_find_my', signature: byFindMy('airPods'), sound: FIND_MY_SOUND },
+  { label: 'Tile tag', type: 'tile_like', signature: byService([0xfeed, 0xfeec, 0xfd84]), sound: null },
+  // Only old Chipolo firmware sets an "away" bit, so a clear bit does not show that the owner is near.
+  { label: 'Chipolo tag', type: 'tile_like', signature: byService([0xfe33]), sound: null },
+  { label: 'Pebblebee tag', type: 'tile_like', signature: byService([0xfa25]), sound: PEBBLEBEE_SOUND },
+  {
+    label: 'Samsung SmartTag',
+    type: 'smarttag_like',
+    signature: byService([0xfd5a], matchSmartTag),
+    sound: null,
+  },
+  {
+    label: 'Location tag',
+    type: 'generic_find_my',
+    signature: byService([0xfcb2], matchDult),
+    sound: DULT_SOUND,
+  },
+  {
+    label: 'Find Hub tag',
+    type: 'generic_find_my',
+    signature: byEddystoneFrame(EDDYSTONE_FRAME.findHubSeparated, 'away'),
+    sound: DULT_SOUND,
+  },
+  // Phones and earbuds send this frame too, so it is not known to come from a tag.
+  {
+    label: 'Find Hub device',
+    type: 'generic_find_my',
+    signature: byEddystoneFrame(EDDYSTONE_FRAME.findHub, 'nearOwner'),
+    sound: DULT_SOUND,
+  },
+];
+
+export const TRACKER_SOUNDS = [...new Set(TRACKER_KINDS.flatMap(({ sound }) => sound ?? []))];
 
 /** The tag that sent this advert. If it has several signatures, one away from its owner comes first. */
 export function identifyTracker(advert: Advert): Tracker | null {
-  const listedOnly = advert.serviceUuids.filter(
-    (uuid) => !advert.serviceData.some((entry) => entry.uuid === uuid),
-  );
-  const matches = [
-    ...advert.manufacturerData.map(matchFindMy),
-    ...advert.serviceData.map(({ uuid, data }) => matchService(uuid, data)),
-    ...listedOnly.map((uuid) => matchService(uuid, new Uint8Array())),
-  ].filter((match) => match !== null);
-  return matches.find((match) => !match.nearOwner) ?? matches[0] ?? null;
+  let nearOwner: Tracker | null = null;
+  for (const { type, label, signature, sound } of TRACKER_KINDS) {
+    const matches = signature(advert);
+    const canSound = sound !== null;
+    if (matches.includes('away')) return { type, label, canSound, nearOwner: false };
+    if (matches.includes('nearOwner')) nearOwner ??= { type, label, canSound, nearOwner: true };
+  }
+  return nearOwner;
 }
 
 /** A tag that is away from its owner, or that does not say. */
@@ -79,35 +95,42 @@ export function flagTracker(advert: Advert): Tracker | null {
   return tracker?.nearOwner ? null : tracker;
 }
 
-function matchFindMy(entry: ManufacturerData): Tracker | null {
-  const message = parseFindMy(entry);
-  if (message === null || message.sender === 'device') return null;
-  if (message.sender === null && !message.separated) return null;
-  return { ...FIND_MY_KINDS[message.sender ?? 'accessory'], nearOwner: !message.separated };
+function byFindMy(sender: 'airTag' | 'accessory' | 'airPods'): Signature {
+  return ({ manufacturerData }) =>
+    manufacturerData.map(parseFindMy).map((message) => {
+      if (message === null) return null;
+      // A separated message that is cut off before its sender counts as an accessory's.
+      if (message.separated) return (message.sender ?? 'accessory') === sender ? 'away' : null;
+      return message.sender === sender ? 'nearOwner' : null;
+    });
 }
 
-function matchService(uuid: Uuid, data: Uint8Array): Tracker | null {
-  if (uuid === EDDYSTONE_UUID) return matchFindHub(data);
-  const signature = SERVICE_SIGNATURES.get(uuid);
-  return signature ? { ...signature.kind, nearOwner: signature.isNearOwner?.(data) ?? false } : null;
-}
-
-/** Phones and earbuds send the ordinary frame too, so only the separated one is known to be a tag. */
-function matchFindHub(data: Uint8Array): Tracker | null {
-  const nearOwner = data[0] === EDDYSTONE_FRAME.findHub;
-  if (!nearOwner && data[0] !== EDDYSTONE_FRAME.findHubSeparated) return null;
-  return {
-    type: 'generic_find_my',
-    label: nearOwner ? 'Find Hub device' : 'Find Hub tag',
-    nearOwner,
-    canSound: true,
+/** A service that is listed without data is matched as if its data were empty. */
+function byService(
+  services: (number | Uuid)[],
+  match: (data: Uint8Array) => Match = () => 'away',
+): Signature {
+  const uuids = services.map((uuid) => fullUuid(uuid));
+  return ({ serviceData, serviceUuids }) => {
+    const entries = serviceData.filter(({ uuid }) => uuids.includes(uuid));
+    if (entries.length > 0) return entries.map(({ data }) => match(data));
+    return serviceUuids.some((uuid) => uuids.includes(uuid)) ? [match(new Uint8Array())] : [];
   };
 }
 
-function isSmartTagConnected(data: Uint8Array): boolean {
+function byEddystoneFrame(frameType: number, match: Match): Signature {
+  return byService([EDDYSTONE_UUID], (data) => (data[0] === frameType ? match : null));
+}
+
+function matchDult(data: Uint8Array): Match {
+  return uint8At(data, 1) & DULT_NEAR_OWNER_BIT ? 'nearOwner' : 'away';
+}
+
+function matchSmartTag(data: Uint8Array): Match {
   const first = uint8At(data, 0);
-  if ((first & SMARTTAG_HEADER_MASK) !== SMARTTAG_HEADER) return false;
+  if ((first & SMARTTAG_HEADER_MASK) !== SMARTTAG_HEADER) return 'away';
   const state = first & SMARTTAG_STATE_MASK;
   // Zero is also how a state that was never filled in reads, so it is believed only in a whole frame.
-  return state === 0 ? data.length >= SMARTTAG_BYTES : state > SMARTTAG_LAST_AWAY_STATE;
+  const isConnected = state === 0 ? data.length >= SMARTTAG_BYTES : state > SMARTTAG_LAST_AWAY_STATE;
+  return isConnected ? 'nearOwner' : 'away';
 }

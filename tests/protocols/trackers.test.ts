@@ -1,5 +1,5 @@
-import { flagTracker, identifyTracker } from '@/lib/protocols/trackers';
-import { findSoundCommand } from '@/lib/protocols/trackerSound';
+import { findSoundCommand } from '@/lib/protocols/soundCommands';
+import { TRACKER_SOUNDS, flagTracker, identifyTracker } from '@/lib/protocols/trackers';
 import { fullUuid } from '@/lib/protocols/uuid';
 import { advertOf, hex } from './support';
 
@@ -13,6 +13,8 @@ test.each([
   [separated('20'), 'generic_find_my', 'Find My accessory', true],
   [separated('30'), 'generic_find_my', 'AirPods', true],
   ['16 edfe 0200 5a5a', 'tile_like', 'Tile tag', false],
+  ['16 ecfe 0200 5a5a', 'tile_like', 'Tile tag', false],
+  ['03 84fd', 'tile_like', 'Tile tag', false],
   ['16 33fe 0000', 'tile_like', 'Chipolo tag', false],
   ['03 25fa', 'tile_like', 'Pebblebee tag', true],
   [smartTag('11'), 'smarttag_like', 'Samsung SmartTag', false],
@@ -62,13 +64,18 @@ test('other structures do not hide a separated tag', () => {
 describe('findSoundCommand', () => {
   const DULT = ['15190001-12F4-C226-88ED-2AC5579F2A85', '8E0C0001-1D68-FB92-BF61-48377421680E'];
   const commandFor = ([service, characteristic]) =>
-    findSoundCommand([
-      {
-        key: 1,
-        uuid: fullUuid(service),
-        characteristics: [{ key: 2, uuid: fullUuid(characteristic), properties: ['write'], descriptors: [] }],
-      },
-    ]);
+    findSoundCommand(
+      [
+        {
+          key: 1,
+          uuid: fullUuid(service),
+          characteristics: [
+            { key: 2, uuid: fullUuid(characteristic), properties: ['write'], descriptors: [] },
+          ],
+        },
+      ],
+      TRACKER_SOUNDS,
+    );
 
   test.each([
     [
@@ -81,14 +88,13 @@ describe('findSoundCommand', () => {
     [['FD44', '4F860003-943B-49EF-BED4-2F730304427A'], '010003', '010103', true, false],
     [DULT, '0003', '0103', true, false],
     [['FA25', '2C02'], '01', '02', false, false],
-  ])('knows %j', (uuids, start, stop, subscribeFirst, hangsUpOnSuccess) => {
-    expect(commandFor(uuids)).toMatchObject({
-      characteristic: { key: 2 },
-      start: hex(start),
-      stop: stop && hex(stop),
-      subscribeFirst,
-      hangsUpOnSuccess,
-    });
+  ])('knows %j', (uuids, start, stop, subscribes, disconnects) => {
+    const { command, characteristic } = commandFor(uuids);
+    expect([characteristic.key, command.start, command.stop]).toEqual([2, hex(start), stop && hex(stop)]);
+    expect(['parseReply' in command, command.disconnectsOnSuccess ?? false]).toEqual([
+      subscribes,
+      disconnects,
+    ]);
   });
 
   test('needs the characteristic as well as the service', () => {
@@ -96,13 +102,14 @@ describe('findSoundCommand', () => {
   });
 
   test.each([
-    ['0203 0003 0000', false],
-    ['0203 0000', false],
-    ['0203 0003 ffff', true],
-    ['0203 ffff', true],
-    ['0303', false],
-    ['', false],
-  ])('the DULT reply "%s" is a refusal: %s', (reply, refused) => {
-    expect(commandFor(DULT).refusedBy(hex(reply))).toBe(refused);
+    ['0203 0003 0000', null],
+    ['0203 0000', null],
+    ['0203 0003 ffff', 'refused'],
+    ['0203 ffff', 'refused'],
+    ['0303', 'finished'],
+    ['0203', null],
+    ['', null],
+  ])('the DULT reply "%s" means %s', (reply, meaning) => {
+    expect(commandFor(DULT).command.parseReply(hex(reply))).toBe(meaning);
   });
 });

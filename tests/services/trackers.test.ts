@@ -78,7 +78,7 @@ test('an AirTag that hangs up has taken the sound command; a tag without one say
   await rig.pass(10 * SECOND);
   expect(await results).toMatchObject([
     { status: 'fulfilled' },
-    { reason: { message: expect.stringMatching(/does not take/) } },
+    { reason: { message: expect.stringMatching(/cannot ring/) } },
   ]);
   expect([airTag.ringing, rig.held()]).toEqual([true, []]);
 });
