@@ -7,7 +7,7 @@ import { REPLAY_HEADER, replayCsv } from './recordings/replayCsv';
 
 const USAGE = `Usage: npm run -s replay -- FILE...
 
-Runs CSV recordings with the columns t_ms and rssi through the radar,
+Runs CSV recordings with the columns t_ms and rssi (and ax, ay and az for motion) through the radar,
 and prints what it shows every 250 ms. See docs/radar.md.`;
 const EXIT_FAILURE = 1;
 const EXIT_USAGE = 2;
@@ -22,10 +22,10 @@ function* replayAll(files: string[]): Generator<string> {
   let header = REPLAY_HEADER;
   for (const file of files) {
     try {
-      const packets = readRecording(file);
+      const rows = readRecording(file);
       yield header;
       header = '';
-      yield* replayCsv(file, packets);
+      yield* replayCsv(file, rows);
     } catch (error) {
       fail(error);
     }

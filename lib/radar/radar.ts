@@ -1,66 +1,72 @@
 import type { Radar, RadarReading } from '@/types/radar';
 
-import { withoutFade } from './fade';
-import { LOST_AFTER_MS, barOf, intervalOf, isUsableRssi, smooth, zoneOf } from './formulas';
-import { createHeldZone } from './heldZone';
-import { createNoiseDetector } from './noise';
-import { createStaircase } from './staircase';
-import { createTrend } from './trend';
+import { createAdvertisingInterval } from './advertisingInterval';
+import { createFall } from './fall';
+import { createFineMeter } from './fineMeter';
+import { barOf, intervalOf, isUsableRssi, zoneOf } from './formulas';
+import { createMotion } from './motion';
+import { type Reception, createReception } from './reception';
+import { createSpots } from './spots';
 
-/** One unbroken spell of hearing the device, from its first packet until it is lost. */
-interface Contact extends Radar {
-  isLost(now: number): boolean;
-}
-
-function createContact(firstAt: number, firstRssi: number): Contact {
-  const detectNoise = createNoiseDetector();
-  const channelOffsetDb = createStaircase(firstAt, firstRssi);
-  const trend = createTrend();
-  const heldZone = createHeldZone(zoneOf(firstRssi));
-  let smoothed = firstRssi;
-  let lastHeardAt = firstAt;
-  let isNoisy = false;
-
-  const isLost = (now: number): boolean => now - lastHeardAt > LOST_AFTER_MS;
-
-  return {
-    isLost,
-    hear(at, rssi) {
-      isNoisy = detectNoise(at, rssi);
-      const levelled = rssi - channelOffsetDb(at, rssi);
-      const level = isNoisy ? withoutFade(levelled, smoothed, at - lastHeardAt) : rssi;
-      smoothed = smooth(smoothed, level);
-      lastHeardAt = at;
-      trend.add(at, level, smoothed);
-      heldZone.update(at, zoneOf(smoothed));
-    },
-    read(now) {
-      if (isLost(now)) return { state: 'lost', lastHeardAt, lastSmoothed: smoothed };
-      const bar = barOf(smoothed);
-      const arrow = trend.arrowAt(now);
-      return {
-        state: 'live',
-        lastHeardAt,
-        smoothed,
-        bar,
-        zone: zoneOf(smoothed),
-        heldZone: heldZone.at(now),
-        arrow,
-        firm: arrow !== 'steady' && (!isNoisy || trend.supports(arrow, now)),
-        intervalMs: intervalOf(bar),
-      };
-    },
-  };
-}
-
+/** A loss starts the reception afresh. Everything else here is remembered across it. */
 export function createRadar(): Radar {
-  let contact: Contact | null = null;
+  const motion = createMotion();
+  const advertisingInterval = createAdvertisingInterval();
+  const spots = createSpots();
+  const fineMeter = createFineMeter();
+  let fall = createFall();
+  let reception: Reception | null = null;
+
+  function read(now: number): RadarReading {
+    if (reception === null) return { state: 'waiting' };
+    const lastHeardAt = reception.lastHeardAt();
+    const smoothed = reception.smoothed();
+    const slow = advertisingInterval.slowAt(now);
+    if (reception.isLost(now)) {
+      return { state: 'lost', lastHeardAt, lastSmoothed: smoothed, hadFallen: fall.hadFallen(), slow };
+    }
+    const bar = barOf(smoothed);
+    const heldZone = reception.heldZoneAt(now);
+    const isMoving = motion.isMoving(now);
+    const { arrow, firm } = reception.arrowAt(now);
+    return {
+      state: 'live',
+      lastHeardAt,
+      smoothed,
+      bar,
+      zone: zoneOf(smoothed),
+      heldZone,
+      arrow,
+      firm: firm && isMoving !== false,
+      intervalMs: intervalOf(bar),
+      isMoving,
+      fine: heldZone === 'Very close' ? fineMeter.share() : null,
+      bestCount: fineMeter.bestCount(),
+      spot: isMoving === false ? spots.current() : null,
+      slow,
+    };
+  }
+
   return {
     hear(at, rssi) {
       if (!isUsableRssi(rssi)) return;
-      if (contact === null || contact.isLost(at)) contact = createContact(at, rssi);
-      contact.hear(at, rssi);
+      if (reception === null || reception.isLost(at)) reception = createReception(at, rssi);
+      const level = reception.hear(at, rssi);
+      const isAtRest = motion.isMoving(at) === false;
+      if (isAtRest) spots.hear(level);
+      advertisingInterval.hear(at, rssi);
+      fineMeter.hear(at, reception.smoothed(), isAtRest);
+      fall.hear(at, reception.smoothed());
     },
-    read: (now): RadarReading => contact?.read(now) ?? { state: 'waiting' },
+    move(at, acceleration) {
+      motion.add(at, acceleration);
+      if (motion.isMoving(at) === false) spots.rest(at);
+    },
+    interrupt() {
+      reception = null;
+      fall = createFall();
+      advertisingInterval.interrupt();
+    },
+    read,
   };
 }

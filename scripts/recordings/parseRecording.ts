@@ -1,15 +1,22 @@
 import Papa from 'papaparse';
 
+import type { Acceleration } from '@/types/radar';
 import { messageOf } from '@/utils/errors';
 
-export interface Packet {
+/** A packet, a motion sample, or both. */
+export interface Row {
   atMs: number;
-  rssi: number;
+  rssi?: number;
+  acceleration?: Acceleration;
 }
 
+const MOTION_COLUMNS = ['ax', 'ay', 'az'];
+/** A `#` with text after it. On its own it is the heading of a column of row numbers. */
+const COMMENT = /^\s*#\s*[^\s,;|]/;
+const TIME_HEADING = /(^|[,;|\t])[ "]*t_ms[ "]*($|[,;|\t])/i;
 /** Longer than any search, and far shorter than a clock time pasted in by mistake. */
 const LONGEST_RECORDING_MS = 24 * 60 * 60 * 1000;
-const DECIMAL_NUMBER = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
+const DECIMAL_NUMBER = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 const LONGEST_QUOTE = 60;
 
 function quote(text: string): string {
@@ -20,7 +27,7 @@ function checkHeader(header: string[], columns: string[]): void {
   for (const column of columns) {
     if (!header.includes(column)) {
       throw new Error(
-        `no ${column} column in ${quote(header.join(','))}; the file must be UTF-8 CSV that starts with its header`,
+        `no ${column} column in ${quote(header.join(','))}; the file must be UTF-8 CSV with a header`,
       );
     }
     if (header.indexOf(column) !== header.lastIndexOf(column)) {
@@ -29,8 +36,20 @@ function checkHeader(header: string[], columns: string[]): void {
   }
 }
 
+const hasMotion = (header: string[]): boolean => MOTION_COLUMNS.every((column) => header.includes(column));
+
+/** A recording of motion alone needs no rssi column. */
+function sampleColumnsOf(header: string[]): string[] {
+  if (!hasMotion(header)) return ['rssi'];
+  return header.includes('rssi') ? ['rssi', ...MOTION_COLUMNS] : MOTION_COLUMNS;
+}
+
+function cellIn(cells: string[], header: string[], column: string): string {
+  return cells[header.indexOf(column)]?.trim().replace('−', '-') ?? '';
+}
+
 function numberIn(cells: string[], header: string[], column: string): number {
-  const cell = cells[header.indexOf(column)]?.trim();
+  const cell = cellIn(cells, header, column);
   if (!cell) throw new Error(`${column} is empty`);
   const value = Number(cell);
   if (!DECIMAL_NUMBER.test(cell) || !Number.isFinite(value)) {
@@ -50,9 +69,28 @@ function checkTime(atMs: number, previousMs: number): void {
   }
 }
 
-/** Calls `take` with each row that is not blank, and puts the row's line before any error. */
+function rowOf(cells: string[], header: string[]): Row {
+  if (cells.slice(header.length).some((cell) => cell.trim() !== '')) {
+    throw new Error(`${cells.length} cells under a header of ${header.length}; write decimals with a point`);
+  }
+  const isFilled = (column: string): boolean => cellIn(cells, header, column) !== '';
+  const number = (column: string): number => numberIn(cells, header, column);
+  const row: Row = { atMs: number('t_ms') };
+  const isMotion = hasMotion(header) && MOTION_COLUMNS.some(isFilled);
+  if (isMotion) row.acceleration = { x: number('ax'), y: number('ay'), z: number('az') };
+  if (!isMotion || isFilled('rssi')) row.rssi = number('rssi');
+  return row;
+}
+
+/**
+ * Calls `take` with each row that is not blank, from the header on, and puts the row's line before any error.
+ * Whatever stands above the header (a title, a comment, `sep=`) is skipped.
+ */
 function forEachRow(text: string, take: (cells: string[]) => void): void {
-  const csv = text.replace(/\r\n?/g, '\n');
+  const lines = text.split(/\r\n?|\n/);
+  const headerIndex = lines.findIndex((line) => TIME_HEADING.test(line) && !COMMENT.test(line));
+  const linesAbove = Math.max(0, headerIndex);
+  const csv = lines.slice(linesAbove).join('\n');
   let rowStart = 0;
   Papa.parse<string[]>(csv, {
     skipEmptyLines: 'greedy',
@@ -63,7 +101,7 @@ function forEachRow(text: string, take: (cells: string[]) => void): void {
         take(data);
       } catch (cause) {
         const skipped = csv.slice(rowStart).search(/[^\s,;|]/);
-        const line = csv.slice(0, rowStart + Math.max(0, skipped)).split('\n').length;
+        const line = linesAbove + csv.slice(0, rowStart + Math.max(0, skipped)).split('\n').length;
         throw new Error(`line ${line}: ${messageOf(cause)}`, { cause });
       }
       rowStart = meta.cursor;
@@ -72,34 +110,29 @@ function forEachRow(text: string, take: (cells: string[]) => void): void {
 }
 
 /**
- * The packets of a CSV recording, in order. Each also carries the numbers of `extraColumns`.
+ * The rows of a CSV recording, in order. Each also carries the numbers of `extraColumns`.
  * Throws a message that names the line and the cause.
  */
 export function parseRecording<Column extends string = never>(
   csv: string,
   extraColumns: Column[] = [],
-): (Packet & Record<Column, number>)[] {
-  const packets: Packet[] = [];
+): (Row & Record<Column, number>)[] {
+  const rows: Row[] = [];
   let header: string[] | null = null;
 
   forEachRow(csv, (cells) => {
     if (header === null) {
       header = cells.map((name) => name.trim().toLowerCase());
-      checkHeader(header, ['t_ms', 'rssi', ...extraColumns]);
+      checkHeader(header, ['t_ms', ...sampleColumnsOf(header), ...extraColumns]);
       return;
     }
-    if (cells.slice(header.length).some((cell) => cell.trim() !== '')) {
-      throw new Error(
-        `${cells.length} cells under a header of ${header.length}; write decimals with a point`,
-      );
-    }
-    const packet = { atMs: numberIn(cells, header, 't_ms'), rssi: numberIn(cells, header, 'rssi') };
-    checkTime(packet.atMs, packets.at(-1)?.atMs ?? 0);
-    for (const column of extraColumns) Object.assign(packet, { [column]: numberIn(cells, header, column) });
-    packets.push(packet);
+    const row = rowOf(cells, header);
+    checkTime(row.atMs, rows.at(-1)?.atMs ?? 0);
+    for (const column of extraColumns) Object.assign(row, { [column]: numberIn(cells, header, column) });
+    rows.push(row);
   });
 
   if (header === null) throw new Error('line 1: the file is empty; it needs the columns t_ms and rssi');
-  if (packets.length === 0) throw new Error('line 2: there are no packets under the header');
-  return packets as (Packet & Record<Column, number>)[];
+  if (rows.length === 0) throw new Error('line 2: there are no packets under the header');
+  return rows as (Row & Record<Column, number>)[];
 }

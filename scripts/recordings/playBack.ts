@@ -1,22 +1,26 @@
-import type { Packet } from './parseRecording';
+import type { Acceleration } from '@/types/radar';
 
-const ROW_EVERY_MS = 250;
+import type { Row } from './parseRecording';
+
+const READ_EVERY_MS = 250;
 
 /** Anything that takes packets and can be asked what it shows: the radar, or a baseline. */
 export interface Listener<Reading> {
   hear(at: number, rssi: number): void;
+  move?(at: number, acceleration: Acceleration): void;
   read(now: number): Reading;
 }
 
-/** A reading for each multiple of 250 ms up to the last packet, from the packets up to and including it. */
+/** A reading for each multiple of 250 ms up to the last row, from the rows up to and including that time. */
 export function* playBack<Reading>(
-  packets: Packet[],
+  rows: Row[],
   listener: Listener<Reading>,
 ): Generator<{ atMs: number; reading: Reading }> {
   let atMs = 0;
-  for (const packet of packets) {
-    for (; atMs < packet.atMs; atMs += ROW_EVERY_MS) yield { atMs, reading: listener.read(atMs) };
-    listener.hear(packet.atMs, packet.rssi);
+  for (const row of rows) {
+    for (; atMs < row.atMs; atMs += READ_EVERY_MS) yield { atMs, reading: listener.read(atMs) };
+    if (row.acceleration) listener.move?.(row.atMs, row.acceleration);
+    if (row.rssi !== undefined) listener.hear(row.atMs, row.rssi);
   }
-  if (atMs === packets.at(-1)?.atMs) yield { atMs, reading: listener.read(atMs) };
+  if (atMs === rows.at(-1)?.atMs) yield { atMs, reading: listener.read(atMs) };
 }

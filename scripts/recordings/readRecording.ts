@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { messageOf } from '@/utils/errors';
 
-import { type Packet, parseRecording } from './parseRecording';
+import { type Row, parseRecording } from './parseRecording';
 
 /** npm runs scripts in the project's root, and keeps the folder that the command was typed in here. */
 export function resolveTypedPath(typed: string): string {
@@ -14,7 +14,7 @@ export function resolveTypedPath(typed: string): string {
 export function readRecording<Column extends string = never>(
   file: string,
   extraColumns: Column[] = [],
-): (Packet & Record<Column, number>)[] {
+): (Row & Record<Column, number>)[] {
   try {
     return parseRecording(new TextDecoder().decode(readFileSync(resolveTypedPath(file))), extraColumns);
   } catch (cause) {

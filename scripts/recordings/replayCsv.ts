@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { createRadar } from '@/lib/radar/radar';
 import type { RadarReading } from '@/types/radar';
 
-import type { Packet } from './parseRecording';
+import type { Row } from './parseRecording';
 import { playBack } from './playBack';
 
 type Cell = string | number;
@@ -23,9 +23,9 @@ function cellsOf(reading: RadarReading): Cell[] {
 }
 
 /** The rows under `REPLAY_HEADER` for one recording, in chunks of whole lines. */
-export function* replayCsv(file: string, packets: Packet[]): Generator<string> {
+export function* replayCsv(file: string, recording: Row[]): Generator<string> {
   let rows: Cell[][] = [];
-  for (const { atMs, reading } of playBack(packets, createRadar())) {
+  for (const { atMs, reading } of playBack(recording, createRadar())) {
     if (rows.length === ROWS_PER_CHUNK) {
       yield toCsv(rows);
       rows = [];

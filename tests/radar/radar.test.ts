@@ -24,6 +24,11 @@ test('the first packet gives a whole reading', () => {
     arrow: 'steady',
     firm: false,
     intervalMs: 825,
+    isMoving: null,
+    fine: null,
+    bestCount: 0,
+    spot: null,
+    slow: null,
   });
 });
 
@@ -32,7 +37,13 @@ test('the signal is lost after more than 10 s without a usable packet', () => {
   radar.hear(0, -70);
   radar.hear(5000, 127);
   expect(radar.read(10_000).state).toBe('live');
-  expect(radar.read(10_001)).toEqual({ state: 'lost', lastHeardAt: 0, lastSmoothed: -70 });
+  expect(radar.read(10_001)).toEqual({
+    state: 'lost',
+    lastHeardAt: 0,
+    lastSmoothed: -70,
+    hadFallen: false,
+    slow: null,
+  });
 });
 
 test('everything starts afresh after a loss, and not before', () => {

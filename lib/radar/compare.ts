@@ -1,0 +1,7 @@
+import type { Comparison } from '@/types/radar';
+
+/** Two levels are the same unless they differ by more than the margin. */
+export function compare(dbm: number, earlierDbm: number, marginDb: number): Comparison {
+  if (Math.abs(dbm - earlierDbm) <= marginDb) return 'same';
+  return dbm > earlierDbm ? 'stronger' : 'weaker';
+}
