@@ -1,5 +1,6 @@
 import { parseAdvert } from '@/lib/protocols/advert';
 import { parseBeacons } from '@/lib/protocols/beacons';
+import { describeAdvert } from '@/lib/protocols/catalogue/describe';
 import { flagTracker } from '@/lib/protocols/trackers';
 import { parseHex } from '@/lib/protocols/values';
 
@@ -8,11 +9,14 @@ Prints a line of JSON for each advertising payload. Put quotes around a payload 
 
 function toJsonLine(bytes: Uint8Array): string {
   const advert = parseAdvert(bytes);
+  const { kind, description } = describeAdvert(advert);
   return JSON.stringify({
     name: advert.name,
     manufacturerId: advert.manufacturerData[0]?.companyId ?? null,
     beacons: parseBeacons(advert),
     tracker: flagTracker(advert)?.type ?? null,
+    kind,
+    description,
   });
 }
 

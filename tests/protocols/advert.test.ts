@@ -3,7 +3,7 @@ import { explainStructure } from '@/lib/protocols/adStructures';
 import { encodeAdvert, parseAdvert } from '@/lib/protocols/advert';
 import { parseBeacons } from '@/lib/protocols/beacons';
 import { describeBeacon } from '@/lib/protocols/beaconText';
-import { guessIdentity } from '@/lib/protocols/identity';
+import { describeAdvert } from '@/lib/protocols/catalogue/describe';
 import { flagTracker } from '@/lib/protocols/trackers';
 import { fullUuid } from '@/lib/protocols/uuid';
 import { advertOf, hex, int8, payload, plausiblePayload, QUICK, uint16 } from './support';
@@ -137,7 +137,7 @@ test('any payload can be decoded and put into words', () => {
       const lines = [
         ...advert.structures.map((structure) => explainStructure(structure).explanation),
         ...parseBeacons(advert).flatMap((frame) => describeBeacon(frame).fields.map(({ value }) => value)),
-        guessIdentity(advert).label ?? 'Unknown',
+        describeAdvert(advert).description ?? 'Unknown',
         flagTracker(advert)?.label ?? 'Not a tag',
       ];
       expect(lines.filter((line) => line === '' || /undefined|NaN|\n/.test(line))).toEqual([]);

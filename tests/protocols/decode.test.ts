@@ -10,20 +10,32 @@ function decode(...args) {
   return { status, stderr, results: lines.map((line) => JSON.parse(line)) };
 }
 
-const NOTHING = { name: null, manufacturerId: null, beacons: [], tracker: null };
+const NOTHING = {
+  name: null,
+  manufacturerId: null,
+  beacons: [],
+  tracker: null,
+  kind: null,
+  description: null,
+};
 
 test('prints a line for each payload', () => {
   const { status, results } = decode(
-    '020941 03ff5900 03ff4c00',
+    '020941 03ff5900 05ff4c001600',
     '08:16:AA:FE:10:EC:03:61:07',
     '0x0516edfe0200',
     '00',
   );
   expect(status).toBe(0);
   expect(results).toEqual([
-    { ...NOTHING, name: 'A', manufacturerId: 0x59 },
-    { ...NOTHING, beacons: [{ type: 'eddystoneUrl', url: 'https://a.com', txPower: -20 }] },
-    { ...NOTHING, tracker: 'tile_like' },
+    { ...NOTHING, name: 'A', manufacturerId: 0x59, description: 'Apple device' },
+    {
+      ...NOTHING,
+      beacons: [{ type: 'eddystoneUrl', url: 'https://a.com', txPower: -20 }],
+      kind: 'other',
+      description: 'Beacon',
+    },
+    { ...NOTHING, tracker: 'tile_like', kind: 'other', description: 'Tile tag' },
     NOTHING,
   ]);
 });

@@ -3,9 +3,9 @@ import { parseAdvert } from '@/lib/protocols/advert';
 import { ATTRIBUTE_NAMES } from '@/lib/protocols/attributeNames';
 import { parseBeacons } from '@/lib/protocols/beacons';
 import { fromHex, toHex } from '@/lib/protocols/bytes';
+import { describeAdvert } from '@/lib/protocols/catalogue/describe';
 import { COMPANY_NAMES } from '@/lib/protocols/companyNames';
 import { parseHeartRate } from '@/lib/protocols/heartRate';
-import { guessIdentity } from '@/lib/protocols/identity';
 import { flagTracker } from '@/lib/protocols/trackers';
 import { fullUuid } from '@/lib/protocols/uuid';
 import { describeWithSharedData, sharedData } from '../support/sharedData';
@@ -49,6 +49,18 @@ describeWithSharedData('vectors from other projects', () => {
       const type = BEACON_TYPES.includes(category) ? category : null;
       expect({ id, ...decode(rawAdHex) }).toMatchObject({ id, type, tracker: null, ...expected });
     }
+  });
+
+  test('devices get the right kind and a fair description', () => {
+    const vectors = load('vectors', 'devices.json');
+    expect(vectors.length).toBeGreaterThan(0);
+    const wrong = vectors.flatMap(({ hex, kind, words, note }) => {
+      const product = describeAdvert(parseAdvert(fromHex(hex)));
+      const text = (product.description ?? '').toLowerCase();
+      const isRight = product.kind === kind && words.every((word) => text.includes(word));
+      return isRight ? [] : [{ note, kind, words, product }];
+    });
+    expect(wrong).toEqual([]);
   });
 
   test('heart rate measurements decode as expected', () => {
@@ -106,6 +118,8 @@ describeWithSharedData('the app’s tables against the assigned numbers', () => 
     const { category } = load('assigned-numbers', 'gap_appearance.json').find(
       ({ name }) => name === assignedName,
     );
-    expect(guessIdentity({ ...parseAdvert(new Uint8Array()), appearance: category << 6 }).label).toBe(label);
+    expect(describeAdvert({ ...parseAdvert(new Uint8Array()), appearance: category << 6 }).description).toBe(
+      label,
+    );
   });
 });
