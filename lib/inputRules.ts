@@ -5,7 +5,8 @@ import type { Checked } from '@/types/common';
 const MAX_NICKNAME_LENGTH = 40;
 export const MAX_HR_RANGE = { min: 100, max: 240 };
 
-const INVISIBLE = /^[\s\u00ad\u200b-\u200f\u2060\ufe0f]*$/;
+/** Spaces, control and format characters, marks with no letter to sit on, fillers, and the blank Braille cell. */
+const INVISIBLE = /^[\s\p{Cc}\p{Cf}\p{M}\p{Default_Ignorable_Code_Point}\u2800]*$/u;
 /** Far more than 40 of the longest emoji take, so longer text is refused without being counted. */
 const MAX_NICKNAME_CODE_UNITS = 2000;
 

@@ -18,6 +18,18 @@ test.each([
   expect(checkNickname(typed).problem).toMatch(problem);
 });
 
+test.each([
+  ['a Hangul filler', '\u3164\uffa0\u115f'],
+  ['a blank Braille cell', '\u2800'],
+  ['direction marks', '\u202e\u2066\u061c'],
+  ['tag characters', '\u{e0041}\u{e007f}'],
+  ['variation selectors', '\ufe00\u{e0100}'],
+  ['control characters', '\u007f\u0085'],
+  ['joiners', '\u034f\u180e\u2063'],
+])('a nickname of only %s is refused', (_, typed) => {
+  expect(checkNickname(typed)).toEqual({ ok: false, problem: 'Enter a nickname.' });
+});
+
 test.each(['185', ' 185 ', '185 BPM', '１８５'])('maximum heart rate %j is 185', (typed) => {
   expect(checkMaxHr(typed)).toEqual({ ok: true, value: 185 });
 });
