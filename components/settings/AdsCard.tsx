@@ -16,13 +16,13 @@ export function AdsCard(): ReactNode {
     <Card title="Ads and extra tools">
       <Text variant="muted">
         {adFree && adFreeUntil
-          ? `Ad-free until ${formatDateTime(adFreeUntil)}.`
+          ? `Ad-free until ${formatDateTime(adFreeUntil)}. More videos add up, to an hour.`
           : 'Ads are on. The Radar never shows one.'}
       </Text>
       <RewardButton reward="adFreeUntil" />
       <Text variant="muted">
         {toolsUnlocked && toolsUnlockedUntil
-          ? `Extra tools are unlocked until ${formatDateTime(toolsUnlockedUntil)}.`
+          ? `Extra tools are unlocked until ${formatDateTime(toolsUnlockedUntil)}. More videos add up, to two days.`
           : 'The extra tools are CSV export and unlimited length for the GATT log.'}
       </Text>
       <RewardButton reward="toolsUnlockedUntil" />

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useApp } from '@/lib/hooks/useApp';
-import type { Reward } from '@/lib/services/rewards';
+import type { Reward } from '@/lib/stores/rewards';
 
 const LABELS: Record<Reward, string> = {
   adFreeUntil: 'Watch video: ad-free 10 min',

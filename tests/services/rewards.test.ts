@@ -31,6 +31,55 @@ test('setting the clock back does not stretch a reward', async () => {
   expect(rewardsOf(rig).adFree).toBe(false);
 });
 
+const untilOf = (rig) => rig.app.settings.store.getState().adFreeUntil;
+
+async function watchAgain(rig) {
+  rig.app.rewards.watchVideo('adFreeUntil');
+  await rig.pass(5 * SECOND, 100);
+}
+
+/** As a user does it: in the phone's settings, with the app out of sight. */
+async function setClock(rig, clockShiftMs) {
+  rig.set({ locked: true });
+  rig.set({ clockShiftMs });
+  rig.set({ locked: false });
+  await rig.pass(0);
+}
+
+test('a second video adds its ten minutes, and a relaunch keeps them', async () => {
+  const rig = await watched('adFreeUntil');
+  const first = untilOf(rig);
+  await watchAgain(rig);
+  await rig.relaunch();
+  expect(untilOf(rig)).toBe(first + 10 * MINUTE);
+});
+
+test('videos add up to an hour at most', async () => {
+  const rig = await watched('adFreeUntil');
+  for (let video = 0; video < 7; video += 1) await watchAgain(rig);
+  await rig.relaunch();
+  expect(untilOf(rig) - rig.app.clock.wall()).toBe(HOUR);
+});
+
+test('a clock set back while the app runs moves the end with it', async () => {
+  const rig = await watched('adFreeUntil');
+  const until = untilOf(rig);
+  await setClock(rig, -30 * MINUTE);
+  expect(untilOf(rig)).toBe(until - 30 * MINUTE);
+  await rig.pass(10 * MINUTE - SECOND);
+  expect(rewardsOf(rig).adFree).toBe(true);
+  await rig.pass(SECOND);
+  expect(rewardsOf(rig).adFree).toBe(false);
+});
+
+test('a clock set past the end ends the reward, and setting it back does not revive it', async () => {
+  const rig = await watched('adFreeUntil');
+  await setClock(rig, HOUR);
+  expect(rewardsOf(rig).adFree).toBe(false);
+  await setClock(rig, 0);
+  expect(rewardsOf(rig).adFree).toBe(false);
+});
+
 test.each([
   ['closed early', (rig) => rig.app.rewards.closeVideo()],
   ['left for the lock screen', (rig) => rig.set({ locked: true })],
