@@ -18,8 +18,8 @@ export function StartFailure({ problem }: { problem: string }): ReactNode {
     >
       <EmptyState icon={DatabaseZap} title="Your data could not be opened" text={problem}>
         <Text variant="muted" className="text-center">
-          Nothing has been deleted. If storage is full, free some and try again. Reinstalling the app starts
-          afresh, without your saved devices and sessions.
+          Nothing has been deleted by this failure. Reinstalling the app starts afresh, without your saved
+          devices and sessions.
         </Text>
       </EmptyState>
     </Screen>

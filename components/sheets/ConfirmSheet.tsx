@@ -15,20 +15,20 @@ interface Props {
   onClose(): void;
 }
 
-/** Asks before something is deleted. */
+/** Asks before something is deleted, and cannot be left until the deleting has ended. */
 export function ConfirmSheet({ title, text, confirmLabel, onConfirm, onClose }: Props): ReactNode {
   const { isBusy, problem, submit } = useSubmit('Deleting did not finish.');
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} isLocked={isBusy} onClose={onClose}>
       <Text>{text}</Text>
       <Problem text={problem} />
       <Button
-        label={confirmLabel}
+        label={isBusy ? 'Deleting…' : confirmLabel}
         variant="danger"
         disabled={isBusy}
         onPress={() => submit(() => onConfirm().then(onClose))}
       />
-      <Button label="Cancel" variant="outline" onPress={onClose} />
+      <Button label="Cancel" variant="outline" disabled={isBusy} onPress={onClose} />
     </Sheet>
   );
 }

@@ -19,6 +19,8 @@ interface Props {
   title: string;
   /** Makes closing ask first. */
   hasUnsavedInput?: boolean;
+  /** Keeps it open, and so keeps taps from the screen behind it. */
+  isLocked?: boolean;
   onClose(): void;
   children: ReactNode;
 }
@@ -27,14 +29,19 @@ interface Props {
  * A bottom sheet, open for as long as it is rendered. On a phone its content is drawn one pass late, through
  * a portal, so a text field in it takes `defaultValue`: a late `value` would fight the keyboard.
  */
-export function Sheet({ title, hasUnsavedInput, onClose, children }: Props): ReactNode {
+export function Sheet({ title, hasUnsavedInput, isLocked, onClose, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const container = use(SheetContainer);
   const [isAsking, setAsking] = useState(false);
   const dragPx = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragPx.get() }] }));
 
-  const dismiss = (): void => (hasUnsavedInput ? setAsking(true) : onClose());
+  function dismiss(): void {
+    if (isLocked) return;
+    if (hasUnsavedInput) setAsking(true);
+    else onClose();
+  }
+
   const drag = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY(10)
@@ -59,7 +66,7 @@ export function Sheet({ title, hasUnsavedInput, onClose, children }: Props): Rea
                       <Dialog.Title className="flex-1 font-strong text-xl text-foreground">
                         {title}
                       </Dialog.Title>
-                      <IconButton label="Close" icon={X} onPress={dismiss} />
+                      <IconButton label="Close" icon={X} disabled={isLocked} onPress={dismiss} />
                     </View>
                   </View>
                 </GestureDetector>

@@ -1,7 +1,10 @@
 import type { SqlFile, SqlValue } from '@/types/storage';
-import { createQueue } from '@/utils/queue';
+import { type Queue, createQueue } from '@/utils/queue';
 
+import { inPlainWords } from './failures';
 import { MIGRATIONS } from './migrations';
+
+const MAX_FREE_SHARE = 0.5;
 
 export type Statement = [sql: string, ...params: SqlValue[]];
 
@@ -10,13 +13,18 @@ export type RowOf<T> = {
   [K in keyof T]: T[K] extends boolean ? number : T[K] extends unknown[] ? string : T[K];
 };
 
-/** Calls run in the order that they were made, so a transaction never takes in another's statements. */
+/**
+ * Calls run in the order that they were made, so a transaction never takes in another's statements. They reject in
+ * plain words.
+ */
 export interface Database {
   read<Row>(...statement: Statement): Promise<Row[]>;
   /** All of the statements, or none. */
   write(statements: Statement[]): Promise<void>;
-  /** Empties every table and rebuilds the file, so that no old row can be read from it. */
-  wipe(): Promise<void>;
+  /** Overwrites them too, so that no old row can be read from the file. */
+  deleteAllRows(): Promise<void>;
+  /** Rebuilds the file if most of it is unused, which gives that space back to the phone. */
+  compact(): Promise<void>;
 }
 
 /** Inserts a row or updates it in place. Table and column names come from the code, values are bound. */
@@ -33,45 +41,73 @@ export function upsert(table: string, key: string, row: Record<string, SqlValue>
   ];
 }
 
+/**
+ * Not expo-sqlite's `withTransactionAsync`. On a full disk SQLite may roll back by itself, and that function then
+ * reports its own failed ROLLBACK in place of the cause.
+ */
+async function inTransaction(file: SqlFile, work: () => Promise<void>): Promise<void> {
+  try {
+    await file.execAsync('BEGIN');
+    await work();
+    await file.execAsync('COMMIT');
+  } catch (error) {
+    await file.execAsync('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}
+
+async function readPragma(file: SqlFile, name: string): Promise<number> {
+  const [row] = await file.getAllAsync<Record<string, number>>(`PRAGMA ${name}`, []);
+  return row?.[name] ?? 0;
+}
+
 async function migrate(file: SqlFile): Promise<void> {
-  const [header] = await file.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
-  const version = header?.user_version ?? 0;
+  const version = await inPlainWords(async () => {
+    await file.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
+    return readPragma(file, 'user_version');
+  });
   if (version > MIGRATIONS.length) {
     throw new Error('It was saved by a newer version of the app. Update the app to open it.');
   }
   for (const [index, step] of MIGRATIONS.entries()) {
     if (index < version) continue;
-    await file.withTransactionAsync(() => file.execAsync(`${step}; PRAGMA user_version = ${index + 1}`));
+    await inPlainWords(() =>
+      inTransaction(file, () => file.execAsync(`${step}; PRAGMA user_version = ${index + 1}`)),
+    );
   }
 }
 
 /** Rejects if the file cannot be read or migrated, and then leaves it as it was. */
 export async function openDatabase(file: SqlFile): Promise<Database> {
   try {
-    await file.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
     await migrate(file);
   } catch (error) {
-    await file.closeAsync();
+    await inPlainWords(() => file.closeAsync());
     throw error;
   }
 
-  const inTurn = createQueue();
+  const queue = createQueue();
+  const inTurn: Queue = (task) => queue(() => inPlainWords(task));
   const transact = (statements: Statement[]): Promise<void> =>
-    file.withTransactionAsync(async () => {
+    inTransaction(file, async () => {
       for (const [sql, ...params] of statements) await file.runAsync(sql, params);
     });
 
   return {
     read: (sql, ...params) => inTurn(() => file.getAllAsync(sql, params)),
     write: (statements) => inTurn(() => transact(statements)),
-    wipe: () =>
+    deleteAllRows: () =>
       inTurn(async () => {
         const tables = await file.getAllAsync<{ name: string }>(
           "SELECT name FROM sqlite_master WHERE type = 'table'",
           [],
         );
         await transact(tables.map(({ name }) => [`DELETE FROM ${name}`]));
-        await file.execAsync('VACUUM');
+      }),
+    compact: () =>
+      inTurn(async () => {
+        const freeShare = (await readPragma(file, 'freelist_count')) / (await readPragma(file, 'page_count'));
+        if (freeShare > MAX_FREE_SHARE) await file.execAsync('VACUUM');
       }),
   };
 }

@@ -4,7 +4,14 @@ import { MAX_HR_RANGE } from '@/lib/inputRules';
 import type { Settings } from '@/types/records';
 import type { KeyValueStore } from '@/types/storage';
 
+import { inPlainWords } from './failures';
+
 const KEY = 'settings';
+/**
+ * Stored in place of the settings while "Delete all data" runs. Onboarding stores settings again, so a mark that
+ * could not be removed never costs what is saved afterwards.
+ */
+const WIPE_MARK = 'wiping';
 
 const between = (min: number, max: number): v.GenericSchema<number> =>
   v.pipe(v.number(), v.minValue(min), v.maxValue(max));
@@ -25,14 +32,26 @@ export const DEFAULT_SETTINGS: Settings = v.parse(schema, {});
 
 const stored = v.fallback(v.pipe(v.string(), v.parseJson(), schema), DEFAULT_SETTINGS);
 
+const read = (store: KeyValueStore): Promise<string | null> => inPlainWords(() => store.getItem(KEY));
+const write = (store: KeyValueStore, text: string): Promise<void> =>
+  inPlainWords(() => store.setItem(KEY, text));
+
 export async function loadSettings(store: KeyValueStore): Promise<Settings> {
-  return v.parse(stored, await store.getItem(KEY));
+  return v.parse(stored, await read(store));
 }
 
 export function storeSettings(store: KeyValueStore, settings: Settings): Promise<void> {
-  return store.setItem(KEY, JSON.stringify(settings));
+  return write(store, JSON.stringify(settings));
 }
 
 export function deleteSettings(store: KeyValueStore): Promise<void> {
-  return store.removeItem(KEY);
+  return inPlainWords(() => store.removeItem(KEY));
+}
+
+export function markWipe(store: KeyValueStore): Promise<void> {
+  return write(store, WIPE_MARK);
+}
+
+export async function isWipeMarked(store: KeyValueStore): Promise<boolean> {
+  return (await read(store)) === WIPE_MARK;
 }

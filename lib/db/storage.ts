@@ -4,8 +4,10 @@ import { openDatabaseAsync } from 'expo-sqlite';
 
 import type { Storage } from '@/types/storage';
 
+import { inPlainWords } from './failures';
+
 export const expoStorage: Storage = {
-  openSqlFile: () => openDatabaseAsync('bluetooth-finder.db'),
+  openSqlFile: () => inPlainWords(() => openDatabaseAsync('bluetooth-finder.db')),
   keyValue: AsyncStorage,
   newId: randomUUID,
 };

@@ -1,24 +1,21 @@
-import { createStore } from 'zustand/vanilla';
-
 import { type App, type Hardware, startApp } from '@/lib/services/app';
+import { type BootState, createBootStore } from '@/lib/stores/boot';
+import type { ReadonlyStore } from '@/lib/stores/readonly';
 import { messageOf } from '@/utils/errors';
 
 import { createHardware } from './hardware';
 
-/** Both are null while the app is starting. */
-export const bootStore = createStore<{ app: App | null; problem: string | null }>(() => ({
-  app: null,
-  problem: null,
-}));
+const store = createBootStore<App>();
+export const bootStore: ReadonlyStore<BootState<App>> = store;
 
 let hardware: Hardware | undefined;
 
 export async function boot(): Promise<void> {
-  bootStore.setState({ problem: null });
+  store.setState({ problem: null });
   try {
     hardware ??= createHardware();
-    bootStore.setState({ app: await startApp(hardware) });
+    store.setState({ app: await startApp(hardware) });
   } catch (error) {
-    bootStore.setState({ problem: messageOf(error) });
+    store.setState({ problem: messageOf(error) });
   }
 }

@@ -29,16 +29,6 @@ export function asSqlFile(db, guard = (_sql) => {}) {
     execAsync,
     runAsync: all,
     getAllAsync: all,
-    async withTransactionAsync(task) {
-      await execAsync('BEGIN');
-      try {
-        await task();
-        await execAsync('COMMIT');
-      } catch (error) {
-        db.exec('ROLLBACK');
-        throw error;
-      }
-    },
     closeAsync: async () => {},
   };
 }
