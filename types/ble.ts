@@ -15,9 +15,14 @@ export interface Packet {
   payload: string;
   /** The name that the system remembers for this device, from pairing or an earlier connection. */
   cachedName: string | null;
+  /** True if it is too long for a legacy advertisement. Android does not mark a short extended one. */
+  extended?: boolean;
 }
 
-/** A packet passes a list of filters if it passes any one. iOS obeys `serviceUuid` filters only. */
+/**
+ * A packet passes a list of filters if it passes any one. iOS obeys `serviceUuid` filters only. A name is
+ * compared as it is sent, padding included.
+ */
 export type ScanFilter =
   | { by: 'address'; address: string }
   | { by: 'name'; name: string }
@@ -29,6 +34,8 @@ export interface ScanRequest {
   /** Empty for every device. */
   filters: ScanFilter[];
   mode: 'lowLatency' | 'balanced';
+  /** Android: hears extended advertisements too, which makes some phones deaf for seconds at a time. */
+  extended?: boolean;
   onPacket(packet: Packet): void;
   /** A failure ends the scan. */
   onFailure(failure: BleFailure): void;
@@ -40,6 +47,8 @@ export type BleFailureCode =
   | 'locationOff'
   | 'scanFailed'
   | 'connectFailed'
+  | 'unknownDevice'
+  | 'timedOut'
   | 'disconnected'
   | 'cancelled'
   | 'readNotPermitted'
@@ -76,6 +85,7 @@ export interface GattService {
   characteristics: GattCharacteristic[];
 }
 
+/** A link whose attributes have been discovered. */
 export interface Connection {
   mtu: number;
   services: GattService[];
@@ -92,18 +102,32 @@ export interface Connection {
   readRssi(): Promise<number>;
 }
 
+/** A connected device, before discovery. A device may leave any call unanswered, but for `readRssi`. */
+export interface Link {
+  readRssi(): Promise<number>;
+  /** Discovers the attributes and agrees on an MTU. Once it has succeeded, it is not to be called again. */
+  discover(): Promise<Connection>;
+}
+
 export interface ConnectRequest {
-  /** Null waits until the device turns up, however long that takes. */
+  /** Null waits until the device turns up, however long that takes. A new address never ends the wait. */
   timeoutMs: number | null;
+  /** Android: connects at leisure, without holding up scans. An attempt with no timeout always does. */
+  isSpeculative?: boolean;
   /** Called once if an established connection drops. It is not called for `close`. */
   onDisconnect(): void;
 }
 
-export interface ConnectAttempt {
-  /** Resolves once services are discovered. Rejects with `cancelled` if closed first. */
-  ready: Promise<Connection>;
-  /** Gives up the attempt or ends the connection. */
+export interface ConnectAttempt<Result = Connection> {
+  /** Rejects with `cancelled` if closed first, and with `unknownDevice` if iOS has forgotten the identifier. */
+  ready: Promise<Result>;
+  /** Gives up the attempt or ends this app's connection. Another app's stays. */
   close: Cancel;
+}
+
+export interface ConnectedDevice {
+  deviceId: string;
+  name: string | null;
 }
 
 /** The radio. Phones use react-native-ble-plx; the browser and the tests use the simulator. */
@@ -114,6 +138,10 @@ export interface BleClient {
   startScan(request: ScanRequest): Promise<void>;
   /** Never rejects. No packet or failure is delivered after the call. */
   stopScan(): Promise<void>;
+  /** True on Android during a direct attempt to connect: a scan started now would wait for it to end. */
+  scanMustWait(): boolean;
   /** At most one attempt per device may be open at a time; a new one may follow `close` at once. */
-  connect(deviceId: string, request: ConnectRequest): ConnectAttempt;
+  connect(deviceId: string, request: ConnectRequest): ConnectAttempt<Link>;
+  /** iOS: devices connected to this phone by any app, this one included. Empty on Android. Never rejects. */
+  connectedDevices(): Promise<ConnectedDevice[]>;
 }

@@ -1,8 +1,14 @@
+import type { Clock } from '@/lib/phone/clock';
 import type { BleClient, RadioState } from '@/types/ble';
 import type { Cancel } from '@/types/common';
 import type { Blocker } from '@/types/listening';
 import type { Grants, Phone } from '@/types/phone';
 import { createListeners } from '@/utils/listeners';
+import { SECOND_MS } from '@/utils/time';
+
+const RECHECK_EVERY_MS = 2 * SECOND_MS;
+/** The system announces no end to these, and the user can end them without leaving the app. */
+const UNANNOUNCED: (Blocker | null)[] = ['locationOff', 'unauthorized'];
 
 /** Whether the phone lets the app use Bluetooth, kept up to date. */
 export interface Access {
@@ -55,5 +61,24 @@ export function createAccess(ble: BleClient, phone: Phone): Access {
     blocker: () => blockerOf(radio, grants),
     mayNotify: () => grants?.notifications === true,
     onChange: changes.add,
+  };
+}
+
+/**
+ * Returns a function to call after each change. It has access rechecked during a scan, since Location going off
+ * ends results without any error, and while the screen shows a blocker that could end unannounced.
+ */
+export function pollAccess(
+  access: Access,
+  clock: Clock,
+): (state: { isScanning: boolean; visible: boolean }) => void {
+  let stopPolling: Cancel | null = null;
+  return ({ isScanning, visible }) => {
+    if (isScanning || (visible && UNANNOUNCED.includes(access.blocker()))) {
+      stopPolling ??= clock.every(RECHECK_EVERY_MS, access.recheck);
+    } else {
+      stopPolling?.();
+      stopPolling = null;
+    }
   };
 }

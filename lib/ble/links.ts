@@ -1,114 +1,102 @@
 import type { Clock } from '@/lib/phone/clock';
-import type { BleClient, ConnectAttempt, ConnectRequest, Connection } from '@/types/ble';
+import type { BleClient, ConnectAttempt, ConnectRequest, Connection, Link } from '@/types/ble';
 import type { Cancel } from '@/types/common';
 import type { PhoneSystem } from '@/types/phone';
 import { SECOND_MS } from '@/utils/time';
 
 import { bleFailure } from './failure';
+import { keepConnecting } from './reconnecting';
+import { shareLinks } from './sharedLinks';
 
 export const CONNECT_TIMEOUT_MS = 15 * SECOND_MS;
-const RETRY_AFTER_MS = 3 * SECOND_MS;
 
-export interface LinkKeeper {
-  /** For a long wait: lets Android connect at its leisure, which costs far less battery. */
+interface OpenRequest extends ConnectRequest {
+  /** Called when the link is up, before discovery. */
+  onLinked?(): void;
+}
+
+interface LinkKeeper {
+  /** For a long wait: no attempt has a time limit. */
   isPatient?: boolean;
   /** Called for each connection. What it returns is called when that connection ends. */
   onConnect(connection: Connection): Cancel | void;
   onFailure?(error: unknown): void;
 }
 
-/** Connections, shared: a second connect to one device would drop the first. The last user closes it. */
-export interface Links {
-  open(deviceId: string, request: ConnectRequest): ConnectAttempt;
-  /** Connects, and connects again after each drop or failure, until cancelled. */
-  keep(deviceId: string, keeper: LinkKeeper): Cancel;
+interface LinkReacher {
+  /** The device may well be absent, so waiting is no failure. Otherwise Android reports each 15 s of it. */
+  isSpeculative?: boolean;
+  /** Called for each link. What it returns is called when that link ends. */
+  onLink(link: Pick<Link, 'readRssi'>): Cancel | void;
+  onFailure?(error: unknown): void;
 }
 
-interface SharedLink {
-  attempt: ConnectAttempt;
-  users: Set<ConnectRequest>;
+/**
+ * Connections, shared: a second connect to one device would drop the first. The last user closes it. A call that
+ * the device leaves unanswered fails with `timedOut`.
+ */
+export interface Links {
+  /** One connection, with its attributes discovered. A drop before that rejects `ready` and calls nothing. */
+  open(deviceId: string, request: OpenRequest): ConnectAttempt;
+  /** Opens a connection, and another after each drop or failure, until cancelled. */
+  keep(deviceId: string, keeper: LinkKeeper): Cancel;
+  /** Like `keep`, but for the link alone: it asks nothing of the device, and never holds up Android's scans. */
+  reach(deviceId: string, reacher: LinkReacher): Cancel;
 }
 
 export function createLinks(ble: BleClient, clock: Clock, os: PhoneSystem['os']): Links {
-  const links = new Map<string, SharedLink>();
+  const join = shareLinks(ble, clock);
+  const parts = { ble, clock, os };
 
-  function forget(deviceId: string, link: SharedLink): void {
-    if (links.get(deviceId) !== link) return;
-    links.delete(deviceId);
-    link.attempt.close();
-  }
+  /** A suspended iPhone runs no timers, but the system completes a pending connection and wakes the app. */
+  const timeoutFor = (isPatient = false): number | null =>
+    os === 'ios' || isPatient ? null : CONNECT_TIMEOUT_MS;
 
-  function connect(deviceId: string, timeoutMs: number | null): SharedLink {
-    const onDisconnect = (): void => {
-      forget(deviceId, link);
-      link.users.forEach((user) => user.onDisconnect());
-    };
-    const link: SharedLink = {
-      attempt: ble.connect(deviceId, { timeoutMs, onDisconnect }),
-      users: new Set(),
-    };
-    link.attempt.ready.catch(() => forget(deviceId, link));
-    links.set(deviceId, link);
-    return link;
-  }
+  function open(deviceId: string, request: OpenRequest): ConnectAttempt {
+    let state: 'opening' | 'open' | 'ended' = 'opening';
+    let rejectReady: (failure: unknown) => void;
 
-  function open(deviceId: string, request: ConnectRequest): ConnectAttempt {
-    const joined = links.get(deviceId);
-    const link = joined ?? connect(deviceId, request.timeoutMs);
-    link.users.add(request);
-    let giveUp: (failure: Error) => void;
-    const ready = new Promise<Connection>((resolve, reject) => {
-      giveUp = reject;
-      link.attempt.ready.then(resolve, reject);
-    });
-    const leave = (failure: Error): void => {
-      giveUp(failure);
-      link.users.delete(request);
-      if (link.users.size === 0) forget(deviceId, link);
-    };
-    // The attempt that this user joins may be one that waits for ever.
-    if (joined && request.timeoutMs !== null) {
-      const cancelTimeout = clock.after(request.timeoutMs, () => leave(bleFailure('connectFailed')));
-      ready.then(cancelTimeout, cancelTimeout);
-    }
-    return { ready, close: () => leave(bleFailure('cancelled')) };
-  }
-
-  function keep(deviceId: string, keeper: LinkKeeper): Cancel {
-    // A suspended iPhone runs no timers, but the system completes a pending connection and wakes the app.
-    const timeoutMs = os === 'ios' || keeper.isPatient ? null : CONNECT_TIMEOUT_MS;
-    let isKept = true;
-    let attempt: ConnectAttempt;
-    let cleanUp: Cancel | void;
-
-    function endConnection(): void {
-      const last = cleanUp;
-      cleanUp = undefined;
-      last?.();
-    }
-
-    function tryConnecting(): void {
-      endConnection();
-      attempt = open(deviceId, { timeoutMs, onDisconnect: tryConnecting });
-      attempt.ready.then(
-        (connection) => {
-          if (isKept) cleanUp = keeper.onConnect(connection);
-        },
-        (error: unknown) => {
-          if (!isKept) return;
-          cleanUp = clock.after(RETRY_AFTER_MS, tryConnecting);
-          keeper.onFailure?.(error);
-        },
-      );
-    }
-
-    tryConnecting();
-    return () => {
-      isKept = false;
-      endConnection();
+    function end(failure: unknown): void {
+      state = 'ended';
+      rejectReady(failure);
       attempt.close();
-    };
+    }
+
+    const attempt = join(deviceId, {
+      ...request,
+      onDisconnect: () => (state === 'open' ? request.onDisconnect() : end(bleFailure('connectFailed'))),
+    });
+    const ready = new Promise<Connection>((resolve, reject) => {
+      rejectReady = reject;
+      attempt.ready
+        .then(async (link) => {
+          if (state !== 'opening') return;
+          request.onLinked?.();
+          const connection = await link.discover();
+          if (state === 'opening') state = 'open';
+          resolve(connection);
+        })
+        .catch(end);
+    });
+    return { ready, close: () => end(bleFailure('cancelled')) };
   }
 
-  return { open, keep };
+  return {
+    open,
+    keep: (deviceId, keeper) =>
+      keepConnecting(parts, {
+        // Only the first attempt has reason to expect the device, so only that one may hold up scans.
+        attempt: (onDisconnect, isFirst) =>
+          open(deviceId, { timeoutMs: timeoutFor(keeper.isPatient), isSpeculative: !isFirst, onDisconnect }),
+        onReady: keeper.onConnect,
+        onFailure: (error) => keeper.onFailure?.(error),
+      }),
+    reach: (deviceId, reacher) =>
+      keepConnecting(parts, {
+        attempt: (onDisconnect) =>
+          join(deviceId, { timeoutMs: timeoutFor(reacher.isSpeculative), isSpeculative: true, onDisconnect }),
+        onReady: reacher.onLink,
+        onFailure: (error) => reacher.onFailure?.(error),
+      }),
+  };
 }

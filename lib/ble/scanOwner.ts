@@ -3,35 +3,54 @@ import type { BleClient, BleFailure, Packet } from '@/types/ble';
 import type { Cancel } from '@/types/common';
 import type { Deafness, NearbyDevice } from '@/types/listening';
 import type { Phone } from '@/types/phone';
-import { createQueue } from '@/utils/queue';
+import { createListeners } from '@/utils/listeners';
 import { SECOND_MS } from '@/utils/time';
 
-import type { Access } from './access';
+import { type Access, pollAccess } from './access';
+import { type LegacyTrial, createLegacyTrial } from './legacyTrial';
+import { FROZEN_AFTER_MS, type ListeningTime, createListeningTime } from './listeningTime';
 import type { Nearby } from './nearby';
 import * as policy from './scanPolicy';
-import type { ScanNeed, ScanPlan, ScanSituation } from './scanPolicy';
+import type { ScanNeed, ScanSituation } from './scanPolicy';
+import { createScanRunner } from './scanRunner';
 
 const REVIEW_EVERY_MS = SECOND_MS;
-/** Location going off ends results without any error, so it has to be looked for. */
-const RECHECK_ACCESS_EVERY_MS = 3 * SECOND_MS;
 const RETRY_AFTER_MS = 4 * SECOND_MS;
 /** A start always seems to succeed; a failure, if there is one, follows within this time. */
 const PROVEN_AFTER_MS = 2 * SECOND_MS;
-/** Bridges the gap between one list closing and the next screen opening. */
+/** Bridges the gap between one screen closing and the next opening. */
 const LINGER_MS = 3 * SECOND_MS;
+/** A shorter freeze is not worth telling the user about. */
+const STALLED_AFTER_MS = 10 * SECOND_MS;
 
 export interface ScanClaim {
   update(need: ScanNeed): void;
   /** Null while this claim's devices would be heard. */
   deafness(): Deafness | null;
-  /** Since when every device has been let through, or null if that is not so now. */
+  /** The time since the claim, up to its release, in which its devices would really have been heard. */
+  listenedMs(): number;
+  /** The start of the current unbroken stretch of listening, or null. It restarts after a freeze. */
+  listeningSince(): number | null;
+  /** Since when every device has been let through, or null if that is not so now. It restarts after a freeze. */
   wideSince(): number | null;
   release(options?: { linger: boolean }): void;
 }
 
-/** The only caller of startScan and stopScan. Everything that listens holds a claim on its one scan. */
+/** Everything that listens holds a claim on the one scan. */
 export interface ScanOwner {
   claim(need: ScanNeed, onDevice?: (device: NearbyDevice) => void): ScanClaim;
+  /** Android froze the app off screen, for 10 s or more, although a job was listening. Told on waking. */
+  onStall(listener: (stalledMs: number) => void): Cancel;
+}
+
+interface Claim {
+  madeAt: number;
+  asked: ScanNeed;
+  /** What was asked, with the trial's verdict. */
+  need: ScanNeed;
+  trial: LegacyTrial;
+  time: ListeningTime;
+  onDevice?(device: NearbyDevice): void;
 }
 
 interface Parts {
@@ -43,15 +62,18 @@ interface Parts {
 }
 
 export function createScanOwner({ ble, phone, clock, access, nearby }: Parts): ScanOwner {
-  const inTurn = createQueue();
-  let claims: { need: ScanNeed; onDevice?(device: NearbyDevice): void }[] = [];
-  let scan: { plan: ScanPlan; startedAt: number; wideSince: number | null } | null = null;
+  const { os } = phone.system;
+  const runner = createScanRunner({ ble, clock, os, onPacket, onFailure });
+  const stalls = createListeners<number>();
+  const steerPolling = pollAccess(access, clock);
+  let claims: Claim[] = [];
   let failure: { deafness: Deafness; retryAt: number } | null = null;
-  let startTimes: number[] = [];
   let lingerUntil = 0;
-  let timers: Cancel[] = [];
+  let stopReviewing: Cancel | null = null;
+  let counted = { at: clock.now(), visible: true };
+  let thawedAt = 0;
 
-  const situation = (): ScanSituation => ({ os: phone.system.os, visible: phone.screen.isVisible() });
+  const situation = (): ScanSituation => ({ os, visible: phone.screen.isVisible() });
 
   function onPacket(packet: Packet): void {
     const device = nearby.record(packet, clock.catchUp());
@@ -62,73 +84,94 @@ export function createScanOwner({ ble, phone, clock, access, nearby }: Parts): S
   function onFailure({ code }: BleFailure): void {
     const isBlocker = code === 'bluetoothOff' || code === 'unauthorized' || code === 'locationOff';
     failure = { deafness: isBlocker ? code : 'scanFailed', retryAt: clock.now() + RETRY_AFTER_MS };
-    stop();
+    runner.stop();
+    count();
     void access.recheck();
   }
 
-  function stop(): void {
-    if (!scan) return;
-    scan = null;
-    void inTurn(() => ble.stopScan());
-  }
-
-  function start(plan: ScanPlan, now: number): void {
-    const wideSince = policy.isWide(plan) ? (scan?.wideSince ?? now) : null;
-    stop();
-    const started = { plan, startedAt: now, wideSince };
-    scan = started;
-    if (phone.system.os === 'android') startTimes.push(now);
-    void inTurn(async () => {
-      if (scan === started) await ble.startScan({ ...plan, onPacket, onFailure });
-    });
-  }
-
-  function steer(now: number): void {
-    const needs = claims.map(({ need }) => need);
-    const here = situation();
-    if (access.blocker()) return stop();
-    const plan = policy.planFor(needs, here);
-    if (!plan) return now < lingerUntil && here.visible ? undefined : stop();
-
-    if (scan && now - scan.startedAt >= PROVEN_AFTER_MS) failure = null;
-    const isFresh = scan && now - scan.startedAt < policy.RENEW_AFTER_MS;
-    if (scan && isFresh && policy.samePlan(scan.plan, plan)) return;
-    if (!scan && failure && now < failure.retryAt) return;
-
-    startTimes = startTimes.filter((at) => now - at < policy.START_WINDOW_MS);
-    const freeStarts = policy.MAX_STARTS - startTimes.length;
-    if (freeStarts >= policy.freeStartsNeeded(scan?.plan ?? null, plan, needs, here)) return start(plan, now);
-
-    // The last start cannot go to a wide scan, but it can still let a search or a watch hear its device.
-    const narrow = policy.planFor(needs, { ...here, visible: false });
-    const current = scan?.plan;
-    const isJobDeaf = needs.some(
-      (need) => need.filters.length > 0 && !(current && policy.meets(current, need, here)),
-    );
-    if (freeStarts > 0 && narrow && isJobDeaf) start(narrow, now);
-  }
-
-  function review(): void {
-    steer(clock.now());
-    const isBusy = claims.length > 0 || scan !== null;
-    if (isBusy === timers.length > 0) return;
-    timers.forEach((cancel) => cancel());
-    timers = isBusy
-      ? [clock.every(REVIEW_EVERY_MS, review), clock.every(RECHECK_ACCESS_EVERY_MS, access.recheck)]
-      : [];
-    if (!isBusy) failure = null;
+  function worksOffScreen(need: ScanNeed): boolean {
+    return (os === 'ios' || phone.background.worksInPocket) && policy.screenOffFilters(need, os).length > 0;
   }
 
   function deafnessFor(need: ScanNeed): Deafness | null {
     const here = situation();
     const blocker = access.blocker();
     if (blocker) return blocker;
-    if (!here.visible) {
-      const staysAwake = here.os === 'ios' || phone.background.worksInPocket;
-      if (!staysAwake || policy.screenOffFilters(need, here.os).length === 0) return 'paused';
-    }
+    if (!here.visible && !worksOffScreen(need)) return 'paused';
     if (failure) return failure.deafness;
+    const scan = runner.current();
     return scan && policy.meets(scan.plan, need, here) ? null : 'rationed';
+  }
+
+  /** Brings every claim's time up to now. */
+  function count(): void {
+    const now = clock.now();
+    const gapMs = stopReviewing ? now - counted.at : 0;
+    const wasHidden = !counted.visible;
+    // iOS goes on scanning for a suspended app, and wakes it for a sighting.
+    const wasFrozen = gapMs > FROZEN_AFTER_MS && !(os === 'ios' && wasHidden);
+    counted = { at: now, visible: phone.screen.isVisible() };
+    if (wasFrozen) thawedAt = now;
+    for (const { need, time } of claims) time.advance(now, deafnessFor(need) === null, wasFrozen);
+    const isStall = wasFrozen && wasHidden && gapMs >= STALLED_AFTER_MS;
+    if (isStall && claims.some(({ need }) => worksOffScreen(need))) stalls.emit(gapMs);
+  }
+
+  function steer(now: number): void {
+    const scan = runner.current();
+    const legacySince = scan && !scan.plan.extended ? scan.startedAt : null;
+    for (const claim of claims) {
+      claim.need = os === 'android' ? claim.trial.judge(claim.asked, legacySince, now) : claim.asked;
+    }
+    const needs = claims.map(({ need }) => need);
+    const here = situation();
+    if (access.blocker()) return runner.stop();
+    const wanted = policy.planFor(needs, here);
+    if (!wanted) return now < lingerUntil && here.visible ? undefined : runner.stop();
+
+    if (scan && now - scan.startedAt >= PROVEN_AFTER_MS) failure = null;
+    const isFresh = scan && now - scan.startedAt < policy.RENEW_AFTER_MS;
+    if (scan && isFresh && policy.samePlan(scan.plan, wanted)) return;
+    if (!scan && failure && now < failure.retryAt) return;
+    const plan = policy.affordablePlan(scan?.plan ?? null, wanted, runner.freeStarts(), needs, here);
+    if (plan) runner.start(plan);
+  }
+
+  function review(): void {
+    steer(clock.now());
+    count();
+    const isBusy = claims.length > 0 || runner.current() !== null;
+    steerPolling({ isScanning: isBusy, visible: phone.screen.isVisible() });
+    if (isBusy) {
+      stopReviewing ??= clock.every(REVIEW_EVERY_MS, review);
+    } else {
+      stopReviewing?.();
+      stopReviewing = failure = null;
+    }
+  }
+
+  function release(claim: Claim, wantsLinger: boolean): void {
+    if (!claims.includes(claim)) return;
+    count();
+    claim.time.advance(clock.now(), false, false);
+    claims = claims.filter((other) => other !== claim);
+    // A job that made do with a list's scan, for want of starts, leaves it for the list that follows.
+    const isBorrowed = (runner.current()?.wideSince ?? Infinity) < claim.madeAt;
+    const lingers = wantsLinger || (isBorrowed && claim.asked.kind === 'stream' && runner.freeStarts() <= 1);
+    lingerUntil = lingers && claims.length === 0 ? clock.now() + LINGER_MS : 0;
+    review();
+  }
+
+  function afterCounting<Answer>(answer: () => Answer): () => Answer {
+    return () => {
+      count();
+      return answer();
+    };
+  }
+
+  function wideSince(): number | null {
+    const since = runner.current()?.wideSince ?? null;
+    return since !== null && phone.screen.isVisible() && !failure ? Math.max(since, thawedAt) : null;
   }
 
   access.onChange(() => {
@@ -139,23 +182,29 @@ export function createScanOwner({ ble, phone, clock, access, nearby }: Parts): S
   phone.screen.onChange(review);
 
   return {
+    onStall: stalls.add,
     claim(need, onDevice) {
-      const claim = { need, onDevice };
+      const claim = {
+        madeAt: clock.now(),
+        asked: need,
+        need,
+        trial: createLegacyTrial(nearby),
+        time: createListeningTime(),
+        onDevice,
+      };
       claims = [...claims, claim];
       lingerUntil = 0;
       review();
       return {
         update(next) {
-          claim.need = next;
+          claim.asked = next;
           review();
         },
         deafness: () => deafnessFor(claim.need),
-        wideSince: () => (phone.screen.isVisible() && !failure ? (scan?.wideSince ?? null) : null),
-        release(options) {
-          claims = claims.filter((other) => other !== claim);
-          lingerUntil = options?.linger && claims.length === 0 ? clock.now() + LINGER_MS : 0;
-          review();
-        },
+        listenedMs: afterCounting(claim.time.totalMs),
+        listeningSince: afterCounting(claim.time.since),
+        wideSince: afterCounting(wideSince),
+        release: (options) => release(claim, options?.linger ?? false),
       };
     },
   };

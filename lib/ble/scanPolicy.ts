@@ -4,6 +4,8 @@ import { MINUTE_MS, SECOND_MS } from '@/utils/time';
 
 /** Android refuses the sixth start in 30 s. The window is a little longer than that, to be safe. */
 export const MAX_STARTS = 4;
+/** A change that is only a precaution needs this many: its own, one for a list, and one for the lock screen. */
+const AMPLE_STARTS = 3;
 export const START_WINDOW_MS = 31 * SECOND_MS;
 /** Android 14 quietly demotes a scan after ten minutes. */
 export const RENEW_AFTER_MS = 4 * MINUTE_MS;
@@ -15,9 +17,13 @@ export interface ScanNeed {
   filters: ScanFilter[];
   /** Asks to hear other devices as well while the screen is on. */
   lookAround?: boolean;
+  /** True if the followed device is known to need an extended scan. Otherwise the scan's owner finds out. */
+  extended?: boolean;
+  /** Set by the scan's owner: a legacy scan, which has no gaps on any phone, would serve best. */
+  prefersLegacy?: boolean;
 }
 
-export type ScanPlan = Pick<ScanRequest, 'filters' | 'mode'>;
+export type ScanPlan = Pick<ScanRequest, 'filters' | 'mode' | 'extended'>;
 
 export interface ScanSituation {
   os: PhoneSystem['os'];
@@ -26,10 +32,14 @@ export interface ScanSituation {
 
 const keyOf = (filter: ScanFilter): string => JSON.stringify(filter);
 
+export const hasFilters = (need: ScanNeed): boolean => need.filters.length > 0;
+
 export const isWide = (plan: ScanPlan): boolean => plan.filters.length === 0;
 
 export const samePlan = (a: ScanPlan, b: ScanPlan): boolean =>
-  a.mode === b.mode && a.filters.map(keyOf).join() === b.filters.map(keyOf).join();
+  a.mode === b.mode &&
+  a.extended === b.extended &&
+  a.filters.map(keyOf).join() === b.filters.map(keyOf).join();
 
 /** A locked iPhone reports a device once, and only by its service UUID. */
 export function screenOffFilters(need: ScanNeed, os: PhoneSystem['os']): ScanFilter[] {
@@ -43,26 +53,53 @@ export function planFor(needs: ScanNeed[], { os, visible }: ScanSituation): Scan
   if (active.length === 0) return null;
   const mode = active.some(({ kind }) => kind === 'stream') ? 'lowLatency' : 'balanced';
   const wantsAll = os === 'ios' || active.some((need) => need.lookAround || need.filters.length === 0);
-  if (visible && wantsAll) return { filters: [], mode };
+  const extended = active.some((need) => need.extended) || !active.some((need) => need.prefersLegacy);
+  if (visible && wantsAll) return { filters: [], mode, extended };
+  // None is dropped, however many: Android compares in software those that the radio has no slots for.
   const filters = active.flatMap((need) => screenOffFilters(need, os));
-  return { filters: [...new Map(filters.map((filter) => [keyOf(filter), filter])).values()], mode };
+  const distinct = [...new Map(filters.map((filter) => [keyOf(filter), filter]))].sort(([a], [b]) =>
+    a < b ? -1 : 1,
+  );
+  return { filters: distinct.map(([, filter]) => filter), mode, extended };
 }
 
 export function meets(plan: ScanPlan, need: ScanNeed, { os, visible }: ScanSituation): boolean {
+  if (need.extended && !plan.extended) return false;
   if (isWide(plan)) return visible;
   const passed = new Set(plan.filters.map(keyOf));
   const needed = screenOffFilters(need, os);
   return needed.length > 0 && needed.every((filter) => passed.has(keyOf(filter)));
 }
 
-/** How many unused starts a change must find, so that one is left for when the screen goes off. */
-export function freeStartsNeeded(
+const meetsAll = (plan: ScanPlan, needs: ScanNeed[], here: ScanSituation): boolean =>
+  needs.every((need) => meets(plan, need, here) || (!here.visible && !hasFilters(need)));
+
+/** How many unused starts a change must find, so that some are left for what the user does next. */
+function freeStartsNeeded(
   current: ScanPlan | null,
   next: ScanPlan,
   needs: ScanNeed[],
-  situation: ScanSituation,
+  here: ScanSituation,
 ): number {
-  if (isWide(next)) return needs.some((need) => need.filters.length > 0) ? 2 : 1;
-  // Narrowing early is only a precaution, so it also leaves a start for going back to a list.
-  return current && isWide(current) && situation.visible ? 3 : 1;
+  const isNicety = current?.mode === next.mode && current.extended !== next.extended;
+  if (isNicety && meetsAll(current, needs, here)) return here.visible ? AMPLE_STARTS : 2;
+  // One start is kept for when the screen goes off, and a narrow scan keeps another for going back to a list.
+  if (isWide(next)) return needs.some(hasFilters) ? 2 : 1;
+  return here.visible ? AMPLE_STARTS : 1;
+}
+
+/** The scan to start now, given the starts that Android still allows, or null to leave things as they are. */
+export function affordablePlan(
+  current: ScanPlan | null,
+  wanted: ScanPlan,
+  freeStarts: number,
+  needs: ScanNeed[],
+  here: ScanSituation,
+): ScanPlan | null {
+  if (freeStarts >= freeStartsNeeded(current, wanted, needs, here)) return wanted;
+  const isJobDeaf = needs.some((need) => hasFilters(need) && !(current && meets(current, need, here)));
+  if (!isJobDeaf || freeStarts === 0) return null;
+  // A wide scan serves the job and the next list alike. The last start must work with the screen off too.
+  if (here.visible && freeStarts > 1) return { ...wanted, filters: [] };
+  return planFor(needs, { ...here, visible: false });
 }

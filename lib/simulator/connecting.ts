@@ -1,5 +1,5 @@
 import { bleFailure } from '@/lib/ble/failure';
-import type { BleFailureCode, ConnectAttempt, ConnectRequest, Connection } from '@/types/ble';
+import type { BleFailureCode, ConnectAttempt, ConnectRequest, ConnectedDevice, Link } from '@/types/ble';
 import { createListeners } from '@/utils/listeners';
 
 import type { Gadget } from './gadget';
@@ -11,6 +11,7 @@ import type { Timeline } from './timeline';
 import type { World } from './world';
 
 const CHECK_EVERY_MS = 300;
+const HANG_UP_AFTER_MS = 100;
 
 export interface RadioParts {
   handset: Handset;
@@ -25,14 +26,44 @@ export function radioFault({ store }: Handset): BleFailureCode | null {
   return bluetoothOn ? null : 'bluetoothOff';
 }
 
-export function connectTo(parts: RadioParts, deviceId: string, request: ConnectRequest): ConnectAttempt {
+/** A device that its maker's app holds takes this phone's connection too. An audio address takes none. */
+function takesConnections({ services, pairing, address }: Gadget): boolean {
+  if (pairing?.link === 'le') return true;
+  return services !== null && !(pairing?.link === 'audio' && pairing.classicAddress === address);
+}
+
+export function connectedDevices({ handset, world }: RadioParts): ConnectedDevice[] {
+  const { system } = handset.profile;
+  if (system.os === 'android' || radioFault(handset)) return [];
+  return [...world.gadgets]
+    .filter(
+      (gadget) => (gadget.connected || gadget.pairing?.link === 'le') && world.signalOf(gadget) !== null,
+    )
+    .map(({ address, pairing, adverts }) => ({
+      deviceId: deviceIdOn(system, address),
+      name: pairing?.name ?? adverts.find(({ name }) => name)?.name ?? null,
+    }));
+}
+
+/** `onSettled` is called as the attempt succeeds, fails or is given up. */
+export function connectTo(
+  parts: RadioParts,
+  deviceId: string,
+  request: ConnectRequest,
+  onSettled: () => void,
+): ConnectAttempt<Link> {
   const { handset, app, world, timeline } = parts;
+  const { system } = handset.profile;
+  const hasId = (gadget: Gadget): boolean => deviceIdOn(system, gadget.address) === deviceId;
+  // Here iOS forgets an identifier as soon as its device takes a new address. An earlier attempt waits on.
+  const isForgotten = system.os === 'ios' && ![...world.gadgets].some(hasId);
+  const refusal = radioFault(handset) ?? (isForgotten ? 'unknownDevice' : null);
   const giveUpAt = timeline.now() + (request.timeoutMs ?? Infinity);
   let peer: Gadget | undefined;
   let isOpen = true;
   const drops = createListeners();
-  let settle: { resolve(connection: Connection): void; reject(failure: Error): void };
-  const ready = new Promise<Connection>((resolve, reject) => (settle = { resolve, reject }));
+  let settle: { resolve(link: Link): void; reject(failure: Error): void };
+  const ready = new Promise<Link>((resolve, reject) => (settle = { resolve, reject }));
 
   const count = (change: number): void =>
     app.set({ connections: handset.store.getState().connections + change });
@@ -41,23 +72,23 @@ export function connectTo(parts: RadioParts, deviceId: string, request: ConnectR
     if (!isOpen) return;
     isOpen = false;
     stopChecking();
+    onSettled();
     count(-1);
     if (peer) peer.connected = false;
     if (!app.isAlive()) return;
     settle.reject(bleFailure(code));
-    if (code === 'cancelled') return;
+    // A refusal is no radio event, so it earns a locked iPhone no more time.
+    if (code === 'cancelled' || refusal) return;
     app.wake();
     drops.emit();
     if (peer) request.onDisconnect();
   }
 
   const answers = (gadget: Gadget): boolean =>
-    gadget.services !== null &&
-    deviceIdOn(handset.profile.system, gadget.address) === deviceId &&
-    world.signalOf(gadget) !== null;
+    takesConnections(gadget) && hasId(gadget) && world.signalOf(gadget) !== null;
 
   function check(): void {
-    const fault = radioFault(handset);
+    const fault = refusal ?? radioFault(handset);
     if (fault) return end(fault);
     if (peer) return world.signalOf(peer) === null ? end('disconnected') : undefined;
     const gadget = [...world.gadgets].find(answers);
@@ -66,12 +97,14 @@ export function connectTo(parts: RadioParts, deviceId: string, request: ConnectR
     peer = gadget;
     gadget.connected = true;
     app.wake();
+    onSettled();
     const link = {
       isOpen: () => isOpen,
       hangUp: () => end('disconnected'),
       measure: () => world.measure(gadget),
     };
-    settle.resolve(serve({ gadget, timeline, onEvent: app.wake, onDrop: drops.add, ...link }));
+    if (gadget.fault === 'hangsUpAtOnce') timeline.after(HANG_UP_AFTER_MS, link.hangUp);
+    settle.resolve(serve({ gadget, timeline, os: system.os, onEvent: app.wake, onDrop: drops.add, ...link }));
   }
 
   const stopChecking = timeline.every(CHECK_EVERY_MS, check);

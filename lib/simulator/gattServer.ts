@@ -1,6 +1,7 @@
 import { bleFailure } from '@/lib/ble/failure';
-import type { Connection, GattService } from '@/types/ble';
+import type { Connection, GattService, Link } from '@/types/ble';
 import type { Cancel } from '@/types/common';
+import type { PhoneSystem } from '@/types/phone';
 
 import type { Firmware, Gadget, SimCharacteristic } from './gadget';
 import type { Timeline } from './timeline';
@@ -8,7 +9,14 @@ import type { Timeline } from './timeline';
 const MTU = 185;
 const REPLY_AFTER_MS = 30;
 
-interface Link {
+interface Subscription {
+  kind: 'notify' | 'indicate';
+  listeners: Set<{ onValue(value: Uint8Array): void }>;
+  stopStream: Cancel | undefined;
+}
+
+interface LinkParts {
+  os: PhoneSystem['os'];
   gadget: Gadget;
   timeline: Timeline;
   isOpen(): boolean;
@@ -20,10 +28,10 @@ interface Link {
 }
 
 /** A device's side of one connection. */
-export function serve({ gadget, timeline, isOpen, hangUp, onDrop, onEvent, measure }: Link): Connection {
+export function serve({ os, gadget, timeline, isOpen, hangUp, onDrop, onEvent, measure }: LinkParts): Link {
   const characteristics = new Map<number, SimCharacteristic>();
   const descriptorValues = new Map<number, Uint8Array>();
-  const subscribers = new Map<number, (value: Uint8Array) => void>();
+  const subscriptions = new Map<number, Subscription>();
   let lastKey = 0;
 
   function keyFor<T>(table: Map<number, T>, attribute: T): number {
@@ -47,20 +55,25 @@ export function serve({ gadget, timeline, isOpen, hangUp, onDrop, onEvent, measu
 
   function firmwareFor(key: number): Firmware {
     function notify(value: Uint8Array): void {
-      if (!isOpen()) return;
+      if (!isOpen() || gadget.fault === 'neverAnswers') return;
       onEvent();
-      subscribers.get(key)?.(value);
+      subscriptions.get(key)?.listeners.forEach(({ onValue }) => onValue(value));
     }
     return { gadget, now: timeline.now(), notify, hangUp };
   }
 
-  async function reply<T>(work: () => T): Promise<T> {
+  async function later<T>(work: () => T): Promise<T> {
     await new Promise<void>((resolve) => timeline.after(REPLY_AFTER_MS, resolve));
     if (!isOpen()) throw bleFailure('disconnected');
     onEvent();
     const result = work();
     if (!isOpen()) throw bleFailure('disconnected');
     return result;
+  }
+
+  function reply<T>(work: () => T): Promise<T> {
+    if (gadget.fault !== 'neverAnswers' || !isOpen()) return later(work);
+    return new Promise((_, reject) => onDrop(() => reject(bleFailure('disconnected'))));
   }
 
   function permitted(key: number, property: 'read' | 'write' | 'writeWithoutResponse'): SimCharacteristic {
@@ -82,7 +95,29 @@ export function serve({ gadget, timeline, isOpen, hangUp, onDrop, onEvent, measu
     return stop;
   }
 
-  return {
+  const subscribe: Connection['subscribe'] = (key, kind, onValue, onFailure) => {
+    const running = subscriptions.get(key);
+    const isConflict = os === 'android' && running !== undefined && running.kind !== kind;
+    if (isConflict || !characteristics.get(key)?.properties.includes(kind)) {
+      return timeline.after(REPLY_AFTER_MS, () => onFailure(bleFailure('other', `it cannot ${kind}`)));
+    }
+    const subscription = running ?? { kind, listeners: new Set(), stopStream: stream(key) };
+    const listener = { onValue };
+    subscriptions.set(key, subscription);
+    subscription.listeners.add(listener);
+    const ignoreDrop = onDrop(() => onFailure(bleFailure('disconnected')));
+    return () => {
+      ignoreDrop();
+      if (!subscription.listeners.delete(listener) || subscription.listeners.size > 0) return;
+      subscriptions.delete(key);
+      subscription.stopStream?.();
+    };
+  };
+
+  // The phone's own radio measures the signal, so even a device that never answers has one.
+  const readRssi = (): Promise<number> => later(() => measure() ?? 127);
+
+  const connection: Connection = {
     mtu: MTU,
     services,
     read: (key) => reply(() => permitted(key, 'read').value ?? new Uint8Array()),
@@ -93,19 +128,8 @@ export function serve({ gadget, timeline, isOpen, hangUp, onDrop, onEvent, measu
         characteristic.value = value;
         characteristic.onWrite?.(value, firmwareFor(key));
       }),
-    subscribe(key, kind, onValue, onFailure) {
-      if (!characteristics.get(key)?.properties.includes(kind)) {
-        return timeline.after(REPLY_AFTER_MS, () => onFailure(bleFailure('other', `it cannot ${kind}`)));
-      }
-      subscribers.set(key, onValue);
-      const stopStream = stream(key);
-      const ignoreDrop = onDrop(() => onFailure(bleFailure('disconnected')));
-      return () => {
-        subscribers.delete(key);
-        ignoreDrop();
-        stopStream?.();
-      };
-    },
-    readRssi: () => reply(() => measure() ?? 127),
+    subscribe,
+    readRssi,
   };
+  return { readRssi, discover: () => reply(() => connection) };
 }

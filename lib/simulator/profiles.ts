@@ -1,5 +1,5 @@
 import type { PhoneSystem } from '@/types/phone';
-import { MINUTE_MS } from '@/utils/time';
+import { MINUTE_MS, SECOND_MS } from '@/utils/time';
 
 export interface Profile {
   label: string;
@@ -7,6 +7,8 @@ export interface Profile {
   /** A scan that has run this long goes quiet without a word. */
   scanDecaysAfterMs: number;
   hasPocketModule: boolean;
+  /** During an extended scan it listens for this long, then hears nothing for as long. */
+  extendedScanTurnMs: number;
 }
 
 const android = (label: string, apiLevel: number, decayMinutes: number, beaconBuild = false): Profile => ({
@@ -14,17 +16,20 @@ const android = (label: string, apiLevel: number, decayMinutes: number, beaconBu
   system: { os: 'android', apiLevel, beaconBuild },
   scanDecaysAfterMs: decayMinutes * MINUTE_MS,
   hasPocketModule: true,
+  extendedScanTurnMs: Infinity,
 });
 
 export const PROFILES = {
   android10: android('Android 10', 29, 30),
   android14: android('Android 14', 34, 10),
   android14Beacons: android('Android 14, beacon build', 34, 10, true),
+  samsung: { ...android('Samsung, Android 14', 34, 10), extendedScanTurnMs: 4 * SECOND_MS },
   ios: {
     label: 'iPhone',
     system: { os: 'ios', apiLevel: 0, beaconBuild: false },
     scanDecaysAfterMs: Infinity,
     hasPocketModule: true,
+    extendedScanTurnMs: Infinity,
   },
 } satisfies Record<string, Profile>;
 

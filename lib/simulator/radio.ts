@@ -1,12 +1,21 @@
 import { bleFailure } from '@/lib/ble/failure';
+import { isTooLongForLegacy } from '@/lib/ble/onAir';
 import { scanNeedsLocation } from '@/lib/phone/system';
 import type { AdvertFields } from '@/lib/protocols/advert';
-import type { BleClient, BleFailureCode, RadioState, ScanRequest } from '@/types/ble';
+import type {
+  BleClient,
+  BleFailureCode,
+  ConnectAttempt,
+  ConnectRequest,
+  Link,
+  RadioState,
+  ScanRequest,
+} from '@/types/ble';
 import { SECOND_MS } from '@/utils/time';
 
-import { type RadioParts, connectTo, radioFault } from './connecting';
+import { type RadioParts, connectTo, connectedDevices, radioFault } from './connecting';
 import type { HandsetState } from './handset';
-import { type Reception, deviceIdOn, passes, receive } from './reception';
+import { type Reception, cachedNameOf, deviceIdOn, passes, receive } from './reception';
 import type { Transmission } from './world';
 
 const ANDROID_START_LIMIT = { starts: 5, windowMs: 30 * SECOND_MS };
@@ -21,6 +30,8 @@ export interface SimulatedRadio extends BleClient {
 interface Scan extends ScanRequest {
   startedAt: number;
   reported: Set<string>;
+  /** The direct attempts that were ahead of it in Android's queue, and have not ended. */
+  waitsFor: Set<object>;
 }
 
 /** A BleClient that is as strict as the platform that its handset imitates. */
@@ -29,6 +40,7 @@ export function createSimulatedRadio(parts: RadioParts): SimulatedRadio {
   const { store, profile, scanStartTimes } = handset;
   const { system } = profile;
   const receptions = new WeakMap<AdvertFields, Reception | null>();
+  const directAttempts = new Set<object>();
   let scan: Scan | null = null;
 
   function setScan(next: Scan | null): void {
@@ -45,19 +57,24 @@ export function createSimulatedRadio(parts: RadioParts): SimulatedRadio {
 
   const lacksLocation = (): boolean => scanNeedsLocation(system) && !store.getState().locationOn;
 
-  function isListening({ filters, mode, startedAt }: Scan): boolean {
+  function isListening({ filters, mode, extended, startedAt, waitsFor }: Scan): boolean {
     const { locked, frozen, notice } = store.getState();
-    if (frozen) return false;
+    if (frozen || waitsFor.size > 0) return false;
     const ageMs = timeline.now() - startedAt;
     if (radioFault(handset) || lacksLocation() || ageMs > profile.scanDecaysAfterMs) return false;
     if (locked && filters.length === 0) return false;
     if (system.os === 'ios') return true;
     if (locked && !notice) return false;
+    if (extended && Math.floor(ageMs / profile.extendedScanTurnMs) % 2 === 1) return false;
     return mode === 'lowLatency' || ageMs % BALANCED.periodMs < BALANCED.listenMs;
   }
 
   function onTransmission({ gadget, advert, rssi }: Transmission): void {
     if (!scan || !isListening(scan)) return;
+    // A device that is connected to this phone over Low Energy does not advertise.
+    if (gadget.pairing?.link === 'le') return;
+    const isExtended = gadget.extended && system.os === 'android';
+    if (isExtended && !scan.extended) return;
     if (!receptions.has(advert)) receptions.set(advert, receive(system, advert));
     const reception = receptions.get(advert);
     const { filters, reported } = scan;
@@ -75,7 +92,8 @@ export function createSimulatedRadio(parts: RadioParts): SimulatedRadio {
       rssi,
       connectable: gadget.services !== null,
       payload: reception.payload,
-      cachedName: null,
+      cachedName: cachedNameOf(gadget),
+      extended: isExtended && isTooLongForLegacy(reception.payload),
     });
   }
 
@@ -90,8 +108,21 @@ export function createSimulatedRadio(parts: RadioParts): SimulatedRadio {
     return bluetoothOn ? 'on' : 'off';
   }
 
+  function connect(deviceId: string, request: ConnectRequest): ConnectAttempt<Link> {
+    const place = {};
+    if (system.os === 'android' && request.timeoutMs !== null && !request.isSpeculative)
+      directAttempts.add(place);
+    return connectTo(parts, deviceId, request, () => {
+      directAttempts.delete(place);
+      scan?.waitsFor.delete(place);
+    });
+  }
+
   app.own(world.onTransmission(onTransmission));
-  app.follow(radioStateOf, (state) => state !== 'on' && fail(radioFault(handset) ?? 'scanFailed'));
+  app.follow(radioStateOf, (state) => {
+    app.wake();
+    if (state !== 'on') fail(radioFault(handset) ?? 'scanFailed');
+  });
 
   return {
     onRadioState(listener) {
@@ -105,11 +136,19 @@ export function createSimulatedRadio(parts: RadioParts): SimulatedRadio {
       const filters = request.filters.filter(({ by }) => system.os === 'android' || by === 'serviceUuid');
       scanStartTimes.push(timeline.now());
       handset.outputs.emit({ at: timeline.now(), scanStart: true });
-      setScan({ ...request, filters, startedAt: timeline.now(), reported: new Set() });
+      setScan({
+        ...request,
+        filters,
+        startedAt: timeline.now(),
+        reported: new Set(),
+        waitsFor: new Set(directAttempts),
+      });
       if (fault) fail(fault);
     },
     stopScan: async () => setScan(null),
-    connect: (deviceId, request) => connectTo(parts, deviceId, request),
+    scanMustWait: () => directAttempts.size > 0,
+    connect,
+    connectedDevices: async () => connectedDevices(parts),
     breakScan: () => fail('scanFailed'),
   };
 }

@@ -1,3 +1,4 @@
+import { nameAsSent } from '@/lib/ble/onAir';
 import { scanNeedsLocation } from '@/lib/phone/system';
 import { type AdvertFields, encodeAdvert, parseAdvert } from '@/lib/protocols/advert';
 import { APPLE_COMPANY_ID } from '@/lib/protocols/apple';
@@ -6,6 +7,8 @@ import { toBase64 } from '@/lib/protocols/bytes';
 import type { Advert } from '@/types/advert';
 import type { ScanFilter } from '@/types/ble';
 import type { PhoneSystem } from '@/types/phone';
+
+import type { Gadget } from './gadget';
 
 /** What a system makes of an advert before the app sees it. */
 export interface Reception {
@@ -18,6 +21,11 @@ export function deviceIdOn({ os }: PhoneSystem, address: string): string {
   if (os === 'android') return address;
   const digits = address.replaceAll(':', '');
   return `${digits.slice(0, 8)}-51A0-4C7E-B3D2-${digits}`;
+}
+
+/** The system ties a paired name to an advertisement only if the bond is with that very address. */
+export function cachedNameOf({ pairing, address }: Gadget): string | null {
+  return pairing && (pairing.classicAddress ?? address) === address ? pairing.name : null;
 }
 
 function withoutWhatIosHides(fields: AdvertFields): AdvertFields {
@@ -40,7 +48,7 @@ export function passes(filter: ScanFilter, address: string, advert: Advert): boo
     case 'address':
       return filter.address === address;
     case 'name':
-      return filter.name === advert.name;
+      return filter.name === nameAsSent(advert);
     case 'manufacturer':
       return advert.manufacturerData.some(({ companyId }) => companyId === filter.manufacturerId);
     case 'serviceUuid':

@@ -49,12 +49,13 @@ export const board = (): TestDevice => ({
 /** Long enough for a connection, an operation or a few adverts on any harness. */
 export const A_WHILE_MS = 3000;
 
-export function startScan({ client }: BleHarness, filters: ScanFilter[] = []) {
+export function startScan({ client }: BleHarness, filters: ScanFilter[] = [], extended = true) {
   const packets: Packet[] = [];
   const failures: BleFailure[] = [];
   const started = client.startScan({
     filters,
     mode: 'lowLatency',
+    extended,
     onPacket: (packet) => packets.push(packet),
     onFailure: (failure) => failures.push(failure),
   });
@@ -77,15 +78,23 @@ export async function after<T>(
   return Promise.race([promise, Promise.reject(new Error('Still pending'))]);
 }
 
-export function startConnect({ client }: BleHarness, deviceId: string, timeoutMs: number | null = 10_000) {
+export function startConnect(
+  { client }: BleHarness,
+  deviceId: string,
+  timeoutMs: number | null = 10_000,
+  isSpeculative = false,
+) {
   const onDisconnect = jest.fn();
-  return { ...client.connect(deviceId, { timeoutMs, onDisconnect }), onDisconnect };
+  return { ...client.connect(deviceId, { timeoutMs, isSpeculative, onDisconnect }), onDisconnect };
 }
 
 export async function connectBoard(harness: BleHarness) {
   const id = harness.place(board());
   const attempt = startConnect(harness, id);
-  const connection: Connection = await after(harness, attempt.ready);
+  const connection: Connection = await after(
+    harness,
+    attempt.ready.then((link) => link.discover()),
+  );
   const characteristics = connection.services.flatMap((service) => service.characteristics);
   const keyOf = (uuid: string) => characteristics.find((characteristic) => characteristic.uuid === uuid).key;
   return { ...attempt, id, connection, characteristics, keyOf };

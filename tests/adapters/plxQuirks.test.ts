@@ -55,10 +55,15 @@ describe.each(['android', 'ios'] as const)('on %s', (os) => {
     expect(world.leftovers()).toEqual(NOTHING);
   });
 
-  it('disconnects when discovery fails', async () => {
+  it('reports a failed discovery, and keeps the link until it is closed', async () => {
     const world = createPlxHarness(os);
     world.methods.discoverAllServicesAndCharacteristicsForDevice = failWith(nativeError(300));
-    await expect(connectBoard(world)).rejects.toMatchObject({ code: 'connectFailed' });
+    const attempt = startConnect(world, world.place(board()));
+    const link = await after(world, attempt.ready);
+    await expect(after(world, link.discover())).rejects.toMatchObject({ code: 'connectFailed' });
+    expect(await after(world, link.readRssi())).toBe(-60);
+    attempt.close();
+    await world.pass(100);
     expect(world.leftovers()).toEqual(NOTHING);
   });
 

@@ -2,6 +2,7 @@ import { BleManager, State, type BleRestoredState } from 'react-native-ble-plx';
 
 import type { BleClient, RadioState } from '@/types/ble';
 import type { PhoneSystem } from '@/types/phone';
+import { listConnected } from './connected';
 import { createConnecting } from './connecting';
 import { createScanning } from './scanning';
 
@@ -47,6 +48,9 @@ export function createPlxClient(system: PhoneSystem): BleClient {
   return {
     ...createScanning(getManager, system),
     connect: connecting.connect,
+    scanMustWait: () => system.os === 'android' && connecting.isConnectingDirectly(),
+    // On Android the library knows only its own connections.
+    connectedDevices: async () => (system.os === 'ios' ? listConnected(getManager()) : []),
     onRadioState(listener) {
       let reported: RadioState | null = null;
       const subscription = getManager().onStateChange((state) => {

@@ -1,9 +1,15 @@
-import { State, type BleManager, type Device, type Subscription } from 'react-native-ble-plx';
+import {
+  State,
+  type BleManager,
+  type ConnectionOptions,
+  type Device,
+  type Subscription,
+} from 'react-native-ble-plx';
 
 import { bleFailure } from '@/lib/ble/failure';
-import type { BleFailure, ConnectAttempt, Connection, ConnectRequest } from '@/types/ble';
+import type { BleFailure, ConnectAttempt, ConnectRequest, Link } from '@/types/ble';
 import { toConnectFailure } from './errors';
-import { openLink, type Link } from './link';
+import { openLink, type OpenLink } from './link';
 
 /** iOS answers a cancel only once the link is down, which a connection that never came up may not report. */
 const CANCEL_PATIENCE_MS = 2000;
@@ -11,15 +17,25 @@ const CANCEL_PATIENCE_MS = 2000;
 const MAX_CANCELS = 3;
 
 export interface Connecting {
-  connect(deviceId: string, request: ConnectRequest): ConnectAttempt;
+  connect(deviceId: string, request: ConnectRequest): ConnectAttempt<Link>;
+  /** Whether an attempt without autoConnect is under way. */
+  isConnectingDirectly(): boolean;
   /** Drops a connection that no attempt owns. */
   dropUnclaimed(deviceId: string): void;
+}
+
+/** The timeout is the library's, since JavaScript timers stall with the screen off. */
+function optionsFor({ timeoutMs, isSpeculative = false }: ConnectRequest): ConnectionOptions {
+  return timeoutMs === null
+    ? { autoConnect: true }
+    : { autoConnect: isSpeculative, timeout: Math.ceil(timeoutMs) };
 }
 
 export function createConnecting(getManager: () => BleManager): Connecting {
   const claimed = new Set<string>();
   /** A new attempt waits for the last one's teardown, which would otherwise cancel it. */
   const teardowns = new Map<string, Promise<void>>();
+  let directCount = 0;
 
   function cancelConnection(deviceId: string): Promise<void> {
     return new Promise((resolve) => {
@@ -55,11 +71,11 @@ export function createConnecting(getManager: () => BleManager): Connecting {
     return toConnectFailure(error);
   }
 
-  function connect(deviceId: string, { timeoutMs, onDisconnect }: ConnectRequest): ConnectAttempt {
+  function connect(deviceId: string, request: ConnectRequest): ConnectAttempt<Link> {
     let ended = false;
     let hasAskedToConnect = false;
     let isConnecting = false;
-    let link: Link | null = null;
+    let link: OpenLink | null = null;
     let dropWatch: Subscription | null = null;
     let rejectReady: (failure: BleFailure) => void;
 
@@ -79,39 +95,37 @@ export function createConnecting(getManager: () => BleManager): Connecting {
 
     function onDropped(): void {
       if (ended) return;
-      if (!link) return giveUp(bleFailure('connectFailed'));
       end();
-      link.end(bleFailure('disconnected'));
-      onDisconnect();
+      link?.end(bleFailure('disconnected'));
+      request.onDisconnect();
     }
 
     async function reachDevice(): Promise<Device> {
-      // The timeout is the library's, since JavaScript timers stall with the screen off.
-      const options = timeoutMs === null ? { autoConnect: true } : { timeout: Math.ceil(timeoutMs) };
+      const options = optionsFor(request);
       const manager = getManager();
       hasAskedToConnect = isConnecting = true;
+      if (!options.autoConnect) directCount += 1;
       try {
         return await manager.connectToDevice(deviceId, options);
       } finally {
         isConnecting = false;
+        if (!options.autoConnect) directCount -= 1;
       }
     }
 
-    async function establish(resolveReady: (connection: Connection) => void): Promise<void> {
+    async function establish(resolveReady: (link: Link) => void): Promise<void> {
       await teardowns.get(deviceId);
       if (ended) return;
       const device = await reachDevice();
       if (ended) return;
       // Not earlier: a failed or cancelled attempt also ends with a disconnection event.
       dropWatch = device.onDisconnected(onDropped);
-      const opened = await openLink(device);
-      if (ended) return;
-      link = opened;
-      resolveReady(opened.connection);
+      link = openLink(device);
+      resolveReady(link.link);
     }
 
     claimed.add(deviceId);
-    const ready = new Promise<Connection>((resolve, reject) => {
+    const ready = new Promise<Link>((resolve, reject) => {
       rejectReady = reject;
       establish(resolve).catch(async (error: unknown) => {
         if (!ended) giveUp(await explain(error));
@@ -124,6 +138,7 @@ export function createConnecting(getManager: () => BleManager): Connecting {
 
   return {
     connect,
+    isConnectingDirectly: () => directCount > 0,
     dropUnclaimed(deviceId) {
       if (!claimed.has(deviceId)) tearDown(deviceId, () => false);
     },

@@ -53,7 +53,8 @@ export function toScanFailure(error: unknown): BleFailure {
 }
 
 export function toConnectFailure(error: unknown): BleFailure {
-  return bleFailure(radioFailure(error) ?? 'connectFailed');
+  const isUnknown = error instanceof BleError && error.errorCode === BleErrorCode.DeviceNotFound;
+  return bleFailure(radioFailure(error) ?? (isUnknown ? 'unknownDevice' : 'connectFailed'));
 }
 
 export function toGattFailure(error: unknown): BleFailure {

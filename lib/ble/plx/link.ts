@@ -1,18 +1,19 @@
-import type { Device } from 'react-native-ble-plx';
+import type { Characteristic, Device } from 'react-native-ble-plx';
 
 import { bleFailure } from '@/lib/ble/failure';
 import { fromBase64, toBase64 } from '@/lib/protocols/bytes';
-import type { BleFailure, Connection } from '@/types/ble';
-import { toGattFailure } from './errors';
-import { discoverGattTable } from './gattTable';
+import type { BleFailure, Connection, Link } from '@/types/ble';
+import type { Cancel } from '@/types/common';
+import { toConnectFailure, toGattFailure } from './errors';
+import { type GattTable, discoverGattTable } from './gattTable';
 import { RSSI_UNAVAILABLE } from './packets';
 
 const LARGEST_MTU = 517;
 const SUBSCRIPTION_TYPES = { notify: 'notification', indicate: 'indication' } as const;
 const UNKNOWN_ATTRIBUTE = 'the device has no such attribute';
 
-export interface Link {
-  connection: Connection;
+export interface OpenLink {
+  link: Link;
   /** Ends every subscription, with the failure if there is one, and makes later calls fail. */
   end(failure: BleFailure | null): void;
 }
@@ -26,28 +27,32 @@ async function negotiateMtu(device: Device): Promise<number> {
   }
 }
 
-/** Discovers a connected device's attributes and puts them behind the app's Connection. */
-export async function openLink(device: Device): Promise<Link> {
-  const { services, characteristics, descriptors } = await discoverGattTable(device);
-  const mtu = await negotiateMtu(device);
+/** Puts a connected device behind the app's Link. */
+export function openLink(device: Device): OpenLink {
   const subscriptions = new Set<(failure: BleFailure | null) => void>();
   let ended = false;
 
   async function operate<Target, Result>(
     target: Target | undefined,
     operation: (target: Target) => Promise<Result>,
+    toFailure = toGattFailure,
   ): Promise<Result> {
     if (ended) throw bleFailure('disconnected');
     if (!target) throw bleFailure('other', UNKNOWN_ATTRIBUTE);
     try {
       return await operation(target);
     } catch (error) {
-      throw ended ? bleFailure('disconnected') : toGattFailure(error);
+      throw ended ? bleFailure('disconnected') : toFailure(error);
     }
   }
 
-  const subscribe: Connection['subscribe'] = (key, kind, onValue, onFailure) => {
-    const characteristic = ended ? undefined : characteristics.get(key);
+  function subscribe(
+    target: Characteristic | undefined,
+    kind: 'notify' | 'indicate',
+    onValue: (value: Uint8Array) => void,
+    onFailure: (failure: BleFailure) => void,
+  ): Cancel {
+    const characteristic = ended ? undefined : target;
     // Removing a monitor reports "cancelled" to it, and iOS follows every error with the same.
     const monitor = characteristic?.monitor(
       (error, changed) => {
@@ -70,13 +75,19 @@ export async function openLink(device: Device): Promise<Link> {
       void Promise.resolve(failure).then(finish);
     }
     return () => finish(null);
-  };
+  }
 
-  return {
-    connection: {
+  async function readRssi(): Promise<number> {
+    const { rssi } = await operate(device, (target) => target.readRSSI());
+    return rssi ?? RSSI_UNAVAILABLE;
+  }
+
+  function connectionTo({ services, characteristics, descriptors }: GattTable, mtu: number): Connection {
+    return {
       mtu,
       services,
-      subscribe,
+      readRssi,
+      subscribe: (key, ...rest) => subscribe(characteristics.get(key), ...rest),
       async read(key) {
         const { value } = await operate(characteristics.get(key), (target) => target.read());
         return fromBase64(value ?? '');
@@ -91,11 +102,18 @@ export async function openLink(device: Device): Promise<Link> {
           kind === 'write' ? target.writeWithResponse(base64) : target.writeWithoutResponse(base64),
         );
       },
-      async readRssi() {
-        const { rssi } = await operate(device, (target) => target.readRSSI());
-        return rssi ?? RSSI_UNAVAILABLE;
-      },
-    },
+    };
+  }
+
+  async function discover(): Promise<Connection> {
+    const table = await operate(device, discoverGattTable, toConnectFailure);
+    const mtu = await operate(device, negotiateMtu);
+    if (ended) throw bleFailure('disconnected');
+    return connectionTo(table, mtu);
+  }
+
+  return {
+    link: { readRssi, discover },
     end(failure) {
       ended = true;
       for (const finish of [...subscriptions]) finish(failure);

@@ -1,5 +1,6 @@
 import type { Device } from 'react-native-ble-plx';
 
+import { isTooLongForLegacy } from '@/lib/ble/onAir';
 import { encodeAdvert } from '@/lib/protocols/advert';
 import { fromBase64, toBase64 } from '@/lib/protocols/bytes';
 import { uint16LeAt } from '@/lib/protocols/numbers';
@@ -65,11 +66,15 @@ function createPayloadRebuilder(): (device: Device) => string {
 export function createPacketReader({ os, apiLevel }: PhoneSystem): (device: Device) => Packet {
   const rebuild = os === 'ios' ? createPayloadRebuilder() : null;
   const assumeConnectable = os === 'android' && apiLevel < ANDROID_8;
-  return (device) => ({
-    deviceId: device.id,
-    rssi: device.rssi ?? RSSI_UNAVAILABLE,
-    connectable: assumeConnectable || device.isConnectable === true,
-    payload: rebuild ? rebuild(device) : (device.rawScanRecord ?? ''),
-    cachedName: device.name ?? null,
-  });
+  return (device) => {
+    const payload = rebuild ? rebuild(device) : (device.rawScanRecord ?? '');
+    return {
+      deviceId: device.id,
+      rssi: device.rssi ?? RSSI_UNAVAILABLE,
+      connectable: assumeConnectable || device.isConnectable === true,
+      payload,
+      cachedName: device.name ?? null,
+      extended: !rebuild && isTooLongForLegacy(payload),
+    };
+  };
 }

@@ -37,13 +37,14 @@ export function createScanning(
   let current: { request: ScanRequest } | null = null;
   /**
    * Some radios refuse to scan for extended adverts. Until one kind of scan has worked, each failure makes the
-   * caller's next start try the other kind. A retry from here would spend a start that the caller counts on.
+   * caller's next extended start try the other kind. A retry from here would spend a start that the caller counts on.
    */
-  let legacyScan = false;
+  let avoidsExtended = false;
   let hasHeard = false;
 
-  function optionsFor({ filters, mode }: ScanRequest): ScanOptions {
+  function optionsFor({ filters, mode, extended }: ScanRequest): ScanOptions {
     if (system.os === 'ios') return { allowDuplicates: true };
+    const legacyScan = !extended || avoidsExtended;
     return { scanMode: SCAN_MODES[mode], legacyScan, filters: filters.flatMap(toPatchedFilters) };
   }
 
@@ -67,7 +68,7 @@ export function createScanning(
       if (current !== scan) return;
       void stopScan();
       const failure = toScanFailure(error);
-      if (failure.code === 'scanFailed' && !hasHeard) legacyScan = !legacyScan;
+      if (failure.code === 'scanFailed' && request.extended && !hasHeard) avoidsExtended = !avoidsExtended;
       request.onFailure(failure);
     }
 
