@@ -12,6 +12,7 @@ const beaconBuild = process.env.BEACON_BUILD === '1';
 const UNUSED_PERMISSIONS = [
   'ACCESS_NOTIFICATION_POLICY',
   'ACCESS_WIFI_STATE',
+  'ACTIVITY_RECOGNITION',
   'READ_EXTERNAL_STORAGE',
   'RECORD_AUDIO',
   'SCHEDULE_EXACT_ALARM',
@@ -46,6 +47,10 @@ const config: ExpoConfig = {
   web: { bundler: 'metro', output: 'single', favicon: './assets/images/favicon.png' },
   plugins: [
     'expo-router',
+    // iOS 27 ends at launch an app that was built with Xcode 27 and declares no scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    // The accelerometer needs no permission. Only the library's pedometer would.
+    ['expo-sensors', { motionPermission: false }],
     [
       'expo-splash-screen',
       {

@@ -6,6 +6,8 @@ export interface PhoneSystem {
   apiLevel: number;
   /** Whether this build asks Android 12+ for location, so that it may see beacons. */
   beaconBuild: boolean;
+  /** Android's Build.MANUFACTURER, such as "samsung". */
+  maker?: string;
 }
 
 /** The phone's time, and one alarm on which the app's Clock builds all its timers. */
@@ -38,6 +40,10 @@ export interface Permissions {
   requestNotifications(): Promise<void>;
   openAppSettings(): Promise<void>;
   openLocationSettings(): Promise<void>;
+  /** An iPhone opens the app's own page of Settings, as it may open no other. */
+  openBluetoothSettings(): Promise<void>;
+  /** Android's list of the apps that its battery saver may stop. */
+  openBatterySettings(): Promise<void>;
   askToTurnBluetoothOn(): Promise<void>;
 }
 
@@ -51,6 +57,7 @@ export interface Note {
   route: string;
 }
 
+/** Calls take effect in order. One that the system does not answer rejects after a few seconds. */
 export interface Notifications {
   /** Shows an alert that sounds and vibrates. */
   show(note: Note): Promise<void>;
@@ -70,36 +77,76 @@ export interface BackgroundNotice {
   countdownMs: number | null;
   /** How long the wake lock may last if nothing renews or releases it. */
   wakeForMs: number;
+  /** A button each. Android shows three at most. */
+  stops: { id: string; label: string }[];
 }
 
-/** What keeps the app at work in a pocket. Calls are made one at a time. */
+/** What keeps the app at work in a pocket. A call may never answer, so its caller sets a time limit. */
 export interface Background {
   /** False when the local native module is missing, so that the screen has to stay on. */
   worksInPocket: boolean;
-  /** Starts or updates Android's foreground service, with its notice and Stop action, and the wake lock. */
+  /** Starts or updates Android's foreground service, with its notice and Stop actions, and the wake lock. */
   hold(notice: BackgroundNotice): Promise<void>;
   release(): Promise<void>;
-  onStopPressed(listener: () => void): Cancel;
+  onStopPressed(listener: (id: string) => void): Cancel;
   /** On an iPhone: holds off auto-lock, and lets the proximity sensor blank the screen. */
   guardScreen(on: boolean): void;
 }
 
-export type Cue = { kind: 'beep'; bar: number } | { kind: 'colder' };
+export type Cue =
+  /** The pitch rises with `bar` (0–100), and goes on rising with `fine` (0–1). */
+  | { kind: 'beep'; bar: number; fine?: number | null }
+  | { kind: 'colder' | 'tick' | 'contact' | 'lost' | 'best' | 'question' }
+  /** About a second long, made to be heard from an earbud across a room. */
+  | { kind: 'chirp'; side: 'left' | 'right' | 'both' };
 
+/** It counts its users: each calls `close` once for each `open`, also for one that failed. */
 export interface Sound {
   /** Takes the audio session, so that cues play in silent mode and with the screen off. */
   open(): Promise<void>;
-  /** Does nothing unless open. A beep's pitch rises with `bar` (0–100); `volume` is 0–1. */
+  /** Does nothing unless open. `volume` is 0–1. */
   play(cue: Cue, volume: number): void;
-  /** Silences at once and gives the session back, also while `open` is under way. */
+  /** Silences at once. The last user's gives the session back, also while `open` is under way. */
   close(): void;
 }
 
-export type Buzz = 'pulse' | 'colder' | 'alert';
+export type Buzz = 'pulse' | 'colder' | 'alert' | 'tick' | 'contact' | 'lost' | 'best' | 'question';
 
 export interface Vibrator {
   buzz(kind: Buzz): void;
   stop(): void;
+}
+
+export interface Motion {
+  /** Acceleration in g, gravity included, about five times a second. Android sends none while off screen. */
+  watch(listener: (g: { x: number; y: number; z: number }) => void): Cancel;
+}
+
+/** A Bluetooth device as Android describes it. */
+export interface SystemDevice {
+  address: string;
+  name: string | null;
+  /** What its owner renamed it to, from Android 11. */
+  alias: string | null;
+  /** The major and minor bits of its Class of Device. */
+  deviceClass: number;
+  /** 0 unknown, 1 Classic, 2 Low Energy, 3 both. */
+  transport: number;
+}
+
+export interface AudioOutput {
+  /** Only Android gives one, from version 9. */
+  address?: string | null;
+  name: string;
+}
+
+/** A list that the system will not give is empty. An iPhone gives only `audioOutputs`. */
+export interface DeviceLists {
+  bonded: SystemDevice[];
+  /** Those with a GATT connection, to any app. */
+  connected: SystemDevice[];
+  /** The Bluetooth ones that play media. */
+  audioOutputs: AudioOutput[];
 }
 
 export interface Network {
@@ -121,8 +168,12 @@ export interface Phone {
   background: Background;
   sound: Sound;
   vibrator: Vibrator;
+  motion: Motion;
   network: Network;
   exports: Exports;
+  deviceLists(): Promise<DeviceLists>;
+  /** The Bluetooth output in use, by the name that it has among paired devices. Null for any other output. */
+  audioRoute(): Promise<{ name: string } | null>;
   /** Speaks through the screen reader, if one is on. */
   announce(text: string): void;
 }

@@ -1,30 +1,15 @@
 import { createAudioPlayer, setAudioModeAsync, setIsAudioActiveAsync, type AudioPlayer } from 'expo-audio';
 import { Platform } from 'react-native';
 
-import type { Cue, Sound } from '@/types/phone';
+import type { Sound } from '@/types/phone';
 import { createQueue } from '@/utils/queue';
-import { failingAs } from './native/failingAs';
+import { BEAT_CLIPS, clipFor } from './clips';
+import { failingAs } from './failingAs';
+import { shareSound } from './sharedSound';
 
-/** Lowest pitch first. */
-const BEEP_CLIPS: number[] = [
-  require('../../assets/sounds/beep1.wav'),
-  require('../../assets/sounds/beep2.wav'),
-  require('../../assets/sounds/beep3.wav'),
-  require('../../assets/sounds/beep4.wav'),
-  require('../../assets/sounds/beep5.wav'),
-  require('../../assets/sounds/beep6.wav'),
-  require('../../assets/sounds/beep7.wav'),
-  require('../../assets/sounds/beep8.wav'),
-];
-const COLDER_CLIP: number = require('../../assets/sounds/colder.wav');
-const FULL_BAR = 100;
+/** On Android each player is a whole ExoPlayer, so only so many of the other clips stay loaded. */
+const MAX_EXTRA_PLAYERS = 5;
 const BROWSER_REFUSALS = ['NotAllowedError', 'AbortError'];
-
-function clipFor(cue: Cue): number {
-  if (cue.kind === 'colder') return COLDER_CLIP;
-  const step = Math.floor((cue.bar / FULL_BAR) * BEEP_CLIPS.length);
-  return BEEP_CLIPS[Math.max(0, Math.min(step, BEEP_CLIPS.length - 1))] ?? COLDER_CLIP;
-}
 
 /**
  * In a browser, expo-audio drops the promise of `play()`. It rejects when autoplay is blocked or a cue is cut
@@ -37,14 +22,32 @@ function ignoreBrowserRefusals(): void {
   });
 }
 
-/** One player per clip, loaded ahead. None loops, so a stalled app falls silent instead of beeping on. */
+/** One player per clip. None loops, so a stalled app falls silent instead of beeping on. */
 export function createSound(): Sound {
+  /** The least recently played comes first. */
   const players = new Map<number, AudioPlayer>();
   let wanted = false;
   /** Session changes run in turn, so that a slow one cannot undo a later one. */
   const inTurn = createQueue();
 
   if (Platform.OS === 'web') ignoreBrowserRefusals();
+
+  function load(clip: number): AudioPlayer {
+    // Without this option, iOS gives the session up after every beep.
+    const player = createAudioPlayer(clip, { keepAudioSessionActive: true });
+    players.set(clip, player);
+    return player;
+  }
+
+  function unload(clip: number): void {
+    const player = players.get(clip);
+    players.delete(clip);
+    player?.pause();
+    player?.remove();
+    player?.release();
+  }
+
+  const extraClips = (): number[] => [...players.keys()].filter((clip) => !BEAT_CLIPS.includes(clip));
 
   async function takeSession(): Promise<void> {
     if (!wanted || players.size > 0) return;
@@ -54,22 +57,23 @@ export function createSound(): Sound {
       interruptionMode: 'mixWithOthers',
     });
     await setIsAudioActiveAsync(true);
-    if (!wanted) return;
-    for (const clip of [...BEEP_CLIPS, COLDER_CLIP]) {
-      // Without this option, iOS gives the session up after every beep.
-      players.set(clip, createAudioPlayer(clip, { keepAudioSessionActive: true }));
-    }
+    if (wanted) BEAT_CLIPS.forEach(load);
   }
 
   async function playFromStart(clip: number, volume: number): Promise<void> {
-    const player = players.get(clip);
-    if (!player) return;
+    if (players.size === 0) return;
+    const loaded = players.get(clip);
+    const player = loaded ?? load(clip);
+    players.delete(clip);
+    players.set(clip, player);
+    extraClips().slice(0, -MAX_EXTRA_PLAYERS).forEach(unload);
     player.volume = volume;
-    await player.seekTo(0, 0, 0);
+    // A new player is at its start already, and begins as soon as its clip has loaded.
+    if (loaded) await player.seekTo(0, 0, 0);
     if (players.get(clip) === player) player.play();
   }
 
-  return {
+  return shareSound({
     open() {
       wanted = true;
       return failingAs('The phone would not let the app play sound.', () => inTurn(takeSession));
@@ -78,18 +82,14 @@ export function createSound(): Sound {
       // A cue that cannot play, as during a call, is skipped: the next one takes the session back.
       playFromStart(clipFor(cue), volume).catch(() => undefined);
     },
+    // A beat is over too soon to need cutting short.
+    hush: () => extraClips().forEach(unload),
     close() {
-      if (!wanted) return;
       wanted = false;
-      for (const player of players.values()) {
-        player.pause();
-        player.remove();
-        player.release();
-      }
-      players.clear();
+      [...players.keys()].forEach(unload);
       inTurn(async () => {
         if (!wanted) await setIsAudioActiveAsync(false);
       }).catch(() => undefined);
     },
-  };
+  });
 }

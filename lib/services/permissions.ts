@@ -1,18 +1,12 @@
-import { type StoreApi, createStore } from 'zustand/vanilla';
-
 import { scanNeedsLocation } from '@/lib/phone/system';
-import type { Blocker } from '@/types/listening';
+import { type PermissionsState, createPermissionsStore } from '@/lib/stores/permissions';
+import type { ReadonlyStore } from '@/lib/stores/readonly';
 import type { PhoneSystem } from '@/types/phone';
 
 import type { Core } from './core';
 
-interface PermissionsState {
-  blocker: Blocker | null;
-  mayNotify: boolean;
-}
-
 export interface PermissionsService {
-  store: StoreApi<PermissionsState>;
+  store: ReadonlyStore<PermissionsState>;
   system: PhoneSystem & { needsLocation: boolean };
   /** Asks for all that this system needs, then lets the user in whatever the answers were. */
   finishOnboarding(): Promise<void>;
@@ -20,13 +14,15 @@ export interface PermissionsService {
   askForNotifications(): Promise<boolean>;
   openAppSettings(): void;
   openLocationSettings(): void;
+  openBluetoothSettings(): void;
+  openBatterySettings(): void;
   askToTurnBluetoothOn(): void;
 }
 
 export function createPermissionsService({ phone, access, problems, settings }: Core): PermissionsService {
   const { permissions, system } = phone;
   const snapshot = (): PermissionsState => ({ blocker: access.blocker(), mayNotify: access.mayNotify() });
-  const store = createStore(snapshot);
+  const store = createPermissionsStore(snapshot());
   access.onChange(() => store.setState(snapshot()));
 
   async function ask(request: Promise<void>): Promise<void> {
@@ -51,6 +47,8 @@ export function createPermissionsService({ phone, access, problems, settings }: 
     },
     openAppSettings: () => open(permissions.openAppSettings()),
     openLocationSettings: () => open(permissions.openLocationSettings()),
+    openBluetoothSettings: () => open(permissions.openBluetoothSettings()),
+    openBatterySettings: () => open(permissions.openBatterySettings()),
     askToTurnBluetoothOn: () => open(permissions.askToTurnBluetoothOn()),
   };
 }

@@ -21,6 +21,10 @@ export interface HandsetSwitches {
   notifyPermission: Permission;
   /** How far the phone's clock has been set from the true time. */
   clockShiftMs: number;
+  /** How calls to show, schedule or cancel a notification go wrong. */
+  notificationFault: 'neverAnswers' | 'cancelFails' | null;
+  /** How calls to start, update or stop the foreground service go wrong. */
+  serviceFault: 'neverAnswers' | null;
 }
 
 /** What the app holds. All of it goes when the app is killed. */
@@ -36,7 +40,7 @@ export const NOTHING_HELD = {
 export interface HandsetState extends HandsetSwitches, Readonly<typeof NOTHING_HELD> {
   notes: Note[];
   /** The system screen that the app last opened. */
-  openedSettings: 'app' | 'location' | null;
+  openedSettings: 'app' | 'location' | 'bluetooth' | 'battery' | null;
   sharedFile: { name: string; text: string } | null;
 }
 
@@ -55,7 +59,11 @@ export interface Handset {
   /** Taps that no running app has taken yet. */
   pendingTaps: string[];
   taps: Listeners<void>;
-  stopPresses: Listeners<void>;
+  /** The route of the tap that last launched the app. Android replays it at each later launch, as from Recents. */
+  launchIntent: string | null;
+  /** Emit the id of one of the notice's `stops`, or nothing to press them all. */
+  stopPresses: Listeners<string | void>;
+  /** Replaces a shown note with the same id, and leaves a scheduled one. */
   post(note: Note): void;
   withdraw(id: string): void;
   tap(route: string): void;
@@ -75,6 +83,8 @@ export function createHandset(
     scanPermission: 'unasked',
     notifyPermission: 'unasked',
     clockShiftMs: 0,
+    notificationFault: null,
+    serviceFault: null,
     ...switches,
     ...NOTHING_HELD,
     notes: [],
@@ -90,6 +100,7 @@ export function createHandset(
     scanStartTimes: [],
     pendingTaps: [],
     taps: createListeners(),
+    launchIntent: null,
     stopPresses: createListeners(),
     withdraw(id) {
       handset.scheduledNotes.get(id)?.();
@@ -97,9 +108,8 @@ export function createHandset(
       store.setState(({ notes }) => ({ notes: notes.filter((note) => note.id !== id) }));
     },
     post(note) {
-      handset.withdraw(note.id);
       if (store.getState().notifyPermission !== 'granted') return;
-      store.setState(({ notes }) => ({ notes: [...notes, note] }));
+      store.setState(({ notes }) => ({ notes: [...notes.filter(({ id }) => id !== note.id), note] }));
       handset.outputs.emit({ at: timeline.now(), buzz: 'alert' });
     },
     tap(route) {

@@ -1,9 +1,17 @@
+import { audioRouteIn } from '@/lib/phone/audioRoute';
+import { createNotifications } from '@/lib/phone/notifications';
+import { shareSound } from '@/lib/phone/sharedSound';
 import { scanNeedsLocation } from '@/lib/phone/system';
-import type { Background, Notifications, Permissions, Phone } from '@/types/phone';
+import type { Background, BackgroundNotice, Motion, Permissions, Phone } from '@/types/phone';
 
+import { simulatedDeviceLists } from './deviceLists';
 import type { Handset } from './handset';
 import type { AppProcess } from './process';
 import type { Timeline } from './timeline';
+import { NO_ANSWER, createSimulatedTray } from './tray';
+import type { World } from './world';
+
+const MOTION_EVERY_MS = 200;
 
 function simulatedPermissions({ store, profile: { system } }: Handset, app: AppProcess): Permissions {
   /** The simulated owner allows whatever has not been refused beforehand. */
@@ -23,28 +31,23 @@ function simulatedPermissions({ store, profile: { system } }: Handset, app: AppP
     requestNotifications: () => ask('notifyPermission'),
     openAppSettings: async () => app.set({ openedSettings: 'app' }),
     openLocationSettings: async () => app.set({ openedSettings: 'location' }),
+    openBluetoothSettings: async () => app.set({ openedSettings: system.os === 'ios' ? 'app' : 'bluetooth' }),
+    openBatterySettings: async () => app.set({ openedSettings: system.os === 'ios' ? 'app' : 'battery' }),
     askToTurnBluetoothOn: async () => app.set({ bluetoothOn: true }),
   };
 }
 
-function simulatedNotifications(handset: Handset, app: AppProcess, timeline: Timeline): Notifications {
-  const { post, withdraw, scheduledNotes, pendingTaps, store } = handset;
+function simulatedMotion(
+  { profile, store }: Handset,
+  app: AppProcess,
+  timeline: Timeline,
+  world: World | undefined,
+): Motion {
+  const isSensing = (): boolean =>
+    app.isRunning() && (profile.system.os === 'ios' || !store.getState().locked);
   return {
-    show: async (note) => void (app.isAlive() && post(note)),
-    async schedule(note, delayMs) {
-      if (!app.isAlive()) return;
-      scheduledNotes.get(note.id)?.();
-      const cancel = timeline.after(delayMs, () => post(note));
-      scheduledNotes.set(note.id, cancel);
-    },
-    cancel: async (id) => void (app.isAlive() && withdraw(id)),
-    cancelAll: async () =>
-      [...scheduledNotes.keys(), ...store.getState().notes.map(({ id }) => id)].forEach(withdraw),
-    onTap(listener) {
-      const deliver = (): void => pendingTaps.splice(0).forEach((route) => listener(route));
-      deliver();
-      return app.own(handset.taps.add(deliver));
-    },
+    watch: (listener) =>
+      app.own(timeline.every(MOTION_EVERY_MS, () => world && isSensing() && listener(world.acceleration()))),
   };
 }
 
@@ -54,21 +57,39 @@ function simulatedBackground(
   timeline: Timeline,
 ): Background {
   const { hasPocketModule, system } = profile;
+  let stops: BackgroundNotice['stops'] = [];
+  const neverAnswers = (): boolean =>
+    system.os === 'android' && store.getState().serviceFault === 'neverAnswers';
   return {
     worksInPocket: hasPocketModule,
     async hold(notice) {
+      stops = notice.stops;
       if (system.os === 'ios') return;
+      if (neverAnswers()) return NO_ANSWER;
       const { locked, notice: running } = store.getState();
       if (locked && !running) throw new Error('Android does not let a service start from the background.');
       app.set({ notice, wakeLockUntil: hasPocketModule ? timeline.now() + notice.wakeForMs : 0 });
     },
-    release: async () => app.set({ notice: null, wakeLockUntil: 0 }),
-    onStopPressed: (listener) => app.own(stopPresses.add(listener)),
+    async release() {
+      app.set({ wakeLockUntil: 0 });
+      if (neverAnswers()) return NO_ANSWER;
+      app.set({ notice: null });
+    },
+    onStopPressed: (listener) =>
+      app.own(
+        stopPresses.add((pressed) => (pressed ? listener(pressed) : stops.forEach(({ id }) => listener(id)))),
+      ),
     guardScreen: (on) => app.set({ screenGuarded: on && hasPocketModule && system.os === 'ios' }),
   };
 }
 
-export function createSimulatedPhone(handset: Handset, app: AppProcess, timeline: Timeline): Phone {
+/** Without `world`, the phone feels no motion and knows no paired device. */
+export function createSimulatedPhone(
+  handset: Handset,
+  app: AppProcess,
+  timeline: Timeline,
+  world?: World,
+): Phone {
   const { store, outputs, profile } = handset;
   return {
     system: profile.system,
@@ -78,9 +99,10 @@ export function createSimulatedPhone(handset: Handset, app: AppProcess, timeline
       onChange: (listener) => app.follow(({ locked }) => !locked, listener),
     },
     permissions: simulatedPermissions(handset, app),
-    notifications: simulatedNotifications(handset, app, timeline),
+    notifications: createNotifications(createSimulatedTray(handset, app, timeline), timeline),
     background: simulatedBackground(handset, app, timeline),
-    sound: {
+    sound: shareSound({
+      hush: () => undefined,
       open: async () => app.set({ audioOpen: true }),
       close: () => app.set({ audioOpen: false }),
       play(cue, volume) {
@@ -88,7 +110,8 @@ export function createSimulatedPhone(handset: Handset, app: AppProcess, timeline
         app.wake();
         outputs.emit({ at: timeline.now(), cue, volume });
       },
-    },
+    }),
+    motion: simulatedMotion(handset, app, timeline, world),
     vibrator: { buzz: (buzz) => outputs.emit({ at: timeline.now(), buzz }), stop: () => undefined },
     network: {
       onChange(listener) {
@@ -100,6 +123,8 @@ export function createSimulatedPhone(handset: Handset, app: AppProcess, timeline
       shareCsv: async (name, text) => app.set({ sharedFile: { name, text } }),
       deleteAll: async () => app.set({ sharedFile: null }),
     },
+    deviceLists: async () => simulatedDeviceLists(handset, world),
+    audioRoute: async () => audioRouteIn(simulatedDeviceLists(handset, world)),
     announce: (announcement) => outputs.emit({ at: timeline.now(), announcement }),
   };
 }

@@ -12,6 +12,8 @@ const IOS_WAKE_MS = 10 * SECOND_MS;
 export interface AppProcess {
   time: TimeSource;
   isAlive(): boolean;
+  /** False while it is killed, frozen or asleep. */
+  isRunning(): boolean;
   /** Keeps a subscription until the app is killed. */
   own(cancel: Cancel): Cancel;
   /** Calls the listener whenever this part of the handset's state changes. */
@@ -28,7 +30,7 @@ export function startProcess({ store, profile }: Handset, timeline: Timeline): A
   let awakeUntil = 0;
   let alarm: { ring(): void; isDue: boolean; cancel: Cancel } | null = null;
 
-  function mayRunTimers(): boolean {
+  function isRunning(): boolean {
     const { locked, frozen, wakeLockUntil } = store.getState();
     return (
       isAlive &&
@@ -38,7 +40,7 @@ export function startProcess({ store, profile }: Handset, timeline: Timeline): A
   }
 
   function ringIfDue(): void {
-    if (!alarm?.isDue || !mayRunTimers()) return;
+    if (!alarm?.isDue || !isRunning()) return;
     const { ring } = alarm;
     alarm = null;
     ring();
@@ -70,6 +72,7 @@ export function startProcess({ store, profile }: Handset, timeline: Timeline): A
       },
     },
     isAlive: () => isAlive,
+    isRunning,
     own,
     follow: (select, listener) =>
       own(store.subscribe((state, before) => select(state) !== select(before) && listener(select(state)))),

@@ -1,73 +1,97 @@
-const SAMPLE_RATE_HZ = 22_050;
-const BYTES_PER_SAMPLE = 2;
-const WAV_HEADER_BYTES = 44;
-const PEAK = 0.9 * 0x7fff;
+import { SAMPLE_RATE_HZ, toWav } from './wav';
+
 const FADE_MS = 6;
-/** Some players drop the last moments of a clip, so the tone ends before the clip does. */
+/** Some players drop the last moments of a clip, so each tone ends on at least this much silence. */
 const TAIL_MS = 20;
+
+interface Tone {
+  hz: number;
+  /** Where it glides to. */
+  toHz?: number;
+  durationMs: number;
+  restMs?: number;
+  /** How much of the pitch, and of each overtone in turn. */
+  timbre?: number[];
+  /** Dies away like a struck bell. */
+  rings?: boolean;
+}
+
+/** Some of the octave carries a tone through a pocket. */
+const PLAIN = [0.85, 0.25];
+const SOFT = [0.25];
+const REEDY = [0.7, 0, 0.3];
+const PURE = [1.1];
+/** A bell is down to 2% by its end. */
+const BELL_DECAY = 4;
 
 /** Phone speakers give little below about 600 Hz, so every tone stays above it. */
 const LOWEST_BEEP_HZ = 880;
 /** A major pentatonic scale, whose steps are easy to tell apart. */
-const BEEP_SEMITONES = [0, 2, 4, 7, 9, 12, 14, 16];
+const BEEP_SEMITONES = { beep: [0, 2, 4, 7, 9, 12, 14, 16], fine: [19, 21, 24, 26] };
 /** Short enough to leave a gap at the fastest pace, one beep every 150 ms. */
 const BEEP_MS = 70;
-const COLDER = { fromHz: 1100, toHz: 620, durationMs: 280 };
 
-interface Tone {
-  fromHz: number;
-  toHz: number;
-  durationMs: number;
-}
+/** Each has a rhythm and a shape of its own, so that none depends on hearing pitch well. */
+const SIGNALS: Record<string, Tone[]> = {
+  // One slide down.
+  colder: [{ hz: 1100, toHz: 620, durationMs: 280 }],
+  // One faint click.
+  tick: [{ hz: 1500, durationMs: 18, timbre: SOFT }],
+  // Four quick steps up.
+  contact: [784, 988, 1175, 1568].map((hz) => ({ hz, durationMs: 75 })),
+  // Two slow, hoarse steps down.
+  lost: [932, 659].map((hz) => ({ hz, durationMs: 260, restMs: 60, timbre: REEDY })),
+  // One high bell.
+  best: [{ hz: 3136, durationMs: 380, rings: true }],
+  // A rising "hm?", twice.
+  question: Array<Tone>(2).fill({ hz: 700, toHz: 1400, durationMs: 180, restMs: 110, timbre: REEDY }),
+};
+
+/**
+ * Ears locate sharp onsets and wide bands, and hardly a steady tone. An earbud in open air gives little
+ * below 1.5 kHz, and many people hear little above 8 kHz.
+ */
+const CHIRP = Array<Tone>(5).fill({ hz: 1500, toHz: 8000, durationMs: 130, restMs: 60, timbre: PURE });
 
 function sampleCount(durationMs: number): number {
   return Math.round((durationMs * SAMPLE_RATE_HZ) / 1000);
 }
 
-/** A sine with some of its octave, which carries through a pocket, faded at both ends against clicks. */
-function synthesise({ fromHz, toHz, durationMs }: Tone): number[] {
+/** Faded at both ends, against clicks. */
+function synthesise({ hz, toHz = hz, durationMs, restMs = TAIL_MS, timbre = PLAIN, rings }: Tone): number[] {
   const count = sampleCount(durationMs);
   const fadeCount = sampleCount(FADE_MS);
   let phase = 0;
   const samples = Array.from({ length: count }, (_, index) => {
-    phase += (2 * Math.PI * (fromHz + ((toHz - fromHz) * index) / count)) / SAMPLE_RATE_HZ;
-    const gain = Math.min(1, index / fadeCount, (count - index) / fadeCount);
-    return gain * (0.85 * Math.sin(phase) + 0.25 * Math.sin(2 * phase));
+    phase += (2 * Math.PI * (hz + ((toHz - hz) * index) / count)) / SAMPLE_RATE_HZ;
+    const fade = Math.min(1, index / fadeCount, (count - index) / fadeCount);
+    const decay = rings ? Math.exp((-BELL_DECAY * index) / count) : 1;
+    return (
+      fade *
+      decay *
+      timbre.reduce((sum, share, overtone) => sum + share * Math.sin((overtone + 1) * phase), 0)
+    );
   });
-  return [...samples, ...new Array<number>(sampleCount(TAIL_MS)).fill(0)];
-}
-
-/** Mono, 16-bit PCM. */
-function toWav(samples: number[]): Buffer {
-  const dataBytes = samples.length * BYTES_PER_SAMPLE;
-  const wav = Buffer.alloc(WAV_HEADER_BYTES + dataBytes);
-  wav.write('RIFF', 0);
-  wav.writeUInt32LE(wav.length - 8, 4);
-  wav.write('WAVEfmt ', 8);
-  wav.writeUInt32LE(16, 16); // Size of the format chunk
-  wav.writeUInt16LE(1, 20); // PCM
-  wav.writeUInt16LE(1, 22); // Channels
-  wav.writeUInt32LE(SAMPLE_RATE_HZ, 24);
-  wav.writeUInt32LE(SAMPLE_RATE_HZ * BYTES_PER_SAMPLE, 28);
-  wav.writeUInt16LE(BYTES_PER_SAMPLE, 32);
-  wav.writeUInt16LE(BYTES_PER_SAMPLE * 8, 34);
-  wav.write('data', 36);
-  wav.writeUInt32LE(dataBytes, 40);
-  samples.forEach((sample, index) => {
-    wav.writeInt16LE(Math.round(sample * PEAK), WAV_HEADER_BYTES + index * BYTES_PER_SAMPLE);
-  });
-  return wav;
+  return [...samples, ...new Array<number>(sampleCount(restMs)).fill(0)];
 }
 
 /** Every sound, by file name. */
 export function makeSounds(): Map<string, Buffer> {
-  const sounds = new Map([['colder.wav', toWav(synthesise(COLDER))]]);
-  BEEP_SEMITONES.forEach((semitones, index) => {
-    const pitchHz = LOWEST_BEEP_HZ * 2 ** (semitones / 12);
-    sounds.set(
-      `beep${index + 1}.wav`,
-      toWav(synthesise({ fromHz: pitchHz, toHz: pitchHz, durationMs: BEEP_MS })),
-    );
-  });
+  const sounds = new Map<string, Buffer>();
+  for (const [name, steps] of Object.entries(BEEP_SEMITONES)) {
+    steps.forEach((semitones, index) => {
+      const hz = LOWEST_BEEP_HZ * 2 ** (semitones / 12);
+      sounds.set(`${name}${index + 1}.wav`, toWav(synthesise({ hz, durationMs: BEEP_MS })));
+    });
+  }
+  for (const [name, tones] of Object.entries(SIGNALS))
+    sounds.set(`${name}.wav`, toWav(tones.flatMap(synthesise)));
+
+  // The player cannot pan, so each side is a clip.
+  const chirp = CHIRP.flatMap(synthesise);
+  const silence = chirp.map(() => 0);
+  sounds.set('chirp-left.wav', toWav(chirp, silence));
+  sounds.set('chirp-right.wav', toWav(silence, chirp));
+  sounds.set('chirp-both.wav', toWav(chirp, chirp));
   return sounds;
 }

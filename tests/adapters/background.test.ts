@@ -10,6 +10,10 @@ const notice = {
   route: '/',
   countdownMs: 60_000,
   wakeForMs: 90_000,
+  stops: [
+    { id: '1', label: 'Stop search' },
+    { id: '2', label: 'Stop <Buds>' },
+  ],
 };
 
 describe('on Android', () => {
@@ -98,15 +102,39 @@ describe('on Android', () => {
     expect(pocket.allowSleep).toHaveBeenCalled();
   });
 
-  it('reports the Stop action, and no other', async () => {
+  it('gives up the wake lock while the stop has not answered, and can stop again', async () => {
+    const { phone, notifee, pocket } = createFakePhone();
+    await phone.background.hold(notice);
+    notifee.stopForegroundService.mockReturnValueOnce(new Promise(() => {}));
+    void phone.background.release();
+    await pass();
+    expect(pocket.allowSleep).toHaveBeenCalledTimes(1);
+    await phone.background.release();
+    expect(notifee.stopForegroundService).toHaveBeenCalledTimes(2);
+  });
+
+  it('starts nothing when a start answers after the release', async () => {
+    const { phone, notifee, pocket } = createFakePhone();
+    notifee.createChannel.mockReturnValueOnce(new Promise((resolve) => setTimeout(resolve, 9000)));
+    void phone.background.hold(notice);
+    await pass(5000);
+    await phone.background.release();
+    await pass(5000);
+    expect(notifee.displayNotification).not.toHaveBeenCalled();
+    expect(pocket.stayAwake).not.toHaveBeenCalled();
+  });
+
+  it('shows a Stop for each job, and reports which was pressed', async () => {
     const { phone, notifee, sendNotificationEvent } = createFakePhone();
     const listener = jest.fn();
     phone.background.onStopPressed(listener);
     await phone.background.hold(notice);
-    const [{ pressAction }] = lastArgs(notifee.displayNotification)[0].android.actions;
+    const { actions } = lastArgs(notifee.displayNotification)[0].android;
+    const [, { pressAction }] = actions;
+    expect(actions.map(({ title }) => title)).toEqual(['Stop search', 'Stop &lt;Buds&gt;']);
     sendNotificationEvent('background', { type: ACTION_PRESS, detail: { pressAction: { id: 'other' } } });
     sendNotificationEvent('background', { type: ACTION_PRESS, detail: { pressAction } });
-    expect(listener).toHaveBeenCalledTimes(1);
+    expect(listener.mock.calls).toEqual([['2']]);
   });
 });
 

@@ -1,4 +1,6 @@
 import { EventEmitter } from 'node:events';
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
 
 import type { Phone } from '@/types/phone';
 
@@ -7,9 +9,11 @@ export interface FakePhoneOptions {
   apiLevel?: number;
   beaconBuild?: boolean;
   hasPocket?: boolean;
+  /** What the library reports as the initial notification. */
   launchedBy?: object;
 }
 
+const SOUNDS = path.join(__dirname, '../../assets/sounds');
 const resolving = (value?: unknown) => jest.fn(async () => value);
 
 function createNotifeeNative(apiLevel: number, launchedBy?: object) {
@@ -23,7 +27,7 @@ function createNotifeeNative(apiLevel: number, launchedBy?: object) {
     cancelAllNotifications: resolving(),
     stopForegroundService: resolving(),
     isChannelBlocked: resolving(false),
-    getInitialNotification: resolving(launchedBy ? { notification: launchedBy } : null),
+    getInitialNotification: resolving(launchedBy ?? null),
     getNotificationSettings: resolving({ authorizationStatus: 1 }),
     requestPermission: resolving({ authorizationStatus: 1 }),
   };
@@ -90,6 +94,10 @@ export function createFakePhone(options: FakePhoneOptions = {}) {
   const notifee = createNotifeeNative(apiLevel, launchedBy);
   const pocket = {
     addListener,
+    elapsedMs: jest.fn(() => performance.now()),
+    bondedDevices: resolving([]),
+    connectedDevices: resolving([]),
+    audioOutputs: resolving([]),
     stayAwake: jest.fn(),
     allowSleep: jest.fn(),
     tickAfter: jest.fn(),
@@ -99,7 +107,11 @@ export function createFakePhone(options: FakePhoneOptions = {}) {
     excludeDatabasesFromBackup: resolving(),
   };
   const reactNative = {
-    Platform: { OS: os, Version: os === 'android' ? apiLevel : '18.0' },
+    Platform: {
+      OS: os,
+      Version: os === 'android' ? apiLevel : '18.0',
+      constants: { Manufacturer: 'samsung' },
+    },
     AccessibilityInfo: { announceForAccessibility: jest.fn() },
     AppRegistry: { registerHeadlessTask: (name, provide) => tasks.set(name, provide) },
     AppState: { currentState: 'active', addEventListener: addListener },
@@ -114,6 +126,12 @@ export function createFakePhone(options: FakePhoneOptions = {}) {
   const mocks = {
     audio: createAudio(),
     fileSystem: createFileSystem(),
+    sensors: {
+      Accelerometer: {
+        setUpdateInterval: jest.fn(),
+        addListener: (listener) => addListener('motion', listener),
+      },
+    },
     sharing: { shareAsync: resolving() },
     netInfo: {
       configure: jest.fn(),
@@ -122,8 +140,8 @@ export function createFakePhone(options: FakePhoneOptions = {}) {
     haptics: {
       impactAsync: resolving(),
       notificationAsync: resolving(),
-      ImpactFeedbackStyle: { Heavy: 'heavy' },
-      NotificationFeedbackType: { Warning: 'warning' },
+      ImpactFeedbackStyle: { Heavy: 'heavy', Light: 'light' },
+      NotificationFeedbackType: { Warning: 'warning', Success: 'success', Error: 'error' },
     },
   };
 
@@ -134,12 +152,11 @@ export function createFakePhone(options: FakePhoneOptions = {}) {
   jest.doMock('expo-audio', () => mocks.audio);
   jest.doMock('expo-file-system', () => mocks.fileSystem);
   jest.doMock('expo-haptics', () => mocks.haptics);
+  jest.doMock('expo-sensors', () => mocks.sensors);
   jest.doMock('expo-sharing', () => mocks.sharing);
   jest.doMock('@react-native-community/netinfo', () => mocks.netInfo);
   // Jest gives every asset the same number.
-  for (const name of ['colder', ...[1, 2, 3, 4, 5, 6, 7, 8].map((step) => `beep${step}`)]) {
-    jest.doMock(`../../assets/sounds/${name}.wav`, () => name);
-  }
+  for (const file of readdirSync(SOUNDS)) jest.doMock(path.join(SOUNDS, file), () => path.parse(file).name);
   const phone: Phone = jest.requireActual('@/lib/phone/native/phone').createNativePhone();
 
   return {

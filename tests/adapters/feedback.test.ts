@@ -4,6 +4,8 @@ jest.useFakeTimers();
 
 const played = ({ players }) =>
   players.filter(({ play }) => play.mock.calls.length > 0).map(({ clip }) => clip);
+const released = ({ players }) =>
+  players.filter(({ release }) => release.mock.calls.length > 0).map(({ clip }) => clip);
 
 describe('sound', () => {
   it('takes a session that outlasts each beep, the silent switch and the screen', async () => {
@@ -28,6 +30,39 @@ describe('sound', () => {
     const player = audio.players.find((candidate) => candidate.clip === clip);
     expect(played(audio)).toEqual([clip]);
     expect([player.volume, lastArgs(player.seekTo)[0]]).toEqual([0.4, 0]);
+  });
+
+  it.each([
+    [{ kind: 'beep', bar: 100, fine: 0.1 }, 'beep8'],
+    [{ kind: 'beep', bar: 100, fine: 0.3 }, 'fine1'],
+    [{ kind: 'beep', bar: 100, fine: 1 }, 'fine4'],
+    [{ kind: 'chirp', side: 'left' }, 'chirp-left'],
+    ...['tick', 'contact', 'lost', 'best', 'question'].map((kind) => [{ kind }, kind]),
+  ])('plays %j as %s, loading no other clip for it', async (cue, clip) => {
+    const { phone, audio } = createFakePhone();
+    await phone.sound.open();
+    phone.sound.play(cue, 1);
+    await pass();
+    expect([played(audio), audio.players.length]).toEqual([[clip], clip === 'beep8' ? 9 : 10]);
+  });
+
+  it('keeps few players, letting go of those played longest ago', async () => {
+    const { phone, audio } = createFakePhone();
+    await phone.sound.open();
+    for (const kind of ['tick', 'contact', 'lost', 'best', 'question', 'tick']) phone.sound.play({ kind }, 1);
+    phone.sound.play({ kind: 'chirp', side: 'both' }, 1);
+    expect(released(audio)).toEqual(['contact']);
+  });
+
+  it('stops a chirp at once, and leaves the session to the beeps', async () => {
+    const { phone, audio } = createFakePhone();
+    await Promise.all([phone.sound.open(), phone.sound.open()]);
+    phone.sound.play({ kind: 'chirp', side: 'both' }, 1);
+    phone.sound.close();
+    phone.sound.play({ kind: 'beep', bar: 0 }, 1);
+    await pass();
+    expect([released(audio), played(audio)]).toEqual([['chirp-both'], ['beep1', 'chirp-both']]);
+    expect(lastArgs(audio.setIsAudioActiveAsync)).toEqual([true]);
   });
 
   it('is silent from the moment it closes, and gives everything back', async () => {
@@ -75,6 +110,13 @@ describe('vibration', () => {
     expect(haptics.notificationAsync).toHaveBeenCalledTimes(1);
     expect(pocket.vibrate.mock.calls).toEqual([[[0, 70]]]);
     expect(Vibration.cancel).toHaveBeenCalledTimes(1);
+  });
+
+  it('has a pattern of its own for each buzz in an Android pocket', () => {
+    const { phone, pocket, setAppState } = createFakePhone();
+    setAppState('background');
+    ['pulse', 'colder', 'alert', 'tick', 'contact', 'lost', 'best', 'question'].forEach(phone.vibrator.buzz);
+    expect(new Set(pocket.vibrate.mock.calls.map(String)).size).toBe(8);
   });
 
   it('gives an alert the motor even on screen, and without the local module', () => {

@@ -60,6 +60,27 @@ describe('a note', () => {
     expect(done).toEqual(['cancel', 'schedule', 'cancel', 'show', 'cancel', 'cancel all']);
   });
 
+  it.each([
+    ['fails', () => Promise.reject(new Error('SQLiteException'))],
+    ['never answers', () => new Promise(() => {})],
+  ])('is shown although the cancel before it %s', async (_, cancel) => {
+    const { phone, notifee } = createFakePhone({ os: 'ios' });
+    notifee.cancelNotification.mockImplementation(cancel);
+    void phone.notifications.show(note);
+    await pass(2000);
+    expect(notifee.displayNotification).toHaveBeenCalledTimes(1);
+  });
+
+  it('that the library never schedules fails in time, and lets the next through', async () => {
+    const { phone, notifee } = createFakePhone();
+    const failed = jest.fn();
+    notifee.createTriggerNotification.mockReturnValue(new Promise(() => {}));
+    phone.notifications.schedule(note, 60_000).catch(failed);
+    void phone.notifications.show(note);
+    await pass(2000);
+    expect([failed.mock.calls.length, notifee.displayNotification.mock.calls.length]).toEqual([1, 1]);
+  });
+
   it('fails with advice, and does not hold up the next', async () => {
     const { phone, notifee } = createFakePhone();
     notifee.displayNotification.mockRejectedValueOnce(new Error('SecurityException'));
@@ -82,7 +103,10 @@ describe.each(['android', 'ios'] as const)('a tap on %s', (os) => {
 
   it('that launched the app waits for a listener and arrives once', async () => {
     const event = tapped('/checklist');
-    const { phone, sendNotificationEvent } = createFakePhone({ os, launchedBy: event.detail.notification });
+    const { phone, sendNotificationEvent } = createFakePhone({
+      os,
+      launchedBy: { ...event.detail, pressAction: { id: 'default' } },
+    });
     await pass(500);
     const listener = jest.fn();
     const cancel = phone.notifications.onTap(listener);
@@ -91,6 +115,17 @@ describe.each(['android', 'ios'] as const)('a tap on %s', (os) => {
     phone.notifications.onTap(listener);
     expect(listener.mock.calls).toEqual([['/checklist']]);
   });
+
+  it.each([undefined, { id: 'stop:1' }])(
+    'is not made of a replayed launch with the action %j',
+    async (pressAction) => {
+      const { phone } = createFakePhone({ os, launchedBy: { ...tapped('/radar').detail, pressAction } });
+      const listener = jest.fn();
+      phone.notifications.onTap(listener);
+      await pass(500);
+      expect(listener).not.toHaveBeenCalled();
+    },
+  );
 
   it('never leads out of the app', () => {
     const { phone, sendNotificationEvent } = createFakePhone({ os });

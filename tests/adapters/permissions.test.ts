@@ -1,4 +1,6 @@
-import { createFakePhone, lastArgs } from './fakePhone';
+import { createFakePhone, lastArgs, pass } from './fakePhone';
+
+jest.useFakeTimers();
 
 const NEARBY = ['BLUETOOTH_SCAN', 'BLUETOOTH_CONNECT'].map((name) => `android.permission.${name}`);
 const LOCATION = ['FINE', 'COARSE'].map((kind) => `android.permission.ACCESS_${kind}_LOCATION`);
@@ -29,6 +31,28 @@ it('counts notifications as refused when undecided, denied or blocked by channel
   for (const allowed of [false, false, false, true]) {
     expect((await phone.permissions.check()).notifications).toBe(allowed);
   }
+});
+
+it('keeps the last answer about notifications when the library stops answering', async () => {
+  const { phone, notifee } = createFakePhone();
+  await phone.permissions.check();
+  notifee.getNotificationSettings.mockReturnValue(new Promise(() => {}));
+  const checked = jest.fn();
+  void phone.permissions.check().then(checked);
+  await pass(2000);
+  expect(checked.mock.calls).toEqual([[{ scanning: true, locationOn: true, notifications: true }]]);
+});
+
+it('opens Bluetooth settings, and the battery saver’s or else the app’s own', async () => {
+  const { phone, Linking } = createFakePhone();
+  await phone.permissions.openBluetoothSettings();
+  Linking.sendIntent.mockRejectedValue(new Error('No activity'));
+  await phone.permissions.openBatterySettings();
+  expect(Linking.sendIntent.mock.calls.flat()).toEqual([
+    'android.settings.BLUETOOTH_SETTINGS',
+    'android.settings.IGNORE_BATTERY_OPTIMIZATION_SETTINGS',
+  ]);
+  expect([Linking.openSettings.mock.calls.length, phone.system.maker]).toEqual([1, 'samsung']);
 });
 
 it('prompts for Bluetooth on Android, or else opens its settings', async () => {

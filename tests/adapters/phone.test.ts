@@ -30,6 +30,28 @@ describe('the alarm', () => {
   });
 });
 
+it.each(['android', 'ios'] as const)(
+  'reads elapsed time from %s itself, once for a burst of packets',
+  async (os) => {
+    const { phone, pocket } = createFakePhone({ os });
+    pocket.elapsedMs.mockReturnValueOnce(500).mockReturnValueOnce(90_000);
+    expect([phone.time.elapsedMs(), phone.time.elapsedMs()]).toEqual([500, 500]);
+    await pass(1);
+    expect(phone.time.elapsedMs()).toBe(90_000);
+  },
+);
+
+it('passes on the accelerometer’s samples until cancelled', () => {
+  const { phone, sensors, emit } = createFakePhone();
+  const listener = jest.fn();
+  const cancel = phone.motion.watch(listener);
+  emit('motion', { x: 0.1, y: 0.2, z: 1, timestamp: 7 });
+  cancel();
+  emit('motion', { x: 0, y: 0, z: 1, timestamp: 8 });
+  expect(listener.mock.calls).toEqual([[{ x: 0.1, y: 0.2, z: 1 }]]);
+  expect(lastArgs(sensors.Accelerometer.setUpdateInterval)).toEqual([180]);
+});
+
 it('counts an inactive iPhone as visible, and reports only changes', () => {
   const { phone, setAppState } = createFakePhone({ os: 'ios' });
   const seen = [];

@@ -2,7 +2,7 @@ import { EventType } from 'react-native-notify-kit';
 
 import type { Pocket } from '@/modules/pocket';
 import type { Background, PhoneSystem, ScreenState } from '@/types/phone';
-import { createForegroundService, STOP_ACTION } from './foregroundService';
+import { createForegroundService, STOP_PREFIX } from './foregroundService';
 import type { OnNotificationEvent } from './notificationEvents';
 
 /** iOS has no service to hold: Bluetooth events and audio keep the app running there. */
@@ -17,18 +17,18 @@ export function createBackground(
     worksInPocket: android !== null || ios !== null,
     async hold(notice) {
       await service?.show(notice);
-      android?.stayAwake(notice.wakeForMs);
+      if (service?.isWanted()) android?.stayAwake(notice.wakeForMs);
     },
     async release() {
-      try {
-        await service?.stop();
-      } finally {
-        android?.allowSleep();
-      }
+      const stopping = service?.stop();
+      // Before the answer, which may never come.
+      android?.allowSleep();
+      await stopping;
     },
     onStopPressed: (listener) =>
       onEvent(({ type, detail }) => {
-        if (type === EventType.ACTION_PRESS && detail.pressAction?.id === STOP_ACTION) listener();
+        const action = type === EventType.ACTION_PRESS ? detail.pressAction?.id : undefined;
+        if (action?.startsWith(STOP_PREFIX)) listener(action.slice(STOP_PREFIX.length));
       }),
     guardScreen: (on) => ios?.guardScreen(on),
   };

@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { Exports } from '@/types/phone';
-import { failingAs } from './failingAs';
+import { failingAs } from '@/lib/phone/failingAs';
 
 /** In the cache, which neither system backs up. A file stays after sharing, as the other app may read it late. */
 function exportsFolder(): Directory {

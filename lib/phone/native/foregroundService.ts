@@ -5,11 +5,12 @@ import notifee, {
 
 import { scanNeedsLocation } from '@/lib/phone/system';
 import type { BackgroundNotice, PhoneSystem, ScreenState } from '@/types/phone';
-import { failingAs } from './failingAs';
-import { RUNNING_CHANNEL, toNotification } from './notificationParts';
+import { failingAs } from '@/lib/phone/failingAs';
+import { escapeHtml, RUNNING_CHANNEL, toNotification } from './notificationParts';
 import { mayScan } from './permissions';
 
-export const STOP_ACTION = 'stop';
+/** Comes before a job's id, in the id of its Stop action. */
+export const STOP_PREFIX = 'stop:';
 /** The library ignores a second service notification under another id. */
 const NOTICE_ID = 'running';
 /** A stop is only queued when its promise resolves, and Android kills an app whose start it overtakes. */
@@ -21,10 +22,12 @@ const STOP_FAILED = 'Android would not stop the background work. Close the app t
 export interface ForegroundService {
   show(notice: BackgroundNotice): Promise<void>;
   stop(): Promise<void>;
+  /** False once `stop` has been called, even if an earlier `show` has yet to answer. */
+  isWanted(): boolean;
 }
 
 function toServiceNotification(system: PhoneSystem, notice: BackgroundNotice): Notification {
-  const { title, body, route, countdownMs } = notice;
+  const { title, body, route, countdownMs, stops } = notice;
   return toNotification(
     system,
     { id: NOTICE_ID, title, body, route },
@@ -41,7 +44,10 @@ function toServiceNotification(system: PhoneSystem, notice: BackgroundNotice): N
       ongoing: true,
       autoCancel: false,
       onlyAlertOnce: true,
-      actions: [{ title: 'Stop', pressAction: { id: STOP_ACTION } }],
+      actions: stops.map(({ id, label }) => ({
+        title: escapeHtml(label),
+        pressAction: { id: STOP_PREFIX + id },
+      })),
       ...(countdownMs !== null && {
         showChronometer: true,
         chronometerDirection: 'down',
@@ -52,17 +58,20 @@ function toServiceNotification(system: PhoneSystem, notice: BackgroundNotice): N
 }
 
 export function createForegroundService(system: PhoneSystem, screen: ScreenState): ForegroundService {
-  let wanted = false;
+  /** The latest notice. A call that answers late goes by this, not by the notice that it was given. */
+  let wanted: BackgroundNotice | null = null;
+  /** From asking for a start until a stop has been confirmed. */
+  let mayBeRunning = false;
   let settled = Promise.resolve();
   /** Android keeps a JavaScript task alive for each runner until its promise resolves. */
   const runnerEnds = new Set<() => void>();
 
-  function stopService(): Promise<void> {
-    wanted = false;
+  async function stopService(): Promise<void> {
     runnerEnds.forEach((end) => end());
     runnerEnds.clear();
     settled = new Promise((resolve) => setTimeout(resolve, STOP_SETTLE_MS));
-    return notifee.stopForegroundService();
+    await notifee.stopForegroundService();
+    if (!wanted) mayBeRunning = false;
   }
 
   /** On Android 14+ these fail inside the service, where nothing can catch them and the app crashes. */
@@ -74,17 +83,19 @@ export function createForegroundService(system: PhoneSystem, screen: ScreenState
   }
 
   async function show(notice: BackgroundNotice): Promise<void> {
-    const wasRunning = wanted;
-    wanted = true;
+    const isUpdate = wanted !== null && mayBeRunning;
+    wanted = notice;
     try {
-      if (!wasRunning) {
+      if (!isUpdate) {
         await settled;
         await notifee.createChannel(RUNNING_CHANNEL);
         await checkMayStart();
       }
-      await notifee.displayNotification(toServiceNotification(system, notice));
+      if (!wanted) return;
+      mayBeRunning = true;
+      await notifee.displayNotification(toServiceNotification(system, wanted));
     } catch (error) {
-      wanted = wasRunning;
+      if (!isUpdate && wanted === notice) wanted = null;
       throw error;
     }
   }
@@ -97,7 +108,9 @@ export function createForegroundService(system: PhoneSystem, screen: ScreenState
   return {
     show: (notice) => failingAs(START_FAILED, () => show(notice)),
     async stop() {
-      if (wanted) await failingAs(STOP_FAILED, stopService);
+      wanted = null;
+      if (mayBeRunning) await failingAs(STOP_FAILED, stopService);
     },
+    isWanted: () => wanted !== null,
   };
 }

@@ -1,5 +1,6 @@
 import {
   AndroidImportance,
+  AndroidStyle,
   type AndroidChannel,
   type Notification,
   type NotificationAndroid,
@@ -23,16 +24,19 @@ export const ALERT_CHANNEL = {
 export const RUNNING_CHANNEL = {
   id: 'running',
   name: 'Work in progress',
-  description: 'Shown while a search, a watch or a heart rate session runs.',
+  description: 'Shown while a search, Notify me or a heart rate session runs.',
   importance: AndroidImportance.LOW,
   vibration: false,
   badge: false,
 } satisfies AndroidChannel;
 
+/** The action of a tap on the notification itself. iOS gives it the same id. */
+export const OPEN_ACTION = 'default';
+
 /** The resource that app.config.ts has generated from the notification icon. */
 const SMALL_ICON = 'ic_radar';
 
-function escapeHtml(text: string): string {
+export function escapeHtml(text: string): string {
   return text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/>/g, '&gt;').replace(/\n/g, '<br>');
 }
 
@@ -48,7 +52,9 @@ export function toNotification({ os }: PhoneSystem, note: Note, android: Notific
     android: {
       smallIcon: SMALL_ICON,
       color: brand.violet,
-      pressAction: { id: 'default', launchActivity: 'default' },
+      // Lets a body of several lines be read whole.
+      style: { type: AndroidStyle.BIGTEXT, text: escapeHtml(body) },
+      pressAction: { id: OPEN_ACTION, launchActivity: 'default' },
       ...android,
     },
   };

@@ -1,11 +1,15 @@
 import { Linking, PermissionsAndroid, type Permission } from 'react-native';
 import notifee, { AuthorizationStatus } from 'react-native-notify-kit';
 
+import { failingAs } from '@/lib/phone/failingAs';
+import { NOTIFICATION_CALL_LIMIT_MS } from '@/lib/phone/notifications';
 import { scanNeedsLocation } from '@/lib/phone/system';
 import type { Pocket } from '@/modules/pocket';
 import type { Permissions, PhoneSystem } from '@/types/phone';
-import { failingAs } from './failingAs';
+import { MINUTE_MS } from '@/utils/time';
+import { withTimeLimit } from '@/utils/timeLimit';
 import { ALERT_CHANNEL } from './notificationParts';
+import { afterTimeout } from './time';
 
 const ANDROID_12 = 31;
 /** Android 12+ ignores a request for precise location that does not also ask for approximate. */
@@ -18,6 +22,9 @@ const NEARBY_DEVICES: Permission[] = [
   'android.permission.BLUETOOTH_SCAN',
   'android.permission.BLUETOOTH_CONNECT',
 ];
+/** The answer waits for a person to read the prompt. */
+const PROMPT_LIMIT_MS = MINUTE_MS;
+const BLUETOOTH_SETTINGS = 'android.settings.BLUETOOTH_SETTINGS';
 const ASK_FAILED = 'The phone would not ask for permission. Allow it in Settings instead.';
 const SETTINGS_FAILED = 'Could not open Settings. Open it from the home screen instead.';
 
@@ -48,11 +55,20 @@ async function promptForBluetooth(): Promise<void> {
   try {
     await Linking.sendIntent('android.bluetooth.adapter.action.REQUEST_ENABLE');
   } catch {
-    await Linking.sendIntent('android.settings.BLUETOOTH_SETTINGS');
+    await Linking.sendIntent(BLUETOOTH_SETTINGS);
   }
 }
 
 export function createPermissions(system: PhoneSystem, { android }: Pocket): Permissions {
+  let notifications = false;
+
+  /** If the library will not say, its last answer stands. */
+  async function checkNotifications(): Promise<void> {
+    notifications = await withTimeLimit(mayNotify(), NOTIFICATION_CALL_LIMIT_MS, afterTimeout).catch(
+      () => notifications,
+    );
+  }
+
   /** iOS lets an app open only its own page in Settings. */
   function openSettings(onAndroid: () => Promise<void>): Promise<void> {
     return failingAs(SETTINGS_FAILED, () => (system.os === 'android' ? onAndroid() : Linking.openSettings()));
@@ -60,7 +76,7 @@ export function createPermissions(system: PhoneSystem, { android }: Pocket): Per
 
   return {
     async check() {
-      const [scanning, notifications] = await Promise.all([mayScan(system), mayNotify().catch(() => false)]);
+      const [scanning] = await Promise.all([mayScan(system), checkNotifications()]);
       const locationOn = !scanNeedsLocation(system) || (android?.isLocationOn() ?? true);
       return { scanning, locationOn, notifications };
     },
@@ -70,11 +86,23 @@ export function createPermissions(system: PhoneSystem, { android }: Pocket): Per
     },
     requestNotifications: () =>
       failingAs(ASK_FAILED, () =>
-        notifee.requestPermission({ alert: true, sound: true, badge: false, carPlay: false }),
+        withTimeLimit(
+          notifee.requestPermission({ alert: true, sound: true, badge: false, carPlay: false }),
+          PROMPT_LIMIT_MS,
+          afterTimeout,
+        ),
       ),
     openAppSettings: () => openSettings(() => Linking.openSettings()),
     openLocationSettings: () =>
       openSettings(() => Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')),
+    openBluetoothSettings: () => openSettings(() => Linking.sendIntent(BLUETOOTH_SETTINGS)),
+    // Some makers remove the list. The app's own page has a battery entry too.
+    openBatterySettings: () =>
+      openSettings(() =>
+        Linking.sendIntent('android.settings.IGNORE_BATTERY_OPTIMIZATION_SETTINGS').catch(() =>
+          Linking.openSettings(),
+        ),
+      ),
     askToTurnBluetoothOn: () => openSettings(promptForBluetooth),
   };
 }

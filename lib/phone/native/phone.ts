@@ -1,17 +1,21 @@
 import { AccessibilityInfo } from 'react-native';
 
+import { audioRouteIn } from '@/lib/phone/audioRoute';
+import { createNotifications } from '@/lib/phone/notifications';
 import { createSound } from '@/lib/phone/sound';
 import { loadPocket } from '@/modules/pocket';
 import type { Phone } from '@/types/phone';
 import { createBackground } from './background';
+import { readDeviceLists } from './deviceLists';
 import { createExports } from './exports';
+import { createMotion } from './motion';
 import { createNetwork } from './network';
 import { watchNotificationEvents } from './notificationEvents';
-import { createNotifications } from './notifications';
 import { createPermissions } from './permissions';
 import { createScreenState } from './screen';
 import { readSystem } from './system';
-import { createTimeSource } from './time';
+import { afterTimeout, createTimeSource } from './time';
+import { createTray } from './tray';
 import { createVibrator } from './vibrator';
 
 /** Call once, from the entry file: Android can start the handlers registered here without opening a screen. */
@@ -20,6 +24,8 @@ export function createNativePhone(): Phone {
   const pocket = loadPocket();
   const screen = createScreenState();
   const onNotificationEvent = watchNotificationEvents();
+  const time = createTimeSource(pocket);
+  const tray = createTray(system, onNotificationEvent);
 
   // Runs at every launch, which also retries a failure.
   pocket.ios?.excludeDatabasesFromBackup().catch(() => undefined);
@@ -27,14 +33,17 @@ export function createNativePhone(): Phone {
   return {
     system,
     screen,
-    time: createTimeSource(pocket),
+    time,
     permissions: createPermissions(system, pocket),
-    notifications: createNotifications(system, onNotificationEvent),
+    notifications: createNotifications(tray, { now: time.elapsedMs, after: afterTimeout }),
     background: createBackground(system, pocket, screen, onNotificationEvent),
     sound: createSound(),
     vibrator: createVibrator(system, pocket, screen),
+    motion: createMotion(),
     network: createNetwork(),
     exports: createExports(),
+    deviceLists: () => readDeviceLists(pocket),
+    audioRoute: () => readDeviceLists(pocket).then(audioRouteIn),
     announce: (text) => AccessibilityInfo.announceForAccessibility(text),
   };
 }

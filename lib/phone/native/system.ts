@@ -8,6 +8,7 @@ export function readSystem(): PhoneSystem {
   return {
     os: 'android',
     apiLevel: Platform.Version,
+    maker: Platform.constants.Manufacturer,
     beaconBuild: Constants.expoConfig?.extra?.beaconBuild === true,
   };
 }

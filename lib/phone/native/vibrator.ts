@@ -7,28 +7,35 @@ import type { Buzz, PhoneSystem, ScreenState, Vibrator } from '@/types/phone';
 /** Alternately still and vibrating. A pulse leaves a gap at the fastest pace, one every 150 ms. */
 const ANDROID_PATTERNS_MS: Record<Buzz, number[]> = {
   pulse: [0, 70],
+  tick: [0, 25],
   colder: [0, 350],
+  best: [0, 40, 40, 40, 40, 40],
+  contact: [0, 100, 80, 100, 80, 300],
+  lost: [0, 600, 150, 100],
+  question: [0, 250, 250, 250],
   alert: [0, 500, 200, 500, 200, 500],
 };
+
+/** Used on screen. The rest ask for attention, and get the motor there too. */
+const HAPTICS: Partial<Record<Buzz, () => Promise<void>>> = {
+  pulse: () => impactAsync(ImpactFeedbackStyle.Heavy),
+  tick: () => impactAsync(ImpactFeedbackStyle.Light),
+  colder: () => notificationAsync(NotificationFeedbackType.Warning),
+  best: () => notificationAsync(NotificationFeedbackType.Success),
+  lost: () => notificationAsync(NotificationFeedbackType.Error),
+};
+
 /** An iPhone's one background vibration lasts about 400 ms, so faster ones would run together. */
 const IOS_BUZZ_GAP_MS = 500;
+/** That vibration always feels the same, so each of these would pass for a pulse. */
+const NOT_ON_A_LOCKED_IPHONE: Buzz[] = ['tick', 'colder', 'best', 'lost'];
 
 /** Haptics are crisp in the hand, but faint on Android and off in the background on iOS. */
 export function createVibrator({ os }: PhoneSystem, { android }: Pocket, screen: ScreenState): Vibrator {
   let lastIosBuzzMs = -Infinity;
 
-  function tap(kind: Buzz): void {
-    const haptic =
-      kind === 'colder'
-        ? notificationAsync(NotificationFeedbackType.Warning)
-        : impactAsync(ImpactFeedbackStyle.Heavy);
-    // A phone without haptics has nothing to report.
-    haptic.catch(() => undefined);
-  }
-
   function shakeIphone(kind: Buzz): void {
-    // Every buzz feels the same, so one for "colder" would pass for a quicker pace.
-    if (kind === 'colder') return;
+    if (NOT_ON_A_LOCKED_IPHONE.includes(kind)) return;
     if (kind === 'pulse' && Math.abs(Date.now() - lastIosBuzzMs) < IOS_BUZZ_GAP_MS) return;
     lastIosBuzzMs = Date.now();
     Vibration.vibrate();
@@ -36,7 +43,9 @@ export function createVibrator({ os }: PhoneSystem, { android }: Pocket, screen:
 
   return {
     buzz(kind) {
-      if (kind !== 'alert' && screen.isVisible()) tap(kind);
+      const haptic = screen.isVisible() && HAPTICS[kind];
+      // A phone without haptics has nothing to report.
+      if (haptic) haptic().catch(() => undefined);
       else if (os === 'ios') shakeIphone(kind);
       else (android ?? Vibration).vibrate(ANDROID_PATTERNS_MS[kind]);
     },

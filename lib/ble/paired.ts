@@ -1,0 +1,138 @@
+import { playsThrough, shownName } from '@/lib/phone/audioRoute';
+import type { Clock } from '@/lib/phone/clock';
+import type { Cancel } from '@/types/common';
+import type { DeviceLists, Phone, SystemDevice } from '@/types/phone';
+import { SECOND_MS } from '@/utils/time';
+import { withTimeLimit } from '@/utils/timeLimit';
+
+import type { Access } from './access';
+
+const POLL_EVERY_MS = 2 * SECOND_MS;
+const READ_LIMIT_MS = 5 * SECOND_MS;
+
+/** Android's BluetoothDevice.DEVICE_TYPE_ values. A device whose type is not known yet has 0. */
+const TRANSPORT = { classic: 1, lowEnergy: 2, dual: 3 };
+const MAJOR_CLASS = 0x1f00;
+const WHOLE_CLASS = 0x1ffc;
+
+/** From Bluetooth's Class of Device. "Hands-free" (0x0408) stays unknown: cars and earbuds both claim it. */
+const CATEGORIES: { mask: number; deviceClass: number; category: PairedDevice['category'] }[] = [
+  { mask: WHOLE_CLASS, deviceClass: 0x0404, category: 'headphones' },
+  { mask: WHOLE_CLASS, deviceClass: 0x0418, category: 'headphones' },
+  { mask: WHOLE_CLASS, deviceClass: 0x0420, category: 'car' },
+  { mask: MAJOR_CLASS, deviceClass: 0x0500, category: 'input' },
+  { mask: MAJOR_CLASS, deviceClass: 0x0700, category: 'wearable' },
+];
+
+export interface PairedDevice {
+  /** An iPhone's audio route has no identifier, and gets `audio:` and its name. */
+  deviceId: string;
+  /** As the phone's settings show it, so the owner may have changed it. */
+  name: string | null;
+  /** As the device calls itself, which is what an advertisement would carry. */
+  ownName: string | null;
+  /** Always unknown on an iPhone. */
+  category: 'headphones' | 'wearable' | 'car' | 'input' | 'unknown';
+  /** 'le' is a connection by any app, this one too. It wins where a device has both. */
+  link: 'le' | 'audio' | null;
+  /** Whether `deviceId` takes Low Energy connections. */
+  isLowEnergy: boolean;
+}
+
+/** The devices that are paired with or connected to this phone. Nothing of them is stored. */
+export interface PairedDevices {
+  /** Reports the list soon, then each change. The phone is asked only while someone watches. */
+  watch(listener: (devices: PairedDevice[]) => void): Cancel;
+  /** The list as it was last read. */
+  current(): PairedDevice[];
+}
+
+function joinAndroidLists({ bonded, connected, audioOutputs }: DeviceLists): PairedDevice[] {
+  const byAddress = new Map([...connected, ...bonded].map((device) => [device.address, device]));
+  const describe = (device: SystemDevice): PairedDevice => {
+    const { address, transport, deviceClass } = device;
+    // The list of connections also holds GATT over Classic, which the app cannot join.
+    const hasLeLink = transport !== TRANSPORT.classic && connected.some((other) => other.address === address);
+    const audioLink = audioOutputs.some((output) => playsThrough(output, device)) ? 'audio' : null;
+    return {
+      deviceId: address,
+      name: shownName(device),
+      ownName: device.name || null,
+      category: CATEGORIES.find((row) => (deviceClass & row.mask) === row.deviceClass)?.category ?? 'unknown',
+      link: hasLeLink ? 'le' : audioLink,
+      isLowEnergy: hasLeLink || transport === TRANSPORT.lowEnergy || transport === TRANSPORT.dual,
+    };
+  };
+  return [...byAddress.values()].map(describe);
+}
+
+function joinIosLists(
+  peripherals: { deviceId: string; name: string | null }[],
+  { audioOutputs }: DeviceLists,
+): PairedDevice[] {
+  const describe = (deviceId: string, name: string | null, link: 'le' | 'audio'): PairedDevice => ({
+    deviceId,
+    name,
+    ownName: name,
+    category: 'unknown',
+    link,
+    isLowEnergy: link === 'le',
+  });
+  const audioOnly = audioOutputs.filter((output) => !peripherals.some(({ name }) => name === output.name));
+  return [
+    ...peripherals.map(({ deviceId, name }) => describe(deviceId, name, 'le')),
+    ...audioOnly.map(({ name }) => describe(`audio:${name}`, name, 'audio')),
+  ];
+}
+
+interface Parts {
+  ble: { connectedDevices(): Promise<{ deviceId: string; name: string | null }[]> };
+  phone: Phone;
+  clock: Clock;
+  access: Access;
+}
+
+export function createPairedDevices({ ble, phone, clock, access }: Parts): PairedDevices {
+  /** Each watcher, and the list that it was last given. */
+  const watchers = new Map<{ listener(devices: PairedDevice[]): void }, PairedDevice[] | null>();
+  let devices: PairedDevice[] = [];
+  let isReading = false;
+  let stopPolling: Cancel | undefined;
+
+  async function read(): Promise<PairedDevice[]> {
+    // Asking an iPhone too early would bring up its permission prompt. Location matters only to scans.
+    const blocker = access.blocker();
+    if (blocker !== null && blocker !== 'locationOff') return [];
+    const lists = await phone.deviceLists();
+    if (phone.system.os === 'android') return joinAndroidLists(lists);
+    return joinIosLists(await ble.connectedDevices().catch(() => []), lists);
+  }
+
+  async function poll(): Promise<void> {
+    if (isReading) return;
+    isReading = true;
+    const latest = await withTimeLimit(read(), READ_LIMIT_MS, clock.after).catch(() => []);
+    isReading = false;
+    // The systems list in no steady order.
+    latest.sort((a, b) => a.deviceId.localeCompare(b.deviceId));
+    if (JSON.stringify(latest) !== JSON.stringify(devices)) devices = latest;
+    watchers.forEach((given, watcher) => {
+      if (given === devices) return;
+      watchers.set(watcher, devices);
+      watcher.listener(devices);
+    });
+  }
+
+  return {
+    current: () => devices,
+    watch(listener) {
+      const watcher = { listener };
+      watchers.set(watcher, null);
+      if (watchers.size === 1) stopPolling = clock.every(POLL_EVERY_MS, () => void poll());
+      void poll();
+      return () => {
+        if (watchers.delete(watcher) && watchers.size === 0) stopPolling?.();
+      };
+    },
+  };
+}

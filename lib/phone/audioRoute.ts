@@ -1,0 +1,17 @@
+import type { AudioOutput, DeviceLists, SystemDevice } from '@/types/phone';
+
+/** The name that the phone's own settings show. */
+export function shownName({ alias, name }: SystemDevice): string | null {
+  return alias || name || null;
+}
+
+/** Android may give an output the phone's own name, so the address decides wherever there is one. */
+export function playsThrough(output: AudioOutput, device: SystemDevice): boolean {
+  return output.address ? output.address === device.address : output.name === device.name;
+}
+
+export function audioRouteIn({ bonded, audioOutputs: [output] }: DeviceLists): { name: string } | null {
+  if (!output) return null;
+  const device = bonded.find((candidate) => playsThrough(output, candidate));
+  return { name: (device && shownName(device)) ?? output.name };
+}

@@ -1,0 +1,54 @@
+import type { AudioOutput, DeviceLists, PhoneSystem, SystemDevice } from '@/types/phone';
+
+import type { Gadget, Pairing } from './gadget';
+import type { Handset } from './handset';
+import type { World } from './world';
+
+const DEVICE_CLASSES: Record<Pairing['category'], number> = {
+  headphones: 0x0418,
+  wearable: 0x0704,
+  car: 0x0420,
+  input: 0x0540,
+  unknown: 0x1f00,
+};
+const TRANSPORT = { unknown: 0, classic: 1, lowEnergy: 2 };
+const ANDROID_9 = 28;
+const ANDROID_12 = 31;
+/** Some Androids call a Bluetooth output by their own name. The simulated one always does, if it gives an address. */
+const PHONE_NAME = 'Simulated phone';
+
+function toSystemDevice({ address, pairing }: Gadget): SystemDevice {
+  if (!pairing) return { address, name: null, alias: null, deviceClass: 0, transport: TRANSPORT.unknown };
+  return {
+    address: pairing.classicAddress ?? address,
+    name: pairing.name,
+    alias: null,
+    deviceClass: DEVICE_CLASSES[pairing.category],
+    transport: pairing.classicAddress ? TRANSPORT.classic : TRANSPORT.lowEnergy,
+  };
+}
+
+function toAudioOutput({ os, apiLevel }: PhoneSystem, gadget: Gadget): AudioOutput {
+  const { address, name } = toSystemDevice(gadget);
+  if (os === 'android' && apiLevel >= ANDROID_9) return { address, name: PHONE_NAME };
+  return { address: null, name: name ?? PHONE_NAME };
+}
+
+export function simulatedDeviceLists({ profile, store }: Handset, world: World | undefined): DeviceLists {
+  const { system, hasPocketModule } = profile;
+  const { bluetoothOn, scanPermission } = store.getState();
+  const gadgets = world && hasPocketModule && bluetoothOn ? [...world.gadgets] : [];
+  const isLinked = (gadget: Gadget, link: Pairing['link']): boolean =>
+    gadget.pairing?.link === link && world?.signalOf(gadget) !== null;
+  const mayList = system.os === 'android' && (system.apiLevel < ANDROID_12 || scanPermission === 'granted');
+  const listed = mayList ? gadgets : [];
+  // The system plays through one Bluetooth device, however many are connected.
+  const playing = gadgets.filter((gadget) => isLinked(gadget, 'audio')).slice(0, 1);
+  return {
+    bonded: listed.filter(({ pairing }) => pairing).map(toSystemDevice),
+    connected: listed
+      .filter((gadget) => gadget.connected || isLinked(gadget, 'le'))
+      .map((gadget) => ({ ...toSystemDevice(gadget), address: gadget.address })),
+    audioOutputs: playing.map((gadget) => toAudioOutput(system, gadget)),
+  };
+}

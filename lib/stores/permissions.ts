@@ -1,0 +1,11 @@
+import { type StoreApi, createStore } from 'zustand/vanilla';
+
+import type { Blocker } from '@/types/listening';
+
+export interface PermissionsState {
+  blocker: Blocker | null;
+  mayNotify: boolean;
+}
+
+export const createPermissionsStore = (initial: PermissionsState): StoreApi<PermissionsState> =>
+  createStore(() => initial);
