@@ -20,9 +20,14 @@ export const HIDING_PLACES = [
   { name: 'in the fruit bowl', x: 1, y: 7 },
   { name: 'in a coat pocket', x: 6, y: 7.3 },
   { name: 'between the sofa cushions', x: 0.9, y: 1 },
+  { name: 'in the laundry basket', x: 8, y: 3.6 },
+  { name: 'on the bookshelf', x: 8.2, y: 7.4 },
 ] as const;
 
 export const START: Point = { x: 3.6, y: 3.4 };
+
+/** A straight footpath leads here from the flat. Everything beyond the flat's walls is open ground. */
+export const PATH_END: Point = { x: -300, y: START.y };
 
 const WALL_LOSS_DB = 4;
 /** Loss for each tenfold distance; 20 dB in free space, more among furniture. */
@@ -45,7 +50,10 @@ export const stepFrom = ({ x, y }: Point, headingRad: number, lengthM: number): 
   y: y + Math.sin(headingRad) * lengthM,
 });
 
-function wallsBetween(a: Point, b: Point): number {
+export const isIndoors = ({ x, y }: Point): boolean =>
+  x >= 0 && x <= FLAT_SIZE.width && y >= 0 && y <= FLAT_SIZE.height;
+
+export function wallsBetween(a: Point, b: Point): number {
   return WALLS.filter(({ across, at, from, to }) => {
     if (a[across] < at === b[across] < at) return false;
     const along = across === 'x' ? 'y' : 'x';

@@ -48,6 +48,8 @@ export interface Gadget {
   intervalMs: number;
   /** Sent in turn. */
   adverts: AdvertFields[];
+  /** Null if its address never changes by itself. `adverts` gives what it sends under each new one. */
+  rotation: { everyMs: number; adverts(): AdvertFields[] } | null;
   /** Null if it takes no connections. */
   services: SimService[] | null;
   on: boolean;
@@ -67,5 +69,5 @@ export type GadgetSpec = Pick<Gadget, 'label' | 'address' | 'position' | 'advert
 
 export function createGadget(spec: GadgetSpec): Gadget {
   const usual = { power: -58, intervalMs: 250, services: null, pairing: null, extended: false, fault: null };
-  return { ...usual, on: true, advertising: true, connected: false, ringing: false, ...spec };
+  return { ...usual, rotation: null, on: true, advertising: true, connected: false, ringing: false, ...spec };
 }

@@ -3,6 +3,8 @@ export interface Random {
   next(): number;
   /** Roughly normal, with mean 0 and standard deviation 1. */
   noise(): number;
+  between(least: number, most: number): number;
+  pick<Item>(items: readonly Item[]): Item;
   bytes(count: number): Uint8Array;
 }
 
@@ -19,6 +21,12 @@ export function createRandom(seed: number): Random {
   return {
     next,
     noise: () => (next() + next() + next() - 1.5) * 2,
+    between: (least, most) => least + next() * (most - least),
+    pick(items) {
+      const item = items[Math.floor(next() * items.length)];
+      if (item === undefined) throw new Error('There is nothing to pick from.');
+      return item;
+    },
     bytes: (count) => Uint8Array.from({ length: count }, () => next() * 256),
   };
 }

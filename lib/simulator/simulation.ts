@@ -1,6 +1,6 @@
 import type { Phone } from '@/types/phone';
 
-import { type Household, createHousehold } from './gadgets/household';
+import { type Household, createHousehold, toolkitOf } from './gadgets/household';
 import { type Handset, type HandsetSwitches, createHandset } from './handset';
 import { createSimulatedPhone } from './phone';
 import { startProcess } from './process';
@@ -8,6 +8,8 @@ import type { Profile } from './profiles';
 import { type SimulatedRadio, createSimulatedRadio } from './radio';
 import { type Random, createRandom } from './random';
 import { type Receiver, createCleanSignal, createRealSignal } from './signal';
+import { type Situation, stageSituation } from './situation';
+import type { SituationId } from './situations';
 import { type Timeline, createTimeline } from './timeline';
 import { createWalker } from './walker';
 import { type World, createWorld } from './world';
@@ -23,7 +25,9 @@ export interface Simulation {
   timeline: Timeline;
   random: Random;
   world: World;
+  /** In a situation, only its toolkit is in the world. */
   household: Household;
+  situation: Situation | null;
   handset: Handset;
   /** The radio and the phone, as one launch of the app sees them. */
   launch(): Launch;
@@ -36,6 +40,7 @@ interface SimulationOptions {
   switches?: Partial<HandsetSwitches>;
   /** `clean` has only a little noise, for tests of exact formulas. */
   signal?: 'real' | 'clean';
+  situation?: SituationId;
 }
 
 /** Half of the recorded Android phones step through the channels: here, those of even seeds. */
@@ -43,7 +48,7 @@ const receiverOf = ({ system }: Profile, seed: number): Receiver =>
   system.os === 'android' && seed % 2 === 0 ? 'stepping' : 'hopping';
 
 export function createSimulation(options: SimulationOptions): Simulation {
-  const { profile, seed, startMs, switches = {}, signal = 'real' } = options;
+  const { profile, seed, startMs, switches = {}, signal = 'real', situation: id } = options;
   const timeline = createTimeline(startMs);
   const random = createRandom(seed);
   // With a generator of its own, reading the accelerometer changes no packet.
@@ -55,7 +60,8 @@ export function createSimulation(options: SimulationOptions): Simulation {
   const world = createWorld({ timeline, random, walker, signal: model });
   const household = createHousehold();
   const handset = createHandset(profile, timeline, switches);
-  Object.values(household).forEach(world.add);
+  (id ? toolkitOf(household) : Object.values(household)).forEach(world.add);
+  const situation = id ? stageSituation(id, { seed, world, timeline, handset }) : null;
 
   function launch(): Launch {
     const app = startProcess(handset, timeline);
@@ -63,5 +69,5 @@ export function createSimulation(options: SimulationOptions): Simulation {
     return { ble, phone: createSimulatedPhone(handset, app, timeline), kill: app.kill };
   }
 
-  return { timeline, random, world, household, handset, launch };
+  return { timeline, random, world, household, situation, handset, launch };
 }

@@ -12,7 +12,7 @@ import type { Walker } from './walker';
 
 const HEARING_LIMIT_DBM = -97;
 /** A receiver reports nothing stronger than this. */
-const SATURATION_DBM = -20;
+const SATURATION_DBM = -10;
 /** Advertisers add a random delay, so that two of them do not collide for ever. */
 const MAX_ADVERT_DELAY_MS = 10;
 
@@ -62,6 +62,19 @@ export function createWorld({ timeline, random, walker, signal }: WorldParts): W
     if (advert) transmissions.emit({ gadget, advert, rssi });
   }
 
+  function rotateAddress(gadget: Gadget): void {
+    gadget.address = randomAddress(random);
+    if (gadget.rotation) gadget.adverts = gadget.rotation.adverts();
+  }
+
+  function keepRotating(gadget: Gadget, everyMs: number): Cancel {
+    let cancel = timeline.after(random.next() * everyMs, () => {
+      rotateAddress(gadget);
+      cancel = timeline.every(everyMs, () => rotateAddress(gadget));
+    });
+    return () => cancel();
+  }
+
   function add(gadget: Gadget): Cancel {
     let turn = 0;
     function advertise(): void {
@@ -71,9 +84,11 @@ export function createWorld({ timeline, random, walker, signal }: WorldParts): W
       if (rssi !== null && !signal.isLost(rssi)) transmit(gadget, turn, rssi);
     }
     let cancel = timeline.after(random.next() * gadget.intervalMs, advertise);
+    const stopRotating = gadget.rotation && keepRotating(gadget, gadget.rotation.everyMs);
     gadgets.add(gadget);
     return () => {
       cancel();
+      stopRotating?.();
       gadgets.delete(gadget);
     };
   }
@@ -84,7 +99,7 @@ export function createWorld({ timeline, random, walker, signal }: WorldParts): W
     add,
     signalOf,
     measure,
-    rotateAddress: (gadget) => void (gadget.address = randomAddress(random)),
+    rotateAddress,
     play(gadget, script) {
       gadget.advertising = false;
       script.forEach(({ atMs, rssi }, turn) => timeline.after(atMs, () => transmit(gadget, turn, rssi)));

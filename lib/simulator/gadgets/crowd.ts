@@ -6,9 +6,7 @@ import { fullUuid } from '@/lib/protocols/uuid';
 import { FLAT_SIZE } from '../flat';
 import { type Gadget, createGadget } from '../gadget';
 import type { Random } from '../random';
-
-const SAMSUNG = 0x0075;
-const MICROSOFT = 0x0006;
+import { COMPANY } from './adverts';
 
 export const randomAddress = (random: Random): string => toSpacedHex(random.bytes(6)).replaceAll(' ', ':');
 
@@ -21,9 +19,9 @@ export function strangersAdvert(random: Random, index: number): AdvertFields {
   });
   switch (index % 5) {
     case 0:
-      return { ...made(SAMSUNG, 0x42, 0x04), name: `Speaker ${index}` };
+      return { ...made(COMPANY.samsung, 0x42, 0x04), name: `Speaker ${index}` };
     case 1:
-      return made(MICROSOFT, 0x01, 0x09);
+      return made(COMPANY.microsoft, 0x01, 0x09);
     case 2:
       return { serviceData: [{ uuid: fullUuid(0xfe2c), data: random.bytes(8) }] };
     default:

@@ -1,29 +1,14 @@
-import type { AdvertFields } from '@/lib/protocols/advert';
 import { APPLE_COMPANY_ID } from '@/lib/protocols/apple';
 import { encodeBeacon } from '@/lib/protocols/beacons';
-import { fromHex } from '@/lib/protocols/bytes';
 import { SERVICE } from '@/lib/protocols/gatt';
 import { fullUuid } from '@/lib/protocols/uuid';
 
 import { HIDING_PLACES } from '../flat';
 import { type Gadget, type GadgetSpec, createGadget } from '../gadget';
+import { COMPANY, DISCOVERABLE, findMyAdvert, maker, serviceData } from './adverts';
 import * as services from './services';
 
-const DISCOVERABLE = 0x06;
-const NORDIC = 0x0059;
-const SONY = 0x012d;
-const GARMIN = 0x0087;
-
-const maker = (companyId: number, hex: string): AdvertFields => ({
-  flags: DISCOVERABLE,
-  manufacturerData: [{ companyId, data: fromHex(hex) }],
-});
-
-const serviceData = (uuid: number, hex: string): AdvertFields => ({
-  serviceData: [{ uuid: fullUuid(uuid), data: fromHex(hex) }],
-});
-
-const EARBUDS_ADVERT = { ...maker(SONY, '0400'), name: 'Pocket Buds', appearance: 0x0941 };
+const EARBUDS_ADVERT = { ...maker(COMPANY.sony, '0400'), name: 'Pocket Buds', appearance: 0x0941 };
 
 const HOUSEHOLD = {
   earbuds: () => ({
@@ -42,7 +27,7 @@ const HOUSEHOLD = {
     intervalMs: 500,
     adverts: [
       {
-        ...maker(GARMIN, '0B3C'),
+        ...maker(COMPANY.garmin, '0B3C'),
         name: 'Trail Watch',
         appearance: 0x00c1,
         serviceUuids: [SERVICE.immediateAlert],
@@ -95,7 +80,12 @@ const HOUSEHOLD = {
     position: { x: 3, y: 2.8 },
     power: -48,
     adverts: [
-      { ...maker(NORDIC, '01'), name: 'Dev Board', txPower: 4, serviceUuids: [services.BOARD_SERVICE] },
+      {
+        ...maker(COMPANY.nordic, '01'),
+        name: 'Dev Board',
+        txPower: 4,
+        serviceUuids: [services.BOARD_SERVICE],
+      },
     ],
     services: services.devBoardServices(),
   }),
@@ -136,9 +126,7 @@ const HOUSEHOLD = {
     address: 'F7:B0:45:9C:13:6E',
     position: { x: 6, y: 5 },
     intervalMs: 2000,
-    adverts: [
-      { manufacturerData: [{ companyId: APPLE_COMPANY_ID, data: fromHex(`121910${'5C'.repeat(22)}0100`) }] },
-    ],
+    adverts: [findMyAdvert('airTag', '5C'.repeat(22))],
     services: [services.airTagSound()],
   }),
   tile: () => ({
@@ -156,4 +144,9 @@ export function createHousehold(): Household {
   return Object.fromEntries(
     Object.entries(HOUSEHOLD).map(([key, spec]) => [key, createGadget(spec())]),
   ) as Household;
+}
+
+/** What the Scanner, the heart monitor and the tracker check need. None can be taken for a lost thing's model. */
+export function toolkitOf({ strap, devBoard, eddystone, iBeacon, airTag, tile }: Household): Gadget[] {
+  return [strap, devBoard, eddystone, iBeacon, airTag, tile];
 }

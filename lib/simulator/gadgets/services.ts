@@ -1,6 +1,7 @@
-import { toUtf8Bytes } from '@/lib/protocols/bytes';
+import { toHex, toUtf8Bytes } from '@/lib/protocols/bytes';
 import { CHARACTERISTIC, DESCRIPTOR, SERVICE } from '@/lib/protocols/gatt';
 import { encodeHeartRate } from '@/lib/protocols/heartRate';
+import { FIND_MY_SOUND } from '@/lib/protocols/soundCommands';
 import type { Uuid } from '@/types/ble';
 
 import type { SimCharacteristic, SimService } from '../gadget';
@@ -50,6 +51,17 @@ export const airTagSound = (): SimService => ({
         gadget.ringing = command === 0xaf;
         hangUp();
       },
+    },
+  ],
+});
+
+export const findMySound = (): SimService => ({
+  uuid: FIND_MY_SOUND.serviceUuid,
+  characteristics: [
+    {
+      uuid: FIND_MY_SOUND.characteristicUuid,
+      properties: ['write', 'notify'],
+      onWrite: (command, { gadget }) => (gadget.ringing = toHex(command) === toHex(FIND_MY_SOUND.start)),
     },
   ],
 });
