@@ -66,7 +66,7 @@ export function createSimulation(options: SimulationOptions): Simulation {
   function launch(): Launch {
     const app = startProcess(handset, timeline);
     const ble = createSimulatedRadio({ handset, app, world, timeline });
-    return { ble, phone: createSimulatedPhone(handset, app, timeline), kill: app.kill };
+    return { ble, phone: createSimulatedPhone(handset, app, timeline, world), kill: app.kill };
   }
 
   return { timeline, random, world, household, situation, handset, launch };
