@@ -7,8 +7,8 @@ import {
   type AppleMessage,
 } from '../apple';
 import { uint8At } from '../numbers';
-import { identified, plainProduct, type Family } from './family';
-import { EVIDENCE, knownBattery, mergeProducts, UNKNOWN_PRODUCT, type Product } from './product';
+import { identified, plainProduct, tagOrBeacon, type Family } from './family';
+import { knownBattery, mergeProducts, UNKNOWN_PRODUCT, type Product } from './product';
 
 const BY_APPLE = { maker: 'Apple', finder: 'Find My', traits: { hiddenOnIphone: true } };
 
@@ -56,19 +56,12 @@ const ANY_AIRPODS = plainProduct(AIRPODS);
 const APPLE_WATCH = plainProduct(WATCH);
 const IPHONE_OR_IPAD = plainProduct(IPHONE);
 
-/** Other makers' products send Apple's number too, so these name no maker. */
-const borrowed = (description: string): Product => ({
-  ...UNKNOWN_PRODUCT,
-  kind: 'other',
-  description,
-  evidence: EVIDENCE.tag,
-});
-
+/** Beacons, printers and accessories carry Apple's number whoever made them, so they name no maker. */
 const BY_MESSAGE_TYPE = new Map<number, Product>([
-  [APPLE_MESSAGE.iBeacon, borrowed('Beacon')],
+  [APPLE_MESSAGE.iBeacon, tagOrBeacon('Beacon')],
   [APPLE_MESSAGE.watch, APPLE_WATCH],
-  [0x03, borrowed('AirPrint printer')],
-  [0x06, borrowed('HomeKit accessory')],
+  [0x03, identified(UNKNOWN_PRODUCT, 'other', 'AirPrint printer')],
+  [0x06, identified(UNKNOWN_PRODUCT, 'other', 'HomeKit accessory')],
   [0x05, identified(plainProduct(ANY_SENDER), 'other', 'Apple device using AirDrop')],
   [0x09, identified(plainProduct(ANY_SENDER), 'other', 'AirPlay receiver')],
   [0x0d, identified(plainProduct(ANY_SENDER), 'other', 'Apple device seeking a hotspot')],
@@ -78,7 +71,7 @@ const BY_MESSAGE_TYPE = new Map<number, Product>([
 /** The `device` sender is missing, because it may be a watch. */
 const BY_FIND_MY_SENDER = new Map<string | null, Product>([
   ['airTag', plainProduct(AIRTAG)],
-  ['accessory', borrowed('Find My accessory')],
+  ['accessory', tagOrBeacon('Find My accessory')],
   ['airPods', { ...ANY_AIRPODS, description: 'AirPods' }],
 ]);
 

@@ -1,6 +1,6 @@
 import type { Family } from './family';
 
-/** It has no company number: its data starts with an address, and spells the start of its name. */
+/** Its manufacturer data has an address where the company number belongs, and contains "soundc". */
 export const SOUNDCORE: Family = {
   key: 'soundcore',
   maker: 'Soundcore',
@@ -19,8 +19,10 @@ export const AUDIO_FAMILIES: Family[] = [
     companies: [0x012d],
     services: [0xfd82],
     brands: ['sony'],
-    nameForm: /^LE_/,
-    lines: { other: ['srs-', 'linkbuds speaker'], earbuds: ['wf-', 'wh-', 'wi-', 'linkbuds'] },
+    nameForm: /^LE_|\bWI-[A-Z]*\d/,
+    lines: { other: ['srs-', 'linkbuds speaker'], earbuds: ['wf-', 'wh-', 'linkbuds'] },
+    // On its own this would match "Wi-Fi".
+    words: { earbuds: ['wi-'] },
   },
   {
     key: 'bose',

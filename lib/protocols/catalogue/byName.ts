@@ -1,7 +1,7 @@
 import type { DeviceKind } from '@/types/records';
 import { FAMILIES } from './families';
 import { plainProduct, type Family } from './family';
-import { compileNames, type NameMatcher } from './nameMatching';
+import { compileNames, missingLetters, type NameMatcher } from './nameMatching';
 import { foldName, plainName } from './pairedName';
 import { EVIDENCE, evidenceFor, mergeProducts, UNKNOWN_PRODUCT, type Product } from './product';
 
@@ -17,8 +17,8 @@ const plainWord = (pattern: RegExp, kind: DeviceKind, description: string): [Reg
 
 /** Words that any maker or owner may use. Things that get lost come first. */
 const PLAIN_WORDS = [
-  plainWord(/buds|earbud|earphone|tws(?![a-z])/, 'earbuds', 'Earbuds'),
-  plainWord(/headphone|headset/, 'earbuds', 'Headphones'),
+  plainWord(/buds|earbud|ear ?phone|tws(?![a-z])/, 'earbuds', 'Earbuds'),
+  plainWord(/head ?(phone|set)/, 'earbuds', 'Headphones'),
   plainWord(/hearing aid/, 'earbuds', 'Hearing aid'),
   plainWord(/watch(?![a-z])/, 'watch', 'Watch'),
   plainWord(/\b(mi|smart|wrist)?band(?![a-z])/, 'band', 'Fitness band'),
@@ -40,12 +40,14 @@ export function readName(sent: string, markedFamily: string | null): Product {
   return named ? mergeProducts(plainProduct(named.family), byWord) : byWord;
 }
 
-function readLine({ family, brand, kinds }: NameMatcher, name: string, folded: string): Product | null {
-  for (const { kind, pattern } of kinds) {
+function readLine({ family, brand, kinds }: NameMatcher, heard: string, folded: string): Product | null {
+  for (const { kind, phrases, pattern } of kinds) {
     const match = pattern.exec(folded);
     if (match === null) continue;
     const product = { ...plainProduct(family), kind, evidence: EVIDENCE.modelName };
-    const lineEnd = match.index + match[0].length;
+    const missing = missingLetters(phrases, match[0]);
+    const name = heard + (/[A-Z]{2}$/.test(heard) ? missing.toUpperCase() : missing);
+    const lineEnd = match.index + match[0].length + missing.length;
     if (family.describeLine)
       return { ...product, description: family.describeLine(name.slice(match.index, lineEnd)) };
 

@@ -10,7 +10,7 @@ import { SOUNDCORE } from './audioFamilies';
 import { readName } from './byName';
 import { TILE } from './clutterFamilies';
 import { FAMILIES } from './families';
-import { plainProduct, type Family } from './family';
+import { plainProduct, tagOrBeacon, type Family } from './family';
 import { EVIDENCE, evidenceFor, mergeProducts, UNKNOWN_PRODUCT, type Product } from './product';
 
 interface Marked {
@@ -41,7 +41,7 @@ export function describeAdvert(advert: Advert): Product {
   if (advert.name === null) return product;
 
   product = mergeProducts(product, readName(advert.name, product.family));
-  // A Tile has no name but its own, so one with another name is built into something.
+  // A Tile tag is nameless or called "Tile", so any other name belongs to a product with Tile built in.
   return product.family === TILE.key && !/^tile\b/i.test(advert.name) ? WITH_TILE_BUILT_IN : product;
 }
 
@@ -83,8 +83,7 @@ function contains(data: Uint8Array, mark: Uint8Array): boolean {
 
 function readTagOrBeacon(advert: Advert): Product {
   const description = identifyTracker(advert)?.label ?? (parseBeacons(advert).length > 0 ? 'Beacon' : null);
-  if (description === null) return UNKNOWN_PRODUCT;
-  return { ...UNKNOWN_PRODUCT, kind: 'other', description, evidence: EVIDENCE.tag };
+  return description === null ? UNKNOWN_PRODUCT : tagOrBeacon(description);
 }
 
 function byAppearance(value: number): Product {

@@ -51,7 +51,8 @@ export function filtersForKinds(kinds: DeviceKind[]): ScanFilter[] {
 export function filtersForMaker(maker: string): ScanFilter[] {
   const own = familiesOf(LOST_KINDS).filter((family) => family.maker === maker);
   const kinds = LOST_KINDS.filter((kind) => own.some((family) => includesKind(family, kind)));
-  return filtersFor([...own, ...familiesOf(kinds).filter((family) => SHARED_FAMILIES.includes(family))]);
+  const shared = SHARED_FAMILIES.filter(({ alsoSentBy }) => alsoSentBy?.some((kind) => kinds.includes(kind)));
+  return filtersFor([...own, ...shared]);
 }
 
 function familiesOf(kinds: DeviceKind[]): Family[] {

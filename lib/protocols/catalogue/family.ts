@@ -42,7 +42,7 @@ export interface Family {
   unitSuffix?: RegExp;
   /** A word that its models' names start with, but that some units leave out. */
   modelPrefix?: string;
-  /** Set where a name does not tell the model: the product is then described by `describeLine`. */
+  /** Describes a product from its line alone, for a family whose names do not tell the model. */
   describeLine?(line: string): string;
 
   traits?: Partial<Traits>;
@@ -66,4 +66,9 @@ export function plainProduct({ key, maker, description, kind, evidence }: Family
 /** A family's product, once its bytes have shown what it is. */
 export function identified(plain: Product, kind: DeviceKind, description: string): Product {
   return { ...plain, kind, description, evidence: evidenceFor(kind, EVIDENCE.productId) };
+}
+
+/** Clutter for as long as nothing else is known: bands and earbuds may send the same frames. */
+export function tagOrBeacon(description: string): Product {
+  return { ...UNKNOWN_PRODUCT, kind: 'other', description, evidence: EVIDENCE.tag };
 }

@@ -12,7 +12,7 @@ export interface NameMatcher {
   maker: RegExp;
   brand: RegExp;
   /** Each finds a product line, in a name that is known to be this maker's. */
-  kinds: { kind: DeviceKind; pattern: RegExp }[];
+  kinds: { kind: DeviceKind; phrases: string[]; pattern: RegExp }[];
 }
 
 export function compileNames(family: Family): NameMatcher {
@@ -27,9 +27,16 @@ export function compileNames(family: Family): NameMatcher {
     brand: anyOf(brands),
     kinds: [...lines, ...entriesOf(family.words)].map(([kind, phrases]) => ({
       kind,
+      phrases,
       pattern: anyOf(sources(kind, phrases, MIN_CUT_LETTERS.makerKnown)),
     })),
   };
+}
+
+/** The letters that a cut-off name lacks, given the part of a phrase that it ends with. */
+export function missingLetters(phrases: string[], found: string): string {
+  if (phrases.includes(found)) return '';
+  return phrases.find((phrase) => phrase.startsWith(found))?.slice(found.length) ?? '';
 }
 
 function entriesOf(phrases: Phrases = {}): [DeviceKind, string[]][] {

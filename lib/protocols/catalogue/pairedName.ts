@@ -4,6 +4,7 @@ const LOW_ENERGY_MARKER = /^LE[-_](?=.)|(?<=.)[- ]LE$/g;
 const PLACEHOLDER = /^LE-reserved/i;
 /** Names are cut to fit a packet. One that is shorter than this as sent had room to be whole. */
 const MIN_CUT_NAME_LENGTH = 16;
+const UNIT_SUFFIX = /\([0-9a-z]{4}\)$/;
 const NOT_ASCII = /[\u0080-\uffff]/g;
 
 /** The name without the marker that makers add to its low-energy form. */
@@ -27,9 +28,11 @@ export function isSameName(advertised: string, paired: string): boolean {
   const listed = comparable(paired);
   if (heard === '') return false;
   if (heard === listed) return true;
+  // Samsung may leave out "Galaxy", but the unit's own four characters stay.
+  if (UNIT_SUFFIX.test(heard) && listed.endsWith(` ${heard}`)) return true;
   // A final marker shows that the name's end was sent.
   const mayBeCut = advertised.length >= MIN_CUT_NAME_LENGTH && !/[- ]LE$/.test(advertised);
-  return mayBeCut && (listed.startsWith(heard) || `${listed} l` === heard || `${listed}-l` === heard);
+  return mayBeCut && [`${listed} le`, `${listed}-le`].some((whole) => whole.startsWith(heard));
 }
 
 function comparable(name: string): string {

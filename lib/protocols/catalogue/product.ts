@@ -75,7 +75,7 @@ export function mergeProducts(known: Product, fresh: Product): Product {
   if (fresh === known || fresh === UNKNOWN_PRODUCT) return known;
   if (known === UNKNOWN_PRODUCT) return fresh;
   const merged: Product = {
-    ...(isMoreSpecific(fresh, known) ? withMakerOf(fresh, known) : withMakerOf(known, fresh)),
+    ...(isMoreSpecific(fresh, known) ? withFamilyOf(fresh, known) : withFamilyOf(known, fresh)),
     colour: fresh.colour ?? known.colour,
     battery: fresh.battery ?? known.battery,
     evidence: Math.max(known.evidence, fresh.evidence),
@@ -91,9 +91,10 @@ function isMoreSpecific(fresh: Product, known: Product): boolean {
   return agree && (fresh.description ?? '').startsWith(known.description ?? '');
 }
 
-/** "Earbuds" and a maker's mark make "Bose earbuds". */
-function withMakerOf(product: Product, { family, maker, evidence }: Product): Product {
-  if (product.maker !== null || maker === null || evidence < EVIDENCE.maker) return product;
+/** Gives a product of no known make the other's family: "Earbuds" and Bose's mark make "Bose earbuds". */
+function withFamilyOf(product: Product, { family, maker, kind, evidence }: Product): Product {
+  if (product.maker !== null || evidence <= EVIDENCE.tag || kind === 'other') return product;
+  if (maker === null) return { ...product, family: product.family ?? family };
   const noun = (product.description ?? 'device').replace(/^[A-Z][^A-Z]*$/, (words) => words.toLowerCase());
   return { ...product, family, maker, description: `${maker} ${noun}` };
 }

@@ -38,6 +38,6 @@ export const SHARED_FAMILIES: Family[] = [
     description: 'Heart rate strap',
     evidence: EVIDENCE.heartRate,
     services: [SERVICE.heartRate],
-    alsoSentBy: ['watch'],
+    alsoSentBy: ['watch', 'band'],
   },
 ];
