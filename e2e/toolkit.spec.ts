@@ -80,7 +80,7 @@ test('acceptance 10: a heart session records five minutes with the screen off', 
   await phone.tab('Heart');
   await phone.button(/5 min.* average/).click();
   // The simulated pulse swings between 100 and 156, and needs most of the five minutes to do so twice.
-  for (const figure of [/^Time 5:/, /^Avg 1[23]\d$/, /^Max 15[3-6]$/, /^Min 10[0-3]$/]) {
+  for (const figure of [/^Recorded 5:/, /^Paused 0:00$/, /^Avg 1[23]\d$/, /^Max 15[3-6]$/, /^Min 10[0-3]$/]) {
     await expect(phone.app.getByRole('group', { name: figure })).toBeVisible();
   }
 });

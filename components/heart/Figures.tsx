@@ -6,12 +6,9 @@ import { STEADY_DIGITS, Text } from '@/components/ui/Text';
 import type { HrSession } from '@/types/records';
 import { formatTimer } from '@/utils/time';
 
-/** `now` is the end of a session that has none yet. */
-export function Figures({ session, now = 0 }: { session: HrSession; now?: number }): ReactNode {
-  const { startedAt, endedAt, avg, max, min } = session;
-  const figures = { Time: formatTimer((endedAt ?? now) - startedAt), Avg: avg, Max: max, Min: min };
+function FigureRow({ figures }: { figures: Record<string, string | number | null> }): ReactNode {
   return (
-    <Card className="flex-row flex-wrap justify-around p-3">
+    <View className="flex-row flex-wrap justify-around">
       {Object.entries(figures).map(([label, value]) => (
         <View
           key={label}
@@ -26,6 +23,16 @@ export function Figures({ session, now = 0 }: { session: HrSession; now?: number
           </Text>
         </View>
       ))}
+    </View>
+  );
+}
+
+export function Figures({ session }: { session: HrSession }): ReactNode {
+  const { recordedMs, pausedMs, avg, max, min } = session;
+  return (
+    <Card className="gap-2 p-3">
+      <FigureRow figures={{ Recorded: formatTimer(recordedMs), Paused: formatTimer(pausedMs) }} />
+      <FigureRow figures={{ Avg: avg, Max: max, Min: min }} />
     </Card>
   );
 }

@@ -17,6 +17,7 @@ import { UNNAMED } from '@/lib/wording/devices';
 import { formatSecondsBack, recentPoints } from '@/utils/chartPoints';
 
 import { Figures } from './Figures';
+import { PausedNotice } from './PausedNotice';
 
 const RR_SHOWN = 4;
 const NO_BEAT = {
@@ -51,9 +52,7 @@ export function LivePulse(): ReactNode {
   return (
     <>
       <BlockerNotice />
-      {session?.state === 'paused_lost' && (
-        <Notice title="Paused" text="Recording carries on by itself when the strap is back." />
-      )}
+      {session?.state === 'paused_lost' && <PausedNotice />}
       {session && screenMustStayOn && (
         <Notice title="Keep the screen on" text="This phone may stop recording with it off." />
       )}
@@ -74,7 +73,7 @@ export function LivePulse(): ReactNode {
           {detailOf(pulse, rr)}
         </Text>
       </Card>
-      {session && <Figures session={session} now={now} />}
+      {session && <Figures session={session} />}
       <Card>
         <Chart
           label="Heart rate over the last two minutes"

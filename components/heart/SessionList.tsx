@@ -9,9 +9,10 @@ import { List } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
 import { useApp } from '@/lib/hooks/useApp';
 import { ROUTES } from '@/lib/routes';
+import { reachedLimit } from '@/lib/services/heart/recording';
+import { LIMIT_REACHED, sessionSummaryOf } from '@/lib/wording/heart';
 import type { HrSession } from '@/types/records';
 import { formatDateTime } from '@/utils/dates';
-import { formatSpan } from '@/utils/time';
 
 import { DeleteSessionButton } from './DeleteSessionButton';
 import { Figures } from './Figures';
@@ -22,6 +23,7 @@ function UnsavedSession({ session }: { session: HrSession }): ReactNode {
   return (
     <View className="gap-2 pb-2">
       <Text role="heading" variant="strong">{`Not saved yet: ${formatDateTime(session.startedAt)}`}</Text>
+      {reachedLimit(session) && <Text variant="muted">{LIMIT_REACHED}</Text>}
       <Figures session={session} />
       <Button label="Save session" icon={Save} onPress={() => heart.save(session.id)} />
       <DeleteSessionButton label="Discard session" onDelete={() => heart.remove(session.id)} />
@@ -29,16 +31,18 @@ function UnsavedSession({ session }: { session: HrSession }): ReactNode {
   );
 }
 
-function SessionRow({ id, startedAt, endedAt, avg }: HrSession): ReactNode {
+function SessionRow({ session }: { session: HrSession }): ReactNode {
   return (
     <Pressable
       role="button"
       testID="past-session"
       className="items-start rounded-lg border border-border bg-card p-3 active:opacity-60"
-      onPress={() => router.navigate(ROUTES.heartSession(id))}
+      onPress={() => router.navigate(ROUTES.heartSession(session.id))}
     >
-      <Text variant="strong">{formatDateTime(startedAt)}</Text>
-      <Text variant="muted">{`${formatSpan((endedAt ?? startedAt) - startedAt)} · ${avg === null ? 'no readings' : `average ${avg} BPM`}`}</Text>
+      <Text variant="strong">{formatDateTime(session.startedAt)}</Text>
+      <Text variant="muted" className="text-left">
+        {sessionSummaryOf(session)}
+      </Text>
     </Pressable>
   );
 }
@@ -49,11 +53,11 @@ export function SessionList(): ReactNode {
     <List
       data={past.filter(({ saved }) => saved)}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <SessionRow {...item} />}
+      renderItem={({ item }) => <SessionRow session={item} />}
       ListHeaderComponent={
         <>
           {past.map((session) => !session.saved && <UnsavedSession key={session.id} session={session} />)}
-          <StrapPicker />
+          <StrapPicker title="Pick a strap" />
           <Text role="heading" variant="strong">
             Past sessions
           </Text>

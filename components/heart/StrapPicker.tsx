@@ -11,14 +11,14 @@ import { useDeviceList } from '@/lib/hooks/useDeviceList';
 import { strapView } from '@/lib/services/listViews';
 import { UNNAMED, cluesOf } from '@/lib/wording/devices';
 
-export function StrapPicker(): ReactNode {
+export function StrapPicker({ title }: { title: string }): ReactNode {
   const { heart } = useApp();
   const list = useDeviceList(strapView);
   const { rows, deafness } = useStore(list.store);
   return (
     <>
       <DeafnessNotice reason={deafness} />
-      <Card title="Pick a strap">
+      <Card title={title}>
         {rows.length === 0 && (
           <Text variant="muted">
             None heard yet. Put the strap on to wake it, and disconnect it from any watch or other app.

@@ -20,16 +20,19 @@ export function putHeartSession(db: Database, session: HrSession, newSamples: Hr
   ]);
 }
 
+export function markHeartSessionSaved(db: Database, id: string): Promise<void> {
+  return db.write([['UPDATE hr_sessions SET saved = 1 WHERE id = ?', id]]);
+}
+
 export function deleteHeartSession(db: Database, id: string): Promise<void> {
   return db.write([['DELETE FROM hr_sessions WHERE id = ?', id]]);
 }
 
-/** A session that died with the app ends at its last sample, and waits to be saved or discarded. */
+/** A session that died with the app ends where it was last stored, and waits to be saved or discarded. */
 export function closeInterruptedHeartSessions(db: Database): Promise<void> {
   return db.write([
     [
-      `UPDATE hr_sessions SET state = 'stopped',
-         endedAt = COALESCE((SELECT MAX(t) FROM hr_samples WHERE sessionId = hr_sessions.id), startedAt)
+      `UPDATE hr_sessions SET state = 'stopped', endedAt = startedAt + recordedMs + pausedMs
        WHERE state != 'stopped'`,
     ],
   ]);

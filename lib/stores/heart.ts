@@ -15,7 +15,7 @@ export type Pulse =
 export interface HeartState {
   strap: Strap | null;
   pulse: Pulse;
-  /** The last two minutes. */
+  /** The last two minutes, timed like `now` by `clock.now()`. */
   recent: HrSample[];
   /** The running session. */
   session: HrSession | null;
@@ -28,8 +28,7 @@ export const NO_STRAP = {
   strap: null,
   pulse: { state: 'connecting' },
   recent: [],
-  session: null,
 } satisfies Partial<HeartState>;
 
 export const createHeartStore = (): StoreApi<HeartState> =>
-  createStore<HeartState>(() => ({ ...NO_STRAP, past: [], now: 0 }));
+  createStore<HeartState>(() => ({ ...NO_STRAP, session: null, past: [], now: 0 }));

@@ -1,9 +1,13 @@
 import { encodeHeartRate } from '@/lib/protocols/heartRate';
 
-import { MINUTE, PHONES, SECOND, startRig } from '../support/rig';
+import { HOUR, MINUTE, PHONES, SECOND, startRig } from '../support/rig';
 
 const beat = (bpm, contact = true) => encodeHeartRate({ bpm, contact, energyKj: 7, rrMs: [500] });
 const storedSamples = (rig) => rig.rows('SELECT COUNT(*) AS n FROM hr_samples')[0].n;
+const secondsOf = ({ recordedMs, pausedMs }) => ({
+  recorded: Math.floor(recordedMs / SECOND),
+  paused: Math.round(pausedMs / SECOND),
+});
 
 async function recording(options?, script?) {
   const rig = await startRig(options);
@@ -103,4 +107,135 @@ test('a chart has a gap where the strap was away', async () => {
   await rig.app.heart.stop();
   const values = (await rig.app.heart.chartOf(state().past[0])).map(({ value }) => value);
   expect([...new Set(values)]).toEqual([100, null, 150]);
+});
+
+test('a subscription that fails is tried again, and its error stays until then', async () => {
+  const { rig, strap, state } = await recording();
+  const [measurement] = strap.services[0].characteristics;
+  strap.on = false;
+  await rig.pass(2 * SECOND);
+  measurement.properties = [];
+  strap.on = true;
+  await rig.pass(20 * SECOND);
+  expect(state().pulse).toEqual({ state: 'failed', problem: expect.stringMatching(/cannot notify/) });
+  measurement.properties = ['notify'];
+  await rig.pass(5 * SECOND);
+  expect([state().pulse.state, state().session.state]).toEqual(['beating', 'running']);
+});
+
+test('without skin contact, the notification says so and the time counts as paused', async () => {
+  const { rig, state } = await recording({}, [
+    ...Array(5).fill(beat(120)),
+    ...Array(30).fill(beat(0, false)),
+  ]);
+  await rig.pass(5 * SECOND);
+  expect(rig.state().notice.body).toBe('Recording.');
+  await rig.pass(20 * SECOND);
+  expect(rig.state().notice.body).toMatch(/^Paused: no skin contact/);
+  expect(secondsOf(state().session)).toEqual({ recorded: 4, paused: 21 });
+});
+
+test.each([
+  ['Stop', (rig) => rig.app.heart.stop()],
+  ['a kill', (rig) => rig.relaunch()],
+])('45 s of readings and a three-hour pause are kept apart after %s', async (_, end) => {
+  const { rig, strap, state } = await recording();
+  await rig.pass(46 * SECOND);
+  strap.on = false;
+  await rig.pass(3 * HOUR - SECOND / 2, MINUTE);
+  await end(rig);
+  const [session] = state().past;
+  const { recorded, paused } = secondsOf(session);
+  expect(recorded).toBe(45);
+  expect(Math.abs(paused - 3 * 3600)).toBeLessThanOrEqual(2);
+  expect(session.endedAt - session.startedAt).toBe(session.recordedMs + session.pausedMs);
+});
+
+test.each([
+  ['before', 0],
+  ['during', 30 * SECOND],
+])('a clock moved an hour forward %s a session changes neither its length nor its chart', async (_, atMs) => {
+  const rig = await startRig();
+  const { heart, clock } = rig.app;
+  rig.only(rig.household.strap);
+  heart.connect({ deviceId: rig.household.strap.address, name: null });
+  await rig.pass(2 * SECOND);
+  if (atMs === 0) rig.set({ clockShiftMs: HOUR });
+  const startedAt = clock.wall();
+  heart.start();
+  await rig.pass(atMs);
+  rig.set({ clockShiftMs: HOUR });
+  await rig.pass(MINUTE - atMs);
+  await heart.stop();
+  const [session] = heart.store.getState().past;
+  expect(session).toMatchObject({ startedAt, endedAt: startedAt + MINUTE, recordedMs: MINUTE, pausedMs: 0 });
+  const chart = await heart.chartOf(session);
+  expect(chart.slice(0, 30).filter(({ value }) => value !== null)).toHaveLength(30);
+});
+
+test('a strap that was picked but not started is let go on locking', async () => {
+  const rig = await startRig();
+  rig.app.heart.connect({ deviceId: rig.household.strap.address, name: null });
+  await rig.pass(2 * SECOND);
+  rig.set({ locked: true });
+  await rig.pass(SECOND);
+  expect([rig.app.heart.store.getState().strap, rig.held()]).toEqual([null, []]);
+});
+
+test('the end after 24 hours is announced, until the session is saved', async () => {
+  const { rig, state } = await recording();
+  await rig.pass(10 * SECOND);
+  rig.only();
+  await rig.pass(2 * SECOND);
+  // A frozen app learns of the deadline late.
+  rig.set({ frozen: true });
+  await rig.pass(25 * HOUR, HOUR);
+  rig.set({ frozen: false });
+  await rig.pass(SECOND);
+  const [session] = state().past;
+  expect([session.endedAt - session.startedAt, rig.held()]).toEqual([24 * HOUR, []]);
+  expect(rig.state().notes).toMatchObject([{ body: expect.stringMatching(/24 hours/), route: '/heart' }]);
+  await rig.app.heart.save(session.id);
+  await rig.pass(SECOND);
+  expect(rig.state().notes).toEqual([]);
+});
+
+test('the strap can be picked again without ending the session', async () => {
+  const { rig, strap, state } = await recording();
+  await rig.pass(10 * SECOND);
+  const { id } = state().session;
+  strap.on = false;
+  await rig.pass(5 * MINUTE);
+  Object.assign(strap, { on: true, address: 'C1:00:00:00:00:07' });
+  rig.app.heart.connect({ deviceId: strap.address, name: 'Chest Strap' });
+  await rig.pass(5 * SECOND);
+  expect(state().session).toMatchObject({ id, state: 'running', strapDeviceId: strap.address });
+  expect(rig.state().connections).toBe(1);
+});
+
+test('nothing starts during "Delete all data", and nothing is left after it', async () => {
+  const { rig, strap, state } = await recording();
+  await rig.pass(5 * SECOND);
+  const wiping = rig.app.deleteAllData();
+  rig.app.heart.connect({ deviceId: strap.address, name: null });
+  rig.app.heart.start();
+  await wiping;
+  await rig.pass(5 * SECOND);
+  expect(state()).toMatchObject({ strap: null, session: null, past: [] });
+  expect([rig.held(), rig.rows('SELECT id FROM hr_sessions')]).toEqual([[], []]);
+});
+
+test('Notify in the inspector, on and off again, leaves the session recording', async () => {
+  const { rig, strap, state } = await recording();
+  const { inspector } = rig.app;
+  inspector.connect(strap.address);
+  await rig.pass(2 * SECOND);
+  const [measurement] = inspector.store.getState().services[0].characteristics;
+  inspector.setSubscription(measurement, 'notify');
+  await rig.pass(10 * SECOND);
+  expect([state().pulse.state, inspector.logOf(strap.address).size()]).toEqual(['beating', 10]);
+  inspector.disconnect();
+  await rig.pass(10 * SECOND);
+  await rig.app.heart.stop();
+  expect([storedSamples(rig), secondsOf(state().past[0]).recorded]).toEqual([22, 21]);
 });
