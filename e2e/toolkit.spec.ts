@@ -134,8 +134,8 @@ test('the log is exported as CSV once the tools are unlocked', async ({ phone })
   const download = phone.page.waitForEvent('download');
   await phone.panel.getByRole('link', { name: /gatt-log.csv/ }).click();
   const lines = readFileSync(await (await download).path(), 'utf8').split('\r\n');
-  expect(lines[0]).toBe('time,device,characteristic,kind,hex,text');
-  expect(lines[1]).toMatch(/,write,0x3D312B31,"'=1\+1"$/);
+  expect(lines[0]).toBe('time,device,characteristic,kind,hex,text,instance,error');
+  expect(lines[1]).toMatch(/,write,0x3D312B31,"'=1\+1",,$/);
   expect(lines[2]).toContain(',notify,0x01000000,');
 });
 

@@ -12,7 +12,9 @@ import { DESCRIPTOR } from '@/lib/protocols/gatt';
 import { attributeName } from '@/lib/protocols/names';
 import { shortUuid } from '@/lib/protocols/uuid';
 import { VALUE_FORMATS, type ValueFormat } from '@/lib/protocols/values';
-import type { GattCharacteristic, GattDescriptor, GattProperty } from '@/types/ble';
+import type { TreeCharacteristic, TreeDescriptor } from '@/lib/stores/inspector';
+import { withInstance } from '@/lib/wording/gattLog';
+import type { GattProperty } from '@/types/ble';
 
 import { Branch } from './Branch';
 import { Value } from './Value';
@@ -30,10 +32,16 @@ const SUBSCRIPTIONS = [
   ['indicate', 'Indicate'],
 ] as const;
 
-function DescriptorRow({ descriptor }: { descriptor: GattDescriptor }): ReactNode {
+function DescriptorRow({
+  descriptor,
+  disabled,
+}: {
+  descriptor: TreeDescriptor;
+  disabled: boolean;
+}): ReactNode {
   const { inspector } = useApp();
-  const { key, uuid } = descriptor;
-  const name = `${attributeName(uuid) ?? 'Descriptor'} (${shortUuid(uuid)})`;
+  const { path, uuid, instance } = descriptor;
+  const name = withInstance(`${attributeName(uuid) ?? 'Descriptor'} (${shortUuid(uuid)})`, instance);
   return (
     <View>
       <View className="flex-row items-center gap-2">
@@ -45,28 +53,35 @@ function DescriptorRow({ descriptor }: { descriptor: GattDescriptor }): ReactNod
           aria-label={`Read ${name}`}
           variant="ghost"
           size="small"
+          disabled={disabled}
           onPress={() => inspector.readDescriptor(descriptor)}
         />
       </View>
-      <Value attributeKey={key} format={uuid === DESCRIPTOR.userDescription ? 'text' : 'hex'} />
+      <Value path={path} format={uuid === DESCRIPTOR.userDescription ? 'text' : 'hex'} />
     </View>
   );
 }
 
-export function CharacteristicNode({ characteristic }: { characteristic: GattCharacteristic }): ReactNode {
+export function CharacteristicNode({ characteristic }: { characteristic: TreeCharacteristic }): ReactNode {
   const { inspector } = useApp();
-  const { key, uuid, properties, descriptors } = characteristic;
-  const subscription = useStore(inspector.store, ({ subscriptions }) => subscriptions[key]);
+  const { path, properties, descriptors } = characteristic;
+  const subscription = useStore(inspector.store, ({ subscriptions }) => subscriptions[path]);
+  const disabled = useStore(inspector.store, ({ link }) => link !== 'connected');
   const [format, setFormat] = useState<ValueFormat>('hex');
   const badges = properties.map((property) => (
     <Badge key={property} label={BADGES[property]} tone={property === subscription ? 'accent' : 'neutral'} />
   ));
   return (
-    <Branch uuid={uuid} kind="characteristic" badges={badges}>
+    <Branch attribute={characteristic} kind="characteristic" badges={badges}>
       <View className="gap-2 pb-3">
         <Choices label="Format (little-endian)" options={VALUE_FORMATS} value={format} onChange={setFormat} />
         {properties.includes('read') && (
-          <Button label="Read" size="small" onPress={() => inspector.read(characteristic)} />
+          <Button
+            label="Read"
+            size="small"
+            disabled={disabled}
+            onPress={() => inspector.read(characteristic)}
+          />
         )}
         {SUBSCRIPTIONS.filter(([kind]) => properties.includes(kind)).map(([kind, label]) => (
           <SwitchRow
@@ -76,10 +91,10 @@ export function CharacteristicNode({ characteristic }: { characteristic: GattCha
             onChange={(on) => inspector.setSubscription(characteristic, on ? kind : undefined)}
           />
         ))}
-        <Value attributeKey={key} format={format} />
-        <WriteForm characteristic={characteristic} format={format} />
+        <Value path={path} format={format} />
+        <WriteForm characteristic={characteristic} format={format} disabled={disabled} />
         {descriptors.map((descriptor) => (
-          <DescriptorRow key={descriptor.key} descriptor={descriptor} />
+          <DescriptorRow key={descriptor.path} descriptor={descriptor} disabled={disabled} />
         ))}
       </View>
     </Branch>

@@ -15,6 +15,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useApp } from '@/lib/hooks/useApp';
 import { useParam } from '@/lib/hooks/useParam';
+import { factsOf } from '@/lib/services/inspector/facts';
+import { UNNAMED, idEnd } from '@/lib/wording/devices';
 
 import { Branch } from './Branch';
 import { CharacteristicNode } from './CharacteristicNode';
@@ -22,22 +24,30 @@ import { LogView } from './LogView';
 
 const VIEWS = ['Services', 'Log'] as const;
 
+function DeviceFacts(): ReactNode {
+  const facts = factsOf(useStore(useApp().inspector.store));
+  return (
+    facts.length > 0 && (
+      <Card className="p-3">
+        <Facts facts={facts} />
+      </Card>
+    )
+  );
+}
+
+/** It stays while the device is disconnected, so that Reconnect finds it as it was left. */
 function Tree(): ReactNode {
   const { store } = useApp().inspector;
   const services = useStore(store, (state) => state.services);
-  const facts = useStore(store, (state) => state.facts);
+  const isConnected = useStore(store, ({ link }) => link === 'connected');
   return (
     <>
-      {facts.length > 0 && (
-        <Card className="p-3">
-          <Facts facts={facts} />
-        </Card>
-      )}
-      {services.length === 0 && <Text variant="muted">This device offers no services.</Text>}
-      {services.map(({ key, uuid, characteristics }) => (
-        <Branch key={key} uuid={uuid} kind="service">
-          {characteristics.map((characteristic) => (
-            <CharacteristicNode key={characteristic.key} characteristic={characteristic} />
+      <DeviceFacts />
+      {isConnected && services.length === 0 && <Text variant="muted">This device offers no services.</Text>}
+      {services.map((service) => (
+        <Branch key={service.path} attribute={service} kind="service">
+          {service.characteristics.map((characteristic) => (
+            <CharacteristicNode key={characteristic.path} characteristic={characteristic} />
           ))}
         </Branch>
       ))}
@@ -47,10 +57,12 @@ function Tree(): ReactNode {
 
 function Inspector({ deviceId }: { deviceId: string }): ReactNode {
   const { inspector } = useApp();
+  const name = useStore(inspector.store, (state) => state.name);
   const link = useStore(inspector.store, (state) => state.link);
   const mtu = useStore(inspector.store, (state) => state.mtu);
   const problem = useStore(inspector.store, (state) => state.problem);
-  const [view, setView] = useState<(typeof VIEWS)[number]>('Services');
+  const firstView = useParam('view') === 'log' ? 'Log' : 'Services';
+  const [view, setView] = useState<(typeof VIEWS)[number]>(firstView);
 
   useFocusEffect(
     useCallback(() => {
@@ -66,7 +78,7 @@ function Inspector({ deviceId }: { deviceId: string }): ReactNode {
   }[link];
   return (
     <Screen
-      title="GATT inspector"
+      title={name ?? `${UNNAMED} ${idEnd(deviceId)}`}
       subtitle={
         <Text variant="muted" className="-mt-1">
           {status}
@@ -75,11 +87,7 @@ function Inspector({ deviceId }: { deviceId: string }): ReactNode {
     >
       <BlockerNotice />
       {link === 'disconnected' && (
-        <Notice
-          icon={Unplug}
-          title="Disconnected"
-          text={problem ?? 'The device hung up or went out of range. The log is kept.'}
-        >
+        <Notice icon={Unplug} title="Disconnected" text={`${problem ?? ''} The log is kept.`.trim()}>
           <Button
             label="Reconnect"
             variant="outline"
@@ -90,7 +98,9 @@ function Inspector({ deviceId }: { deviceId: string }): ReactNode {
       )}
       <Choices label="View" hideLabel options={VIEWS} value={view} onChange={setView} />
       {/* Hidden, not removed, so that open branches and typed values survive a look at the log. */}
-      <View className={view === 'Services' ? 'gap-2' : 'hidden'}>{link === 'connected' && <Tree />}</View>
+      <View className={view === 'Services' ? 'gap-2' : 'hidden'}>
+        <Tree />
+      </View>
       {view === 'Log' && <LogView deviceId={deviceId} />}
     </Screen>
   );
@@ -98,7 +108,7 @@ function Inspector({ deviceId }: { deviceId: string }): ReactNode {
 
 export function GattScreen(): ReactNode {
   const deviceId = useParam('device');
-  if (deviceId) return <Inspector deviceId={deviceId} />;
+  if (deviceId) return <Inspector key={deviceId} deviceId={deviceId} />;
   return (
     <DeadEnd
       screen="GATT inspector"

@@ -9,27 +9,32 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useApp } from '@/lib/hooks/useApp';
-import { fromHex, toSpacedHex } from '@/lib/protocols/bytes';
 import { attributeName } from '@/lib/protocols/names';
 import { shortUuid } from '@/lib/protocols/uuid';
-import { LOG_CAP } from '@/lib/services/inspector/log';
-import type { GattLogEntry } from '@/types/records';
+import { LOG_CAP, type LogEntry } from '@/lib/services/inspector/log';
+import { countEntries, describeGap, describeLoggedValue, withInstance } from '@/lib/wording/gattLog';
 
 const PAGE_SIZE = 20;
 
-const Entry = memo(function Entry({
-  entry: { at, kind, charUuid, bytes },
-}: {
-  entry: GattLogEntry;
-}): ReactNode {
+const Entry = memo(function Entry({ entry }: { entry: LogEntry }): ReactNode {
+  const { at, kind, charUuid, instance, bytes, problem, gapBefore } = entry;
+  const name = withInstance(attributeName(charUuid) ?? shortUuid(charUuid), instance);
   return (
     <View role="listitem">
       <Text variant="code" className="text-xs text-muted-foreground">
-        {`${lightFormat(at, 'HH:mm:ss.SSS')} ${kind} ${attributeName(charUuid) ?? shortUuid(charUuid)}`}
+        {`${lightFormat(at, 'HH:mm:ss.SSS')} ${kind} ${name}`}
       </Text>
-      <Text variant="code" selectable>
-        {toSpacedHex(fromHex(bytes)) || '(empty)'}
-      </Text>
+      {bytes !== null && (
+        <Text variant="code" selectable>
+          {describeLoggedValue(charUuid, bytes)}
+        </Text>
+      )}
+      {problem !== null && <Text variant="small" className="text-danger">{`Failed. ${problem}`}</Text>}
+      {gapBefore > 0 && (
+        <Text variant="small" className="mt-2 text-center text-warning">
+          {describeGap(gapBefore)}
+        </Text>
+      )}
     </View>
   );
 });
@@ -38,36 +43,43 @@ const Entry = memo(function Entry({
 export function LogView({ deviceId }: { deviceId: string }): ReactNode {
   const { inspector, rewards } = useApp();
   useStore(inspector.store, ({ logVersion }) => logVersion);
+  const isExporting = useStore(inspector.store, (state) => state.isExporting);
   const isUnlocked = useStore(rewards.store, ({ toolsUnlocked }) => toolsUnlocked);
   // An older page stays put while new entries arrive, by remembering the id at its top.
   const [topId, setTopId] = useState<number | null>(null);
   const log = inspector.logOf(deviceId);
   const size = log.size();
-  const skip = topId === null ? 0 : Math.max(0, Math.min(log.lastId() - topId, size - 1));
+  const oldestSkip = Math.max(0, size - PAGE_SIZE);
+  const skip = topId === null ? 0 : Math.min(log.countNewerThan(topId), oldestSkip);
   const entries = log.page(skip, PAGE_SIZE);
-  const turnTo = (nextSkip: number): void => setTopId(nextSkip <= 0 ? null : log.lastId() - nextSkip);
+
+  function turnTo(nextSkip: number): void {
+    const [top] = nextSkip > 0 ? log.page(Math.min(nextSkip, oldestSkip), 1) : [];
+    setTopId(top?.id ?? null);
+  }
+
+  function clear(): void {
+    inspector.clearLog(deviceId);
+    setTopId(null);
+  }
 
   return (
     <>
       <View className="flex-row items-center">
-        <Text variant="muted" className="flex-1">{`${size} ${size === 1 ? 'entry' : 'entries'}`}</Text>
+        <Text variant="muted" className="flex-1">
+          {countEntries(size)}
+        </Text>
         {isUnlocked && (
           <Button
-            label="Export CSV"
+            label={isExporting ? 'Exporting…' : 'Export CSV'}
             icon={Share}
             variant="ghost"
             size="small"
-            disabled={size === 0}
+            disabled={size === 0 || isExporting}
             onPress={() => inspector.exportLog(deviceId)}
           />
         )}
-        <Button
-          label="Clear"
-          variant="ghost"
-          size="small"
-          disabled={size === 0}
-          onPress={() => inspector.clearLog(deviceId)}
-        />
+        <Button label="Clear" variant="ghost" size="small" disabled={size === 0} onPress={clear} />
       </View>
       {size > PAGE_SIZE && (
         <View className="flex-row gap-2">
@@ -92,7 +104,7 @@ export function LogView({ deviceId }: { deviceId: string }): ReactNode {
             variant="outline"
             size="small"
             className="flex-1"
-            disabled={skip + PAGE_SIZE >= size}
+            disabled={skip === oldestSkip}
             onPress={() => turnTo(skip + PAGE_SIZE)}
           />
         </View>

@@ -7,10 +7,10 @@ import { useApp } from '@/lib/hooks/useApp';
 import { type ValueFormat, formatValue } from '@/lib/protocols/values';
 
 /** An attribute's latest value, or what went wrong with it. */
-export function Value({ attributeKey, format }: { attributeKey: number; format: ValueFormat }): ReactNode {
+export function Value({ path, format }: { path: string; format: ValueFormat }): ReactNode {
   const { store } = useApp().inspector;
-  const bytes = useStore(store, ({ values }) => values[attributeKey]);
-  const problem = useStore(store, ({ problems }) => problems[attributeKey]);
+  const bytes = useStore(store, ({ values }) => values[path]);
+  const problem = useStore(store, ({ problems }) => problems[path]);
   const shown = bytes && formatValue(bytes, format);
   return (
     <>

@@ -7,32 +7,41 @@ import { Text } from '@/components/ui/Text';
 import { useApp } from '@/lib/hooks/useApp';
 import { toSpacedHex } from '@/lib/protocols/bytes';
 import { type ValueFormat, maxWriteBytes, parseValue } from '@/lib/protocols/values';
-import type { GattCharacteristic } from '@/types/ble';
+import type { TreeCharacteristic } from '@/lib/stores/inspector';
 
 const KINDS = [
   ['write', 'Write', 'Written'],
   ['writeWithoutResponse', 'Write without response', 'Sent, unconfirmed'],
 ] as const;
 
-export function WriteForm({
-  characteristic,
-  format,
-}: {
-  characteristic: GattCharacteristic;
+interface Props {
+  characteristic: TreeCharacteristic;
   format: ValueFormat;
-}): ReactNode {
+  disabled: boolean;
+}
+
+interface Outcome {
+  /** What was sent or refused. The outcome is shown only while the form still holds that. */
+  typed: string;
+  format: ValueFormat;
+  problem?: string;
+  done?: string;
+}
+
+export function WriteForm({ characteristic, format, disabled }: Props): ReactNode {
   const { inspector } = useApp();
   const mtu = useStore(inspector.store, (state) => state.mtu);
   const [typed, setTyped] = useState('');
-  const [outcome, setOutcome] = useState<{ problem?: string; done?: string }>({});
+  const [lastOutcome, setLastOutcome] = useState<Outcome | null>(null);
+  const outcome = lastOutcome?.typed === typed && lastOutcome.format === format ? lastOutcome : null;
   const kinds = KINDS.filter(([kind]) => characteristic.properties.includes(kind));
   if (kinds.length === 0) return null;
 
   async function send([kind, , done]: (typeof KINDS)[number]): Promise<void> {
     const parsed = parseValue(typed, format, maxWriteBytes(mtu));
-    setOutcome(parsed.ok ? {} : { problem: parsed.problem });
+    setLastOutcome(parsed.ok ? null : { typed, format, problem: parsed.problem });
     if (parsed.ok && (await inspector.write(characteristic, parsed.value, kind))) {
-      setOutcome({ done: `${done}: ${toSpacedHex(parsed.value)}` });
+      setLastOutcome({ typed, format, done: `${done}: ${toSpacedHex(parsed.value)}` });
     }
   }
 
@@ -44,12 +53,19 @@ export function WriteForm({
         onChangeText={setTyped}
         autoCapitalize="none"
         className="font-code"
-        problem={outcome.problem}
+        problem={outcome?.problem}
       />
       {kinds.map((kind) => (
-        <Button key={kind[0]} label={kind[1]} variant="outline" size="small" onPress={() => send(kind)} />
+        <Button
+          key={kind[0]}
+          label={kind[1]}
+          variant="outline"
+          size="small"
+          disabled={disabled}
+          onPress={() => send(kind)}
+        />
       ))}
-      {outcome.done !== undefined && (
+      {outcome?.done !== undefined && (
         <Text role="status" variant="small" className="text-success">
           {outcome.done}
         </Text>

@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import Save from 'lucide-react-native/icons/save';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
 import { List } from '@/components/ui/List';
+import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { useApp } from '@/lib/hooks/useApp';
 import { ROUTES } from '@/lib/routes';

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { DeafnessNotice } from '@/components/access/DeafnessNotice';
 import { RowSignal, barsOf } from '@/components/pick/RowSignal';
 import { Card } from '@/components/ui/Card';
+import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { useApp } from '@/lib/hooks/useApp';
 import { useDeviceList } from '@/lib/hooks/useDeviceList';

@@ -6,6 +6,7 @@ import { type ReactNode, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { DeafnessNotice } from '@/components/access/DeafnessNotice';
+import { LogButtons } from '@/components/gatt/LogButtons';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -62,7 +63,9 @@ export function DetailsScreen(): ReactNode {
           icon={BluetoothSearching}
           title="Not heard lately"
           text="Its details appear as soon as it advertises. If it has changed its address, go back and pick it again."
-        />
+        >
+          <LogButtons only={deviceId} />
+        </EmptyState>
       </Screen>
     );
   }

@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import { type ReactNode, memo } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { RowSignal } from '@/components/pick/RowSignal';
 import { Badge } from '@/components/ui/Badge';
+import { Pressable } from '@/components/ui/Pressable';
 import { STEADY_DIGITS, Text } from '@/components/ui/Text';
 import { companyLabel } from '@/lib/protocols/names';
 import { ROUTES } from '@/lib/routes';

@@ -3,6 +3,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { LogButtons } from '@/components/gatt/LogButtons';
 import { Screen } from '@/components/layout/Screen';
 import { LiveList } from '@/components/pick/LiveList';
 import { barsOf } from '@/components/pick/RowSignal';
@@ -75,6 +76,7 @@ export function ScannerScreen(): ReactNode {
               value={options.sort}
               onChange={(sort) => change({ sort })}
             />
+            <LogButtons />
             {hiddenNote !== null && (
               <Text variant="muted" className="text-xs">
                 {hiddenNote}

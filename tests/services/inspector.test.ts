@@ -1,9 +1,20 @@
 import Papa from 'papaparse';
 
 import { toHex, toUtf8Bytes } from '@/lib/protocols/bytes';
-import { createGattLog, logToCsv } from '@/lib/services/inspector/log';
+import { logToCsv } from '@/lib/services/inspector/csv';
+import { factsOf } from '@/lib/services/inspector/facts';
+import { createGattLog } from '@/lib/services/inspector/log';
 
 import { SECOND, startRig } from '../support/rig';
+
+const ENTRY = { at: 0, charUuid: 'u', instance: null, kind: 'read', bytes: '01', problem: null };
+
+function fill(log, count, isUnlimited) {
+  for (let added = 0; added < count; added += 1) log.add(ENTRY, isUnlimited);
+}
+
+const exported = async (log, pause = async () => {}) =>
+  Papa.parse(await logToCsv('AA', log, pause), { header: true }).data;
 
 async function inspecting() {
   const rig = await startRig();
@@ -24,23 +35,32 @@ async function inspecting() {
 }
 
 test('reads the header, and keeps two characteristics with one UUID apart', async () => {
-  const { rig, inspector, state, board } = await inspecting();
-  expect(state().facts.map(({ value }) => value)).toEqual(['87%', 'Simulated Devices', 'Board 1', '1.4.2']);
+  const { rig, inspector, state, board, log } = await inspecting();
+  expect(factsOf(state()).map(({ value }) => value)).toEqual([
+    '87%',
+    'Simulated Devices',
+    'Board 1',
+    '1.4.2',
+  ]);
   const twins = board.slice(3, 5);
   twins.forEach(inspector.read);
   await rig.pass(SECOND);
   expect(twins[0].uuid).toBe(twins[1].uuid);
-  expect(twins.map(({ key }) => toHex(state().values[key]))).toEqual(['0000AC41', '000050C0']);
+  expect(twins.map(({ path }) => toHex(state().values[path]))).toEqual(['0000AC41', '000050C0']);
+  expect(log.page(0, 2).map(({ instance }) => instance)).toEqual([2, 1]);
 });
 
-test('device errors come in words, and are not logged as values', async () => {
+test('device errors come in words, and are logged as failures', async () => {
   const { rig, inspector, state, board, log } = await inspecting();
   inspector.write(board[5], Uint8Array.of(1), 'write');
   inspector.read(board[6]);
   await rig.pass(SECOND);
-  expect(state().problems[board[5].key]).toMatch(/^Write not permitted/);
-  expect(state().problems[board[6].key]).toMatch(/^Insufficient authentication/);
-  expect(log.size()).toBe(0);
+  expect(state().problems[board[5].path]).toMatch(/^Write not permitted/);
+  expect(state().problems[board[6].path]).toMatch(/^Insufficient authentication/);
+  expect(log.page(0, 5)).toMatchObject([
+    { kind: 'read', bytes: null, problem: expect.stringMatching(/^Insufficient authentication/) },
+    { kind: 'write', bytes: '01', problem: expect.stringMatching(/^Write not permitted/) },
+  ]);
 });
 
 test('the log keeps 500 entries, has no limit while unlocked, and loses none of those afterwards', async () => {
@@ -54,7 +74,8 @@ test('the log keeps 500 entries, has no limit while unlocked, and loses none of 
     [301],
   ]);
 
-  await rig.app.settings.change({ toolsUnlockedUntil: rig.app.clock.wall() + 10 * SECOND });
+  // It runs out between two indications, so that neither is in doubt.
+  await rig.app.settings.change({ toolsUnlockedUntil: rig.app.clock.wall() + 10 * SECOND + 5 });
   await rig.pass(10 * SECOND);
   expect(log.size()).toBe(1500);
   await rig.pass(20 * SECOND);
@@ -90,13 +111,77 @@ test('a lost connection keeps the log, and leaving while a search shares the lin
   expect(rig.signal().state).toBe('live');
 });
 
+test('Reconnect renews subscriptions and clears errors, and leaving forgets the subscriptions', async () => {
+  const { rig, inspector, devBoard, state, board, log } = await inspecting();
+  inspector.setSubscription(board[2], 'indicate');
+  inspector.read(board[6]);
+  await rig.pass(SECOND);
+  devBoard.on = false;
+  await rig.pass(SECOND);
+  expect(state().problem).toMatch(/hung up/);
+  devBoard.on = true;
+  // Keys hold for one connection only. A new first service moves them all.
+  devBoard.services.unshift({ uuid: 'new', characteristics: [] });
+  inspector.clearLog(devBoard.address);
+  inspector.connect(devBoard.address);
+  await rig.pass(2 * SECOND);
+  expect(state()).toMatchObject({ link: 'connected', problem: null });
+  expect([log.page(0, 1)[0].kind, Object.values(state().problems).filter(Boolean)]).toEqual(['indicate', []]);
+
+  inspector.disconnect();
+  inspector.clearLog(devBoard.address);
+  inspector.connect(devBoard.address);
+  await rig.pass(2 * SECOND);
+  expect(log.size()).toBe(0);
+});
+
+test('a write that the connection’s end cuts short is logged', async () => {
+  const { rig, inspector, devBoard, board, log } = await inspecting();
+  devBoard.services[0].characteristics[1].onWrite = (_, { hangUp }) => hangUp();
+  inspector.write(board[1], Uint8Array.of(7), 'write');
+  await rig.pass(SECOND);
+  expect(log.page(0, 5)).toMatchObject([{ bytes: '07', problem: 'The device disconnected.' }]);
+});
+
+test('"Delete all data" ends the connection, the logs and an export that is under way', async () => {
+  const { rig, inspector, devBoard, state, log } = await inspecting();
+  await rig.app.settings.change({ toolsUnlockedUntil: rig.app.clock.wall() + 10 * SECOND });
+  fill(log, 5000, true);
+  inspector.exportLog(devBoard.address);
+  const wiping = rig.app.deleteAllData();
+  inspector.connect(devBoard.address);
+  await wiping;
+  await rig.pass(SECOND);
+  expect([rig.state().sharedFile, rig.held(), inspector.loggedDevices()]).toEqual([null, [], []]);
+  expect(state()).toMatchObject({ deviceId: null, services: [], isExporting: false });
+});
+
+test('entries dropped from the middle are marked, in the log and in its export', async () => {
+  const log = createGattLog();
+  fill(log, 10, true);
+  fill(log, 530, false);
+  fill(log, 1, true);
+  const marked = log.page(0, log.size()).filter(({ gapBefore }) => gapBefore > 0);
+  expect(marked).toMatchObject([{ id: 41, gapBefore: 30 }]);
+  expect([0, 10, 25, 41, 541].map(log.countNewerThan)).toEqual([511, 501, 501, 500, 0]);
+  const rows = await exported(log);
+  expect([rows.length, rows[10].kind]).toEqual([512, 'gap']);
+  expect(rows[10].error).toMatch(/^30 entries dropped/);
+});
+
+test('a long export gives way after each 1,000 entries, and holds the log as it was', async () => {
+  const log = createGattLog();
+  fill(log, 3500, true);
+  const pause = jest.fn(async () => log.clear());
+  expect(await exported(log, pause)).toHaveLength(3500);
+  expect(pause).toHaveBeenCalledTimes(3);
+});
+
 test.each(['=1+1', '+1', '-1', '@SUM(A1)', '\t=1', ' =1', '=1\n2', '\n=1'])(
   '%j cannot become a formula',
-  (text) => {
+  async (text) => {
     const log = createGattLog();
-    log.add({ at: 0, deviceId: 'AA', charUuid: 'u', kind: 'read', bytes: toHex(toUtf8Bytes(text)) }, false);
-    expect(Papa.parse(logToCsv(log), { header: true }).data).toMatchObject([
-      { time: '1970-01-01T00:00:00.000Z', text: `'${text}` },
-    ]);
+    log.add({ ...ENTRY, bytes: toHex(toUtf8Bytes(text)) }, false);
+    expect(await exported(log)).toMatchObject([{ time: '1970-01-01T00:00:00.000Z', text: `'${text}` }]);
   },
 );

@@ -1,65 +1,80 @@
-import Papa from 'papaparse';
-
-import { fromHex, fromUtf8Bytes } from '@/lib/protocols/bytes';
-import type { GattLogEntry } from '@/types/records';
+import type { Uuid } from '@/types/ble';
 
 export const LOG_CAP = 500;
 
-/** Adding an entry or reading a page costs the same however long the log is. */
+export interface NewLogEntry {
+  /** A date. */
+  at: number;
+  kind: 'read' | 'write' | 'notify' | 'indicate';
+  charUuid: Uuid;
+  /** Which one, where several characteristics share the UUID. */
+  instance: number | null;
+  /** In hex. Null for a read that failed. */
+  bytes: string | null;
+  /** Why the read or write failed. */
+  problem: string | null;
+}
+
+export interface LogEntry extends NewLogEntry {
+  /** Counts up from 1. */
+  id: number;
+  /** How many entries were dropped between this one and the one before it in the log. */
+  gapBefore: number;
+}
+
+/** One device's log. Adding an entry or reading a page costs about the same however long it is. */
 export interface GattLog {
-  add(entry: Omit<GattLogEntry, 'id'>, isUnlimited: boolean): void;
+  add(entry: NewLogEntry, isUnlimited: boolean): void;
   size(): number;
   /** Newest first, starting `skip` entries back. */
-  page(skip: number, count: number): GattLogEntry[];
-  /** The newest entry's id. Ids count up from 1. */
-  lastId(): number;
+  page(skip: number, count: number): LogEntry[];
+  countNewerThan(id: number): number;
   clear(): void;
 }
 
 export function createGattLog(): GattLog {
   /** What was in the log while it was unlimited. It stays when the limit comes back. */
-  let kept: GattLogEntry[] = [];
-  let capped: GattLogEntry[] = [];
+  let kept: LogEntry[] = [];
+  let capped: LogEntry[] = [];
   let lastId = 0;
 
   const size = (): number => kept.length + capped.length;
+  const entryAt = (index: number): LogEntry | undefined => kept[index] ?? capped[index - kept.length];
+
+  function dropOldestCapped(): void {
+    capped.shift();
+    const [before, after] = [kept.at(-1), capped[0]];
+    if (before && after) capped[0] = { ...after, gapBefore: after.id - before.id - 1 };
+  }
 
   return {
     size,
-    lastId: () => lastId,
     add(entry, isUnlimited) {
       lastId += 1;
-      capped.push({ ...entry, id: lastId });
+      capped.push({ ...entry, id: lastId, gapBefore: 0 });
       if (isUnlimited) kept.push(...capped.splice(0));
-      else if (capped.length > LOG_CAP) capped.shift();
+      else if (capped.length > LOG_CAP) dropOldestCapped();
     },
     page(skip, count) {
-      const entries: GattLogEntry[] = [];
+      const entries: LogEntry[] = [];
       for (let index = size() - 1 - skip; index >= 0 && entries.length < count; index -= 1) {
-        const entry = kept[index] ?? capped[index - kept.length];
+        const entry = entryAt(index);
         if (entry) entries.push(entry);
       }
       return entries;
+    },
+    countNewerThan(id) {
+      let [low, high] = [0, size()];
+      while (low < high) {
+        const middle = Math.floor((low + high) / 2);
+        if ((entryAt(middle)?.id ?? Infinity) > id) high = middle;
+        else low = middle + 1;
+      }
+      return size() - low;
     },
     clear() {
       kept = [];
       capped = [];
     },
   };
-}
-
-/** Also after leading spaces, which some spreadsheets skip. */
-const FORMULA_START = /^(\s*[=+\-@]|[\t\r])/;
-
-/** Oldest first. Hex carries "0x", or a spreadsheet would read 0010 as ten and 1E05 as 100000. */
-export function logToCsv(log: GattLog): string {
-  const data = log
-    .page(0, log.size())
-    .reverse()
-    .map(({ at, deviceId, charUuid, kind, bytes }) => {
-      const text = fromUtf8Bytes(fromHex(bytes)).replace(/[\u0000-\u0008\u000b-\u001f\u007f]/g, '\ufffd');
-      return [new Date(at).toISOString(), deviceId, charUuid, kind, `0x${bytes}`, text];
-    });
-  const fields = ['time', 'device', 'characteristic', 'kind', 'hex', 'text'];
-  return Papa.unparse({ fields, data }, { escapeFormulae: FORMULA_START });
 }

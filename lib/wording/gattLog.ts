@@ -1,0 +1,19 @@
+import { fromHex } from '@/lib/protocols/bytes';
+import { standardMeaningOf } from '@/lib/protocols/standardValues';
+import type { Uuid } from '@/types/ble';
+
+export const countEntries = (count: number): string => `${count} ${count === 1 ? 'entry' : 'entries'}`;
+
+export const describeGap = (count: number): string =>
+  `${countEntries(count)} dropped here, as the log was full`;
+
+/** Tells apart attributes that share a UUID. */
+export const withInstance = (name: string, instance: number | null): string =>
+  instance === null ? name : `${name} #${instance}`;
+
+/** "0x28 (40%)". Each byte is marked as hex, so that neither it nor their order is taken for a number. */
+export function describeLoggedValue(characteristic: Uuid, hex: string): string {
+  const bytes = hex.replace(/../g, ' 0x$&').trim() || '(empty)';
+  const meaning = standardMeaningOf(characteristic, fromHex(hex));
+  return meaning === null ? bytes : `${bytes} (${meaning})`;
+}
