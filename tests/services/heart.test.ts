@@ -95,6 +95,7 @@ test('samples that could not be stored are reported, kept and stored by "Save se
   rig.diskFull = false;
   await rig.app.heart.save(state().past[0].id);
   expect([storedSamples(rig), state().past[0].saved]).toEqual([20, true]);
+  expect(rig.app.problems.store.getState().message).toBeNull();
 });
 
 test('a chart has a gap where the strap was away', async () => {

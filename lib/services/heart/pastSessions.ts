@@ -8,7 +8,7 @@ import type { ChartPoint } from '@/types/common';
 import type { HrSession } from '@/types/records';
 
 import type { Core } from '../core';
-import { type Recording, reachedLimit } from './recording';
+import { NOT_STORED, type Recording, reachedLimit } from './recording';
 
 const notificationIdOf = (sessionId: string): string => `heart-${sessionId}`;
 
@@ -62,7 +62,7 @@ export function createPastSessions({ db, phone, problems }: Core, store: StoreAp
         await unsaved.get(id)?.flush();
         await records.markHeartSessionSaved(db, id);
       };
-      if (await problems.attempt('The session was not saved.', storing())) settle(id, saved);
+      if (await problems.attempt(NOT_STORED, storing())) settle(id, saved);
     },
     async remove(id) {
       await records.deleteHeartSession(db, id);

@@ -8,6 +8,9 @@ import type { Core } from '../core';
 /** A forgotten session must not hold the wake lock for ever. */
 export const SESSION_LIMIT_MS = 24 * HOUR_MS;
 
+/** One sentence for every failed write of a session, so that any write that works withdraws it. */
+export const NOT_STORED = 'The heart session is kept in memory, but could not be stored.';
+
 const lengthMsOf = ({ recordedMs, pausedMs }: HrSession): number => recordedMs + pausedMs;
 
 export const reachedLimit = (session: HrSession): boolean => lengthMsOf(session) >= SESSION_LIMIT_MS;

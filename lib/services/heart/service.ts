@@ -8,7 +8,7 @@ import { MINUTE_MS, SECOND_MS } from '@/utils/time';
 
 import type { Core } from '../core';
 import { type PastSessionActions, createPastSessions } from './pastSessions';
-import { type Recording, SESSION_LIMIT_MS, reachedLimit, startRecording } from './recording';
+import { NOT_STORED, type Recording, SESSION_LIMIT_MS, reachedLimit, startRecording } from './recording';
 import { followStrap } from './strap';
 
 export const RECENT_MS = 2 * MINUTE_MS;
@@ -31,8 +31,7 @@ export function createHeartService(core: Core): HeartService {
   let strapHeld: Cancel[] = [];
   let run: { recording: Recording; held: Cancel[] } | null = null;
 
-  const flush = (recording: Recording): Promise<boolean> =>
-    problems.attempt('The heart session is kept in memory, but could not be stored.', recording.flush());
+  const flush = (recording: Recording): Promise<boolean> => problems.attempt(NOT_STORED, recording.flush());
 
   const publish = (changes: Partial<HeartState>): void =>
     store.setState({ ...changes, session: run?.recording.session() ?? null });
