@@ -23,25 +23,29 @@ function trialMs(times: number[]): number {
   return Math.max(SHORTEST_TRIAL_MS, (TRIAL_GAPS * spanMs) / Math.max(1, times.length - 1));
 }
 
-/** For one claim, whose device keeps its way of advertising when it changes address. */
+/** For one claim. */
 export function createLegacyTrial(nearby: Nearby): LegacyTrial {
-  let verdict: 'legacy' | 'extended' | null = null;
+  let verdict: { address: string; isLegacy: boolean } | null = null;
 
   return {
     judge(need, legacySince, now) {
       // Gaps of a few seconds only delay a sighting.
       if (need.extended || need.kind === 'sighting') return need;
-      const [device] = need.filters
-        .flatMap((filter) => (filter.by === 'address' ? (nearby.get(filter.address) ?? []) : []))
-        .filter(({ lastSeenAt }) => now - lastSeenAt < GONE_AFTER_MS);
+      const addresses = need.filters.flatMap((filter) => (filter.by === 'address' ? filter.address : []));
+      const [device] = addresses
+        .flatMap((address) => nearby.get(address) ?? [])
+        .filter(({ lastSeenAt }) => now - lastSeenAt < GONE_AFTER_MS)
+        .sort((a, b) => b.lastSeenAt - a.lastSeenAt);
+      if (verdict && !addresses.includes(verdict.address)) verdict = null;
       // A device that went away during its trial gets another when it is back.
-      if (!device && verdict === 'extended') verdict = null;
+      if (!device && verdict?.isLegacy === false) verdict = null;
       if (device && verdict === null && legacySince !== null) {
-        if (device.lastSeenAt > legacySince) verdict = 'legacy';
-        else if (now - legacySince >= trialMs(device.history.times)) verdict = 'extended';
+        const isLegacy = device.lastSeenAt > legacySince;
+        const isOver = isLegacy || now - legacySince >= trialMs(device.history.times);
+        if (isOver) verdict = { address: device.deviceId, isLegacy };
       }
-      if (verdict === 'extended') return { ...need, extended: true };
-      return { ...need, prefersLegacy: verdict === 'legacy' || device !== undefined };
+      if (verdict?.isLegacy === false) return { ...need, extended: true };
+      return { ...need, prefersLegacy: verdict !== null || device !== undefined };
     },
   };
 }

@@ -155,10 +155,11 @@ export function createScanOwner({ ble, phone, clock, access, nearby }: Parts): S
     count();
     claim.time.advance(clock.now(), false, false);
     claims = claims.filter((other) => other !== claim);
-    // A job that made do with a list's scan, for want of starts, leaves it for the list that follows.
-    const isBorrowed = (runner.current()?.wideSince ?? Infinity) < claim.madeAt;
-    const lingers = wantsLinger || (isBorrowed && claim.asked.kind === 'stream' && runner.freeStarts() <= 1);
-    lingerUntil = lingers && claims.length === 0 ? clock.now() + LINGER_MS : 0;
+    // A search that made do with a list's scan, for want of starts, leaves it for the list that follows.
+    const isBorrowed =
+      claim.asked.kind === 'stream' && (runner.current()?.wideSince ?? Infinity) < claim.madeAt;
+    const lingers = runner.freeStarts() <= 1 ? wantsLinger || isBorrowed : wantsLinger && claims.length === 0;
+    if (lingers) lingerUntil = clock.now() + LINGER_MS;
     review();
   }
 

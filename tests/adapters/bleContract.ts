@@ -13,6 +13,7 @@ import {
 } from './bleFixtures';
 import type { BleHarness } from './bleHarness';
 import { describeGattContract } from './gattContract';
+import { describeLimitsContract } from './bleLimitsContract';
 
 const EARBUD_FILTERS: ScanFilter[] = [
   { by: 'address', address: earbuds().address },
@@ -179,4 +180,5 @@ export function describeBleContract(os: 'android' | 'ios', createHarness: () => 
   });
 
   describeGattContract(() => world);
+  describeLimitsContract(os, () => world);
 }

@@ -1,4 +1,5 @@
 import type { AdvertFields } from '@/lib/protocols/advert';
+import type { Pairing } from '@/lib/simulator/gadget';
 import type { BleClient, GattProperty, Uuid } from '@/types/ble';
 
 type Refusal = 'readNotPermitted' | 'writeNotPermitted' | 'insufficientAuthentication';
@@ -17,6 +18,10 @@ export interface TestDevice {
   advert: AdvertFields;
   /** A device without services is not connectable. */
   services?: { uuid: Uuid; characteristics: TestCharacteristic[] }[];
+  extended?: boolean;
+  fault?: 'hangsUpAtOnce' | 'neverAnswers';
+  /** With link `le`, its maker's app holds a connection to it. */
+  pairing?: Pairing;
 }
 
 /** A BleClient with the world around it. Bluetooth starts on, with every permission granted. */
@@ -26,9 +31,11 @@ export interface BleHarness {
   place(device: TestDevice): string;
   /** Switches a device off, which also drops its connection, or back on. */
   setPowered(deviceId: string, powered: boolean): void;
+  /** Gives a device another address. */
+  moveTo(deviceId: string, address: string): void;
   setBluetooth(on: boolean): void;
   notify(deviceId: string, characteristicUuid: Uuid, value: Uint8Array): void;
-  /** As the device sees it. */
+  /** Whether this app holds a connection to it. */
   isConnected(deviceId: string): boolean;
   pass(durationMs: number): Promise<void>;
 }

@@ -6,13 +6,18 @@ const APPLE = 0x004c;
 const ANDROID_RECORD_BYTES = 62;
 
 /** What ble-plx's Java (ScanResultToJsObjectConverter) or Swift (ScannedPeripheral) sends for one advert. */
-export function toScanResult(os: string, id: string, { advert, services }: TestDevice, rssi: number) {
+export function toScanResult(
+  os: string,
+  id: string,
+  { advert, services, pairing }: TestDevice,
+  rssi: number,
+) {
   const maker = advert.manufacturerData
     ?.filter(({ companyId }) => os !== 'ios' || companyId !== APPLE)
     .at(-1);
   const fields = {
     id,
-    name: advert.name ?? null,
+    name: (pairing?.classicAddress === null ? pairing.name : advert.name) ?? null,
     rssi,
     mtu: 23,
     localName: advert.name ?? null,
@@ -36,7 +41,8 @@ export function toScanResult(os: string, id: string, { advert, services }: TestD
 }
 
 /** `filters` is the option that the patch adds, and only Android reads it. */
-export function passesFilters(os: string, { address, advert }: TestDevice, { uuids, options }) {
+export function passesFilters(os: string, { address, advert, extended }: TestDevice, { uuids, options }) {
+  if (os === 'android' && extended && options?.legacyScan !== false) return false;
   const matches = [
     ...(uuids ?? []).map((uuid) => advert.serviceUuids?.includes(uuid)),
     ...((os === 'android' && options?.filters) || []).map((filter) => {

@@ -10,6 +10,8 @@ const DEVICE_RSSI = -60;
 const DEFAULT_MTU = 23;
 const DEVICE_MTU = 185;
 
+const isHeld = ({ pairing }: TestDevice) => pairing?.link === 'le';
+
 /**
  * The native side of react-native-ble-plx 3.5.1, after its BleModule.java and BleModule.swift, quirks included.
  * Load the library with `reactNative` in place of the `react-native` package. Native calls wait in a queue and
@@ -37,6 +39,7 @@ export function createFakeBlePlx(os: 'android' | 'ios') {
   }
 
   function disconnect(id: string) {
+    links.get(id)?.failDiscovery?.(nativeError(CODE.disconnected));
     if (!links.delete(id)) return;
     gatt.forget(id);
     reportDisconnection(id);
@@ -61,18 +64,26 @@ export function createFakeBlePlx(os: 'android' | 'ios') {
     createClient() {},
     state: () => state,
     startDeviceScan(uuids, options) {
+      const ahead = [...attempts.values()].filter(({ holdsQueue }) => holdsQueue);
       // Android forgets the earlier scan without stopping it.
-      scans = [...(os === 'android' ? scans : []), { uuids, options, reported: new Set() }];
+      scans = [...(os === 'android' ? scans : []), { uuids, options, reported: new Set(), ahead }];
       if (state !== 'PoweredOn') failScans(nativeError(CODE.poweredOff));
     },
     stopDeviceScan: () => void scans.pop(),
+    connectedDevices: (uuids) =>
+      [...devices]
+        .filter(([id, { device, powered }]) => links.has(id) || (os === 'ios' && powered && isHeld(device)))
+        .filter(([, { device }]) => device.services.some(({ uuid }) => uuids.includes(uuid)))
+        .map(([id, { result }]) => ({ ...describe(id), name: result.name })),
     isDeviceConnected: (id) => links.has(id),
     connectToDevice: (id, options) =>
       new Promise((resolve, reject) => {
         if (os === 'android' && attempts.has(id)) throw nativeError(CODE.alreadyConnected);
+        if (os === 'ios' && !devices.has(id)) throw nativeError(CODE.deviceNotFound);
+        const holdsQueue = os === 'android' && !options?.autoConnect;
         // Without autoConnect, Android gives up by itself after 30 seconds.
-        const limitMs = options?.timeout ?? (os === 'android' && !options?.autoConnect ? 30_000 : Infinity);
-        attempts.set(id, { resolve, reject, deadlineMs: nowMs + limitMs });
+        const limitMs = options?.timeout ?? (holdsQueue ? 30_000 : Infinity);
+        attempts.set(id, { resolve, reject, holdsQueue, deadlineMs: nowMs + limitMs });
         if (state !== 'PoweredOn') failAttempt(id, radioOffCode);
       }),
     cancelDeviceConnection(id) {
@@ -85,7 +96,10 @@ export function createFakeBlePlx(os: 'android' | 'ios') {
       return describe(id);
     },
     discoverAllServicesAndCharacteristicsForDevice(id) {
-      linkTo(id);
+      const link = linkTo(id);
+      if (devices.get(id).device.fault === 'neverAnswers') {
+        return new Promise((_, reject) => (link.failDiscovery = reject));
+      }
       gatt.discover(id, devices.get(id).device);
       return describe(id);
     },
@@ -116,7 +130,8 @@ export function createFakeBlePlx(os: 'android' | 'ios') {
   function advertise(id: string, rssi = DEVICE_RSSI) {
     const { device, result } = devices.get(id);
     for (const scan of scans) {
-      if (!passesFilters(os, device, scan)) continue;
+      const isWaiting = scan.ahead.some((attempt) => [...attempts.values()].includes(attempt));
+      if (isWaiting || !passesFilters(os, device, scan)) continue;
       if (os === 'ios' && !scan.options?.allowDuplicates) {
         if (scan.reported.has(id)) continue;
         scan.reported.add(id);
@@ -127,6 +142,7 @@ export function createFakeBlePlx(os: 'android' | 'ios') {
 
   function step() {
     nowMs += STEP_MS;
+    for (const id of links.keys()) if (devices.get(id).device.fault === 'hangsUpAtOnce') disconnect(id);
     for (const [id, { resolve, deadlineMs }] of attempts) {
       const entry = devices.get(id);
       if (entry?.powered && entry.device.services) {
@@ -135,7 +151,8 @@ export function createFakeBlePlx(os: 'android' | 'ios') {
         resolve(describe(id));
       } else if (nowMs >= deadlineMs) failAttempt(id, CODE.timedOut);
     }
-    for (const [id, { powered }] of devices) if (powered && !links.has(id)) advertise(id);
+    for (const [id, { powered, device }] of devices)
+      if (powered && !links.has(id) && !isHeld(device)) advertise(id);
   }
 
   /** Runs at most `limit` native calls, without time passing. */
@@ -154,6 +171,14 @@ export function createFakeBlePlx(os: 'android' | 'ios') {
     failScans(nativeError(CODE.poweredOff));
     for (const id of attempts.keys()) failAttempt(id, radioOffCode);
     for (const id of links.keys()) disconnect(id);
+  }
+
+  /** Placing a device again changes what it advertises. */
+  function place(device: TestDevice) {
+    const id =
+      os === 'ios' ? `5B1D0000-0000-4000-8000-${device.address.replaceAll(':', '')}` : device.address;
+    devices.set(id, { device, powered: true, result: toScanResult(os, id, device, DEVICE_RSSI) });
+    return id;
   }
 
   return {
@@ -190,12 +215,11 @@ export function createFakeBlePlx(os: 'android' | 'ios') {
         0,
       ),
     }),
-    /** Placing a device again changes what it advertises. */
-    place(device: TestDevice) {
-      const id =
-        os === 'ios' ? `5B1D0000-0000-4000-8000-${device.address.replaceAll(':', '')}` : device.address;
-      devices.set(id, { device, powered: true, result: toScanResult(os, id, device, DEVICE_RSSI) });
-      return id;
+    place,
+    moveTo(id: string, address: string) {
+      const { device, powered } = devices.get(id);
+      devices.delete(id);
+      devices.get(place({ ...device, address })).powered = powered;
     },
     setPowered(id: string, powered: boolean) {
       devices.get(id).powered = powered;

@@ -8,6 +8,7 @@ export const CODE = {
   poweredOff: 102,
   disconnected: 201,
   alreadyConnected: 203,
+  deviceNotFound: 204,
   notConnected: 205,
   writeFailed: 401,
   readFailed: 402,
@@ -99,6 +100,11 @@ export function createFakeGatt(os: string, emit: (event: string, body: unknown) 
       monitorCharacteristic: (id, transactionId, subscriptionType) =>
         new Promise((_, reject) => {
           const attribute = find(id);
+          // RxAndroidBle shares one kind of subscription, and refuses the other beside it.
+          const isConflict = [...monitors.values()].some(
+            (other) => other.attribute === attribute && other.subscriptionType !== subscriptionType,
+          );
+          if (os === 'android' && isConflict) throw nativeError(CODE.cannotMonitor);
           monitors.set(transactionId, { attribute, subscriptionType, reject });
           const { isNotifiable, isIndicatable } = describe(attribute);
           if (!isNotifiable && !isIndicatable) failMonitor(transactionId, nativeError(CODE.cannotMonitor));

@@ -34,6 +34,7 @@ describe.each(['android', 'ios'] as const)('on %s', (os) => {
     for (let callCount = 0; callCount < 18; callCount++) {
       const world = createPlxHarness(os);
       const attempt = startConnect(world, world.place(board()), null);
+      attempt.ready.then((link) => link.discover()).catch(() => undefined);
       await world.runCalls(Math.min(callCount, 3));
       if (callCount > 3) {
         world.step();
@@ -65,6 +66,17 @@ describe.each(['android', 'ios'] as const)('on %s', (os) => {
     attempt.close();
     await world.pass(100);
     expect(world.leftovers()).toEqual(NOTHING);
+  });
+
+  it('asks nothing of a device whose signal alone is read', async () => {
+    const world = createPlxHarness(os);
+    const link = await after(world, startConnect(world, world.place(board()), null).ready);
+    await after(world, link.readRssi());
+    const setUpCalls = ['createClient', 'isDeviceConnected', 'connectToDevice'];
+    expect(world.calls.map(({ name }) => name).filter((name) => !setUpCalls.includes(name))).toEqual([
+      'readRSSIForDevice',
+    ]);
+    expect(argsOf(world, 'connectToDevice')[0][1]).toEqual({ autoConnect: true });
   });
 
   it('reports once that a characteristic cannot be subscribed to', async () => {
@@ -168,6 +180,12 @@ describe('on iOS', () => {
     world.restore([wanted, stale]);
     await after(world, attempt.ready);
     expect([world.isConnected(wanted), world.isConnected(stale)]).toEqual([true, false]);
+  });
+
+  it('lists no connected devices when the system refuses to say', async () => {
+    const world = createPlxHarness('ios');
+    world.methods.connectedDevices = failWith(nativeError(CODE.poweredOff));
+    expect(await after(world, world.client.connectedDevices())).toEqual([]);
   });
 
   it('reports a refused permission as a radio state', async () => {

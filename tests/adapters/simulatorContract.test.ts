@@ -25,9 +25,10 @@ function createSimulatorHarness(profile: Profile): BleHarness {
 
   return {
     client: launch().ble,
-    place({ address, advert, services }) {
+    place({ address, advert, services, ...traits }) {
       const id = deviceIdOn(profile.system, address);
       const gadget = createGadget({
+        ...traits,
         label: address,
         address,
         position: world.position(),
@@ -43,6 +44,7 @@ function createSimulatorHarness(profile: Profile): BleHarness {
       return id;
     },
     setPowered: (id, on) => void (gadgets.get(id).on = on),
+    moveTo: (id, address) => void (gadgets.get(id).address = address),
     setBluetooth: (bluetoothOn) => handset.store.setState({ bluetoothOn }),
     notify: (id, uuid, value) => void outboxes.get(`${id} ${uuid}`).push(value),
     isConnected: (id) => gadgets.get(id).connected,
