@@ -8,33 +8,37 @@ import { Card } from '@/components/ui/Card';
 import { Progress } from '@/components/ui/Progress';
 import { Text } from '@/components/ui/Text';
 import { useApp } from '@/lib/hooks/useApp';
-import { TRACKER_SCAN_MS } from '@/lib/services/trackers/service';
-import type { TrackersState } from '@/lib/stores/trackers';
+import type { Finding, Findings, ScanResult } from '@/lib/services/trackers/findings';
+import { TRACKER_SCAN_MS } from '@/lib/services/trackers/scan';
 import { formatSpan } from '@/utils/time';
 
 const NOTHING_FOUND = 'Nothing tracker-like found';
 const HOW_TO =
   'A tag counts as travelling with you after 3 scans over at least 10 minutes. Scan again in about 5 minutes, and move somewhere else first: from one place, a neighbour’s tag looks the same.';
+const WHAT_IT_DOES = 'Listens for tags that are away from their owner, such as AirTags, Tiles and SmartTags.';
 
-function titleOf({ scan, sightings }: TrackersState): string {
-  if (!scan) return 'Check for unknown trackers';
-  if (scan.running) return `Scanning: ${formatSpan(TRACKER_SCAN_MS - scan.listenedMs)} left`;
-  if (scan.listenedMs < TRACKER_SCAN_MS) return `Stopped after ${formatSpan(scan.listenedMs)} of listening`;
-  const heard = new Set(scan.heardIds);
-  const count = sightings.filter(({ deviceId, ignored }) => !ignored && heard.has(deviceId)).length;
-  return count === 0 ? NOTHING_FOUND : `${count} tracker-like ${count === 1 ? 'device' : 'devices'} nearby`;
+/** In the present tense only for tags that are still near. */
+function travellingHeadline(travelling: Finding[]): string | null {
+  const nearCount = travelling.filter(({ isNear }) => isNear).length;
+  if (nearCount > 0) return `${nearCount === 1 ? 'A tag is' : `${nearCount} tags are`} travelling with you`;
+  if (travelling.length === 0) return null;
+  return `${travelling.length === 1 ? 'A tag was' : `${travelling.length} tags were`} travelling with you`;
 }
 
-export function ScanCard(): ReactNode {
+function describeResult({ isWhole, listenedMs, tagCount }: ScanResult): string {
+  if (!isWhole) return `Stopped after ${formatSpan(listenedMs)} of listening`;
+  if (tagCount === 0) return NOTHING_FOUND;
+  return `${tagCount} tracker-like ${tagCount === 1 ? 'device' : 'devices'} nearby`;
+}
+
+export function ScanCard({ findings }: { findings: Findings }): ReactNode {
   const { trackers, permissions } = useApp();
-  const state = useStore(trackers.store);
-  const { scan } = state;
-  const title = titleOf(state);
-  if (scan?.running) {
+  const scan = useStore(trackers.store, (state) => state.scan);
+  if (scan?.endedAt === null) {
     return (
       <>
         <DeafnessNotice reason={scan.deafness} />
-        <Card title={title}>
+        <Card title={`Scanning: ${formatSpan(TRACKER_SCAN_MS - scan.listenedMs)} left`}>
           <Progress label="Scan progress" share={scan.listenedMs / TRACKER_SCAN_MS} />
           <Text variant="muted">Keep the app on screen. The scan waits while it is not.</Text>
           <Button label="Stop" variant="outline" onPress={trackers.stopScan} />
@@ -42,21 +46,20 @@ export function ScanCard(): ReactNode {
       </>
     );
   }
+  const travelling = travellingHeadline(findings.travelling);
+  const result = findings.scanResult && describeResult(findings.scanResult);
   return (
     <>
       <BlockerNotice />
-      <Card title={title}>
-        {title === NOTHING_FOUND && (
+      <Card title={travelling ?? result ?? 'Check for unknown trackers'}>
+        {travelling !== null && result !== null && <Text variant="small">{result}</Text>}
+        {result === NOTHING_FOUND && (
           <Text variant="small">That does not prove that there is no tracker.</Text>
         )}
         {permissions.system.os === 'ios' && (
           <Text variant="small">This iPhone cannot see AirTags or other Find My tags.</Text>
         )}
-        <Text variant="muted">
-          {scan
-            ? HOW_TO
-            : 'Listens for tags that are away from their owner, such as AirTags, Tiles and SmartTags.'}
-        </Text>
+        {travelling === null && <Text variant="muted">{scan ? HOW_TO : WHAT_IT_DOES}</Text>}
         <Button label="Scan 60 s" icon={ScanSearch} onPress={trackers.startScan} />
       </Card>
     </>

@@ -1,35 +1,44 @@
+import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, memo, useState } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
+import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { Badge } from '@/components/ui/Badge';
-import { Button } from '@/components/ui/Button';
+import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Problem } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useApp } from '@/lib/hooks/useApp';
 import { useStartSearch } from '@/lib/hooks/useStartSearch';
-import { useSubmit } from '@/lib/hooks/useSubmit';
+import type { Finding } from '@/lib/services/trackers/findings';
 import { idEnd } from '@/lib/wording/devices';
-import type { TrackerSighting } from '@/types/records';
 import { formatDateTime } from '@/utils/dates';
 
-interface Props {
-  sighting: TrackerSighting;
-  isTravelling: boolean;
-  isNear: boolean;
-}
+const SOUND_LABELS = {
+  idle: 'Play a sound',
+  failed: 'Play a sound',
+  connecting: 'Asking…',
+  ringing: 'Ringing…',
+};
 
-export const SightingCard = memo(function SightingCard({ sighting, isTravelling, isNear }: Props): ReactNode {
+export const SightingCard = memo(function SightingCard(finding: Finding): ReactNode {
+  const { sighting, isTravelling, isNear, followsIgnored } = finding;
+  const { deviceId, label, count, firstSeen, lastSeen, canSound, ignored } = sighting;
   const { trackers } = useApp();
   const startSearch = useStartSearch();
-  const { isBusy, problem, submit } = useSubmit('No sound was played.');
-  const [hasPlayed, setHasPlayed] = useState(false);
-  const { deviceId, label, count, firstSeen, lastSeen, canSound, ignored } = sighting;
+  const sound = useStore(trackers.store, (state) => state.sounds[deviceId]);
+  const soundState = sound?.state ?? 'idle';
   const name = `${label} ${idEnd(deviceId)}`;
+
+  function find(): void {
+    startSearch(trackers.fingerprintOf(sighting), name);
+    trackers.setAdviceDue(true);
+  }
 
   if (ignored) {
     return (
-      <Card role="group" aria-label={name} className="flex-row items-center py-1 pl-3 pr-1">
+      <Card role="group" aria-label={name} className="flex-row items-center gap-0 py-1 pl-3 pr-1">
         <Text variant="muted" className="flex-1">{`${name} is ignored.`}</Text>
         <Button
           label="Undo"
@@ -37,10 +46,10 @@ export const SightingCard = memo(function SightingCard({ sighting, isTravelling,
           size="small"
           onPress={() => trackers.setIgnored(deviceId, false)}
         />
+        <RemoveButton deviceId={deviceId} name={name} />
       </Card>
     );
   }
-  const play = (): void => submit(() => trackers.playSound(deviceId).then(() => setHasPlayed(true)));
   return (
     <Card role="group" aria-label={name} className="gap-2 p-3">
       <View className="flex-row flex-wrap items-center gap-1.5">
@@ -48,24 +57,25 @@ export const SightingCard = memo(function SightingCard({ sighting, isTravelling,
         {isTravelling && <Badge label="Travelling with you" tone="warning" />}
         {isNear && <Badge label="Still near" tone="accent" />}
       </View>
-      <Text variant="muted">
-        {`Seen in ${count} ${count === 1 ? 'scan' : 'scans'}\nFirst seen ${formatDateTime(firstSeen)}\nLast seen ${formatDateTime(lastSeen)}`}
-      </Text>
+      <View className="flex-row items-center">
+        <Text variant="muted" className="flex-1">
+          {`Seen in ${count} ${count === 1 ? 'scan' : 'scans'}\nFirst seen ${formatDateTime(firstSeen)}\nLast seen ${formatDateTime(lastSeen)}`}
+        </Text>
+        <RemoveButton deviceId={deviceId} name={name} />
+      </View>
+      {followsIgnored && (
+        <Text variant="small">It may be the one that you ignored, under a new identity.</Text>
+      )}
       <View className="flex-row flex-wrap gap-2">
-        <Button
-          label="Find it"
-          size="small"
-          className="grow"
-          onPress={() => startSearch(trackers.fingerprintOf(sighting), name)}
-        />
+        <Button label="Find it" size="small" className="grow" onPress={find} />
         {canSound && (
           <Button
-            label={isBusy ? 'Asking…' : 'Play a sound'}
+            label={SOUND_LABELS[soundState]}
             variant="outline"
             size="small"
             className="grow"
-            disabled={isBusy}
-            onPress={play}
+            disabled={soundState === 'connecting' || soundState === 'ringing'}
+            onPress={() => trackers.playSound(deviceId)}
           />
         )}
         <Button
@@ -76,10 +86,32 @@ export const SightingCard = memo(function SightingCard({ sighting, isTravelling,
           onPress={() => trackers.setIgnored(deviceId, true)}
         />
       </View>
-      <Problem text={problem} />
-      {hasPlayed && !problem && !isBusy && (
-        <Text variant="muted">The tag took the command. Listen for it.</Text>
-      )}
+      {sound?.state === 'failed' && <Problem text={`No sound was played. ${sound.problem}`} />}
+      {soundState === 'ringing' && <Text variant="muted">The tag took the command. Listen for it.</Text>}
     </Card>
   );
 });
+
+function RemoveButton({ deviceId, name }: { deviceId: string; name: string }): ReactNode {
+  const { trackers } = useApp();
+  const [isAsking, setAsking] = useState(false);
+  return (
+    <>
+      <IconButton
+        label={`Remove ${name}`}
+        icon={Trash}
+        color="muted-foreground"
+        onPress={() => setAsking(true)}
+      />
+      {isAsking && (
+        <ConfirmSheet
+          title={`Remove ${name}?`}
+          text="Its dates and its count of scans are deleted. If it is heard again, it is listed as new."
+          confirmLabel="Remove"
+          onConfirm={() => trackers.remove(deviceId)}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -10,3 +10,7 @@ export async function listTrackerSightings(db: Database): Promise<TrackerSightin
 export function putTrackerSightings(db: Database, sightings: TrackerSighting[]): Promise<void> {
   return db.write(sightings.map((sighting) => upsert('tracker_sightings', 'deviceId', { ...sighting })));
 }
+
+export function deleteTrackerSighting(db: Database, deviceId: string): Promise<void> {
+  return db.write([['DELETE FROM tracker_sightings WHERE deviceId = ?', deviceId]]);
+}

@@ -24,6 +24,8 @@ type Signature = (advert: Advert) => Match[];
 interface TrackerKind extends Pick<Tracker, 'type' | 'label'> {
   signature: Signature;
   sound: SoundCommand | null;
+  /** Most tags change their address, from every 15 minutes to once a day. */
+  keepsAddress?: boolean;
 }
 
 const SMARTTAG_BYTES = 20;
@@ -44,9 +46,21 @@ const TRACKER_KINDS: TrackerKind[] = [
     sound: FIND_MY_SOUND,
   },
   { label: 'AirPods', type: 'generic_find_my', signature: byFindMy('airPods'), sound: FIND_MY_SOUND },
-  { label: 'Tile tag', type: 'tile_like', signature: byService([0xfeed, 0xfeec, 0xfd84]), sound: null },
+  {
+    label: 'Tile tag',
+    type: 'tile_like',
+    signature: byService([0xfeed, 0xfeec, 0xfd84]),
+    sound: null,
+    keepsAddress: true,
+  },
   // Only old Chipolo firmware sets an "away" bit, so a clear bit does not show that the owner is near.
-  { label: 'Chipolo tag', type: 'tile_like', signature: byService([0xfe33]), sound: null },
+  {
+    label: 'Chipolo tag',
+    type: 'tile_like',
+    signature: byService([0xfe33]),
+    sound: null,
+    keepsAddress: true,
+  },
   { label: 'Pebblebee tag', type: 'tile_like', signature: byService([0xfa25]), sound: PEBBLEBEE_SOUND },
   {
     label: 'Samsung SmartTag',
@@ -93,6 +107,11 @@ export function identifyTracker(advert: Advert): Tracker | null {
 export function flagTracker(advert: Advert): Tracker | null {
   const tracker = identifyTracker(advert);
   return tracker?.nearOwner ? null : tracker;
+}
+
+/** Whether the kind of tag with this label is known never to change its address. */
+export function keepsAddress(label: string): boolean {
+  return TRACKER_KINDS.some((kind) => kind.label === label && kind.keepsAddress);
 }
 
 function byFindMy(sender: 'airTag' | 'accessory' | 'airPods'): Signature {
