@@ -5,9 +5,10 @@ import { fromHex, toHex } from '@/lib/protocols/bytes';
 import { SERVICE } from '@/lib/protocols/gatt';
 import { fullUuid } from '@/lib/protocols/uuid';
 import { mayRing } from '@/lib/services/ringing/canRing';
+import { playChirp } from '@/lib/services/ringing/chirp';
 import { ringDevice } from '@/lib/services/ringing/deviceRinger';
 
-import { MINUTE, SECOND, createRig } from '../support/rig';
+import { MINUTE, PHONES, SECOND, createRig } from '../support/rig';
 
 const DULT = ['15190001-12f4-c226-88ed-2ac5579f2a85', '8e0c0001-1d68-fb92-bf61-48377421680e'];
 const FIND_MY = [fullUuid(0xfd44), '4f860003-943b-49ef-bed4-2f730304427a'];
@@ -168,4 +169,86 @@ test.each([
   ],
 ])('mayRing: %s', (_, connectable, serviceUuids, tracker, expected) => {
   expect(mayRing({ connectable, serviceUuids, tracker })).toBe(expected);
+});
+
+describe('playChirp', () => {
+  const pairForAudio = (gadget, name) =>
+    (gadget.pairing = {
+      name,
+      classicAddress: `00${gadget.address.slice(2)}`,
+      category: 'headphones',
+      link: 'audio',
+    });
+
+  async function setUpChirp(options) {
+    const parts = await setUp(options);
+    pairForAudio(parts.earbuds, 'My buds');
+    const chirp = (side = 'both') => playChirp(parts.core, { side, routeName: 'My buds' }, parts.report);
+    return { ...parts, chirp, chirps: () => parts.rig.outputs.filter((output) => 'cue' in output) };
+  }
+
+  test.each(PHONES)('rises from quiet on the chosen side, and stops after a minute, on %s', async (phone) => {
+    const { rig, chirp, chirps, states } = await setUpChirp({ phone });
+    chirp('left');
+    await rig.pass(70 * SECOND, 50);
+    const volumes = chirps().map(({ volume }) => volume);
+    expect(chirps().map(({ cue }) => cue)).toEqual(Array(40).fill({ kind: 'chirp', side: 'left' }));
+    expect([volumes[0], volumes.at(-1)]).toEqual([0.03, 1]);
+    expect(volumes).toEqual([...volumes].sort((a, b) => a - b));
+    expect([states(), rig.held()]).toEqual([['connecting', 'ringing', 'idle'], []]);
+  });
+
+  const routeChanges = [
+    ['the speaker', ({ earbuds }) => (earbuds.on = false)],
+    ['other earbuds', ({ earbuds, watch }) => ((earbuds.on = false), pairForAudio(watch, 'Their buds'))],
+  ];
+
+  test.each(routeChanges)('never starts on %s', async (_, change) => {
+    const parts = await setUpChirp();
+    parts.chirp();
+    change(parts);
+    await parts.rig.pass(5 * SECOND);
+    expect([parts.chirps(), parts.states(), parts.rig.held()]).toEqual([[], ['connecting', 'failed'], []]);
+  });
+
+  test.each(routeChanges)(
+    'is cut off in the middle of a chirp when the sound moves to %s',
+    async (_, change) => {
+      const parts = await setUpChirp();
+      const { rig, chirp, chirps, states } = parts;
+      chirp();
+      await rig.pass(15_200, 50);
+      const before = chirps();
+      change(parts);
+      await rig.pass(100, 50);
+      expect([states().at(-1), rig.held()]).toEqual(['failed', []]);
+      await rig.pass(5 * SECOND);
+      expect(chirps()).toEqual(before);
+    },
+  );
+
+  test('does not play on an answer about the route that came late', async () => {
+    const { rig, core, chirp, chirps, states } = await setUpChirp();
+    let answer;
+    core.phone.audioRoute = () => new Promise((resolve) => (answer = resolve));
+    chirp();
+    await rig.pass(100);
+    rig.set({ frozen: true });
+    await rig.pass(10 * SECOND);
+    answer({ name: 'My buds' });
+    rig.set({ frozen: false });
+    await rig.pass(SECOND);
+    expect([chirps(), states()]).toEqual([[], ['connecting', 'failed']]);
+  });
+
+  test('a cancel ends it, and leaves the beeps their audio session', async () => {
+    const { rig, core, chirp, chirps, states } = await setUpChirp();
+    await core.phone.sound.open();
+    const cancel = chirp();
+    await rig.pass(SECOND);
+    cancel();
+    cancel();
+    await rig.pass(5 * SECOND);
+    expect([chirps().length, states().at(-1), rig.held()]).toEqual([1, 'idle', ['audioOpen']]);
+  });
 });
