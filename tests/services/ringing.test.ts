@@ -35,9 +35,14 @@ function giveCommand(gadget, [uuid, characteristicUuid], properties, react = () 
   return written;
 }
 
-/** Changes each connection as it is handed to the app. */
-function alterConnections(ble, alter) {
+/** Replaces calls on every connection that is made from now on. */
+function replaceCalls(ble, calls) {
   const { connect } = ble;
+  const alter = (link) => ({
+    ...link,
+    ...calls,
+    discover: async () => ({ ...(await link.discover()), ...calls }),
+  });
   ble.connect = (...args) => {
     const attempt = connect(...args);
     return { ...attempt, ready: attempt.ready.then(alter) };
@@ -97,7 +102,7 @@ describe('ringDevice', () => {
   test('an AirTag that disconnects before the command is not', async () => {
     const { rig, ble, airTag, ring, states, reports } = await setUp();
     const dropped = () => Promise.reject(bleFailure('disconnected'));
-    alterConnections(ble, (connection) => ({ ...connection, readRssi: dropped, write: dropped }));
+    replaceCalls(ble, { readRssi: dropped, write: dropped });
     ring(airTag);
     await rig.pass(MINUTE);
     expect(states()).toEqual(['connecting', 'failed']);
@@ -139,8 +144,8 @@ describe('ringDevice', () => {
   });
 
   test('a device that never answers is given up', async () => {
-    const { rig, ble, airTag, ring, states } = await setUp();
-    alterConnections(ble, () => new Promise(() => {}));
+    const { rig, airTag, ring, states } = await setUp();
+    airTag.fault = 'neverAnswers';
     ring(airTag);
     await rig.pass(35 * SECOND);
     expect([states(), rig.held()]).toEqual([['connecting', 'failed'], []]);
@@ -148,7 +153,7 @@ describe('ringDevice', () => {
 
   test('so is one that answers everything but the command', async () => {
     const { rig, ble, watch, ring, reports } = await setUp();
-    alterConnections(ble, (connection) => ({ ...connection, write: () => new Promise(() => {}) }));
+    replaceCalls(ble, { write: () => new Promise(() => {}) });
     ring(watch);
     await rig.pass(8 * SECOND);
     expect([reports.at(-1).problem, rig.held()]).toEqual([expect.stringMatching(/did not answer/), []]);

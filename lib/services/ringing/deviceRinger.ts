@@ -10,8 +10,7 @@ import { SECOND_MS } from '@/utils/time';
 import type { Core } from '../core';
 
 const COMMANDS = [...TRACKER_SOUNDS, IMMEDIATE_ALERT];
-/** For connecting and discovering services together. */
-const READY_WITHIN_MS = CONNECT_TIMEOUT_MS + 15 * SECOND_MS;
+/** Shorter than a connection's own limit, so that a tag that went out of range is not taken to have hung up. */
 const ANSWER_WITHIN_MS = 4 * SECOND_MS;
 const RING_FOR_MS = 20 * SECOND_MS;
 /** How long a tag that has no stop command is taken to be ringing. */
@@ -113,7 +112,6 @@ export function ringDevice(
   }
 
   onChange({ state: 'connecting' });
-  finishAfter(READY_WITHIN_MS, NO_ANSWER);
   const link = links.open(deviceId, { timeoutMs: CONNECT_TIMEOUT_MS, onDisconnect });
   link.ready.then(sendStart).catch(onFailure);
   return () => finish(IDLE);
