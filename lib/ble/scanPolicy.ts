@@ -32,7 +32,7 @@ export interface ScanSituation {
 
 const keyOf = (filter: ScanFilter): string => JSON.stringify(filter);
 
-export const hasFilters = (need: ScanNeed): boolean => need.filters.length > 0;
+const hasFilters = (need: ScanNeed): boolean => need.filters.length > 0;
 
 export const isWide = (plan: ScanPlan): boolean => plan.filters.length === 0;
 

@@ -1,6 +1,7 @@
 import type { Clock } from '@/lib/phone/clock';
 import type { Connection, Link } from '@/types/ble';
 import { SECOND_MS } from '@/utils/time';
+import { withTimeLimit } from '@/utils/timeLimit';
 
 import { bleFailure } from './failure';
 
@@ -12,9 +13,9 @@ const ATTRIBUTE_LIMIT_MS = 30 * SECOND_MS;
 /** The same link, but each call that goes unanswered fails with `timedOut`. */
 export function withTimeLimits(link: Link, clock: Clock): Link {
   function within<Result>(limitMs: number, call: Promise<Result>): Promise<Result> {
-    return new Promise((resolve, reject) => {
-      const cancel = clock.after(limitMs, () => reject(bleFailure('timedOut')));
-      void call.then(resolve, reject).finally(cancel);
+    return withTimeLimit(call, limitMs, clock.after).catch((error: Error) => {
+      // The link's own failures all carry a code.
+      throw 'code' in error ? error : bleFailure('timedOut');
     });
   }
 

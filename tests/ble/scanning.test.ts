@@ -75,7 +75,7 @@ describe('a Samsung', () => {
     expect(claim.longestGapMs(from)).toBeLessThan(1500);
   });
 
-  test('has none for a slow device, which a short trial would miss', async () => {
+  test('is given a legacy scan for a slow device too, which a short trial would miss', async () => {
     const { rig, ble, listen } = await startRadio({ phone: 'android14' }, { intervalMs: 8 * SECOND });
     const list = listen(LIST);
     await rig.pass(40 * SECOND);
