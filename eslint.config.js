@@ -1,29 +1,7 @@
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 
-const REACT = {
-  group: ['react', 'react-native', 'react-native-*', 'expo', 'expo-*', '@/components/*', '@/lib/hooks/*'],
-  message: 'This layer takes the phone’s parts as arguments and knows nothing of React.',
-};
-const SIMULATOR = {
-  group: ['@/lib/simulator/*', '@/components/demo/*'],
-  message: 'Only .web twins and the demo panel may reach the simulator, so that phones never bundle it.',
-};
-const ICON_ROOT = {
-  regex: '^lucide-react-native$',
-  allowTypeImports: true,
-  message: 'Import lucide-react-native/icons/<name>: the package root adds megabytes to the bundle.',
-};
-const layers = (...names) => ({
-  group: names.map((name) => `@/lib/${name}/*`),
-  allowTypeImports: true,
-  message: 'Data flows one way: radio, lib/ble, a service, a store, a screen.',
-});
-const border = (files, patterns, ignores = []) => ({
-  files,
-  ignores,
-  rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
-});
+const borders = require('./eslint.borders');
 
 module.exports = defineConfig([
   { ignores: ['dist', '.expo', 'android', 'ios', 'test-results'] },
@@ -44,16 +22,5 @@ module.exports = defineConfig([
   },
   { files: ['scripts/**'], rules: { 'no-console': 'off' } },
   { files: ['*.js', 'plugins/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
-  border(
-    ['lib/radar/**/*.ts', 'lib/protocols/**/*.ts'],
-    [REACT, SIMULATOR, layers('ble', 'phone', 'db', 'services', 'stores')],
-  ),
-  border(['lib/ble/**/*.ts'], [REACT, SIMULATOR, layers('db', 'services', 'stores')], ['lib/ble/plx/**']),
-  border(['lib/ble/plx/**/*.ts', 'lib/phone/**/*.ts'], [SIMULATOR, layers('db', 'services', 'stores')]),
-  border(['lib/services/**/*.ts', 'lib/stores/**/*.ts'], [REACT, SIMULATOR]),
-  border(
-    ['app/**/*.tsx', 'components/**/*.{ts,tsx}', 'lib/hooks/**/*.ts'],
-    [SIMULATOR, ICON_ROOT, layers('db', 'ble', 'phone')],
-    ['components/demo/**', '**/*.web.tsx'],
-  ),
+  borders,
 ]);
