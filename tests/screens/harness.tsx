@@ -3,6 +3,9 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 import { bootStore } from '@/lib/runtime/boot';
 
 import { startRig } from '../support/rig';
+import { strayStrings } from './strayStrings';
+
+const checkStrings = () => expect(strayStrings(screen.toJSON())).toEqual([]);
 
 /** The real routes, over the simulator and real SQL. `arrange` runs before the first screen is drawn. */
 export async function openApp({ url = '/', arrange = async (_rig) => {}, ...options } = {}) {
@@ -11,7 +14,10 @@ export async function openApp({ url = '/', arrange = async (_rig) => {}, ...opti
   await arrange(rig);
   bootStore.setState({ app: rig.app, problem: null });
   renderRouter('./app', { initialUrl: url });
-  const pass = (ms) => act(() => rig.pass(ms, 250));
+  async function pass(ms) {
+    await act(() => rig.pass(ms, 250));
+    checkStrings();
+  }
   await pass(0);
   return {
     rig,
@@ -20,6 +26,9 @@ export async function openApp({ url = '/', arrange = async (_rig) => {}, ...opti
       fireEvent.press(screen.getByRole(role, { name }));
       await pass(0);
     },
-    type: (label, text) => fireEvent.changeText(screen.getByLabelText(label), text),
+    type(label, text) {
+      fireEvent.changeText(screen.getByLabelText(label), text);
+      checkStrings();
+    },
   };
 }
