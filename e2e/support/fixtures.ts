@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
 import { drive } from '../../scripts/demo/driver';
+import { paceClicks } from './taps';
 
 export const NEAR_EARBUDS = { x: 10, y: 1.8 };
 
@@ -18,6 +19,7 @@ export const test = base.extend({
         return route.abort();
       },
     );
+    await paceClicks(page);
     await page.goto(url);
     const driver = drive(page);
     await provide({
