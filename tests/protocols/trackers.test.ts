@@ -1,7 +1,9 @@
-import { findSoundCommand } from '@/lib/protocols/soundCommands';
+import fc from 'fast-check';
+
+import { DULT_SOUND, findSoundCommand } from '@/lib/protocols/soundCommands';
 import { TRACKER_SOUNDS, flagTracker, identifyTracker } from '@/lib/protocols/trackers';
 import { fullUuid } from '@/lib/protocols/uuid';
-import { advertOf, hex } from './support';
+import { QUICK, advertOf, hex } from './support';
 
 const separated = (status) => `ff 4c00 12 19 ${status} ${'5a'.repeat(24)}`;
 const smartTag = (first) => `16 5afd ${first} ${'5a'.repeat(19)}`;
@@ -112,4 +114,13 @@ describe('findSoundCommand', () => {
   ])('the DULT reply "%s" means %s', (reply, meaning) => {
     expect(commandFor(DULT).command.parseReply(hex(reply))).toBe(meaning);
   });
+});
+
+test('a DULT response is a refusal exactly when its last two bytes are not zero', () => {
+  const body = fc.oneof(fc.uint8Array({ minLength: 2 }), fc.uint8Array({ minLength: 2, max: 1 }));
+  const property = fc.property(body, (bytes) => {
+    const isRefusal = bytes.slice(-2).some((byte) => byte !== 0);
+    expect(DULT_SOUND.parseReply(Uint8Array.of(0x02, 0x03, ...bytes))).toBe(isRefusal ? 'refused' : null);
+  });
+  fc.assert(property, QUICK);
 });
