@@ -19,6 +19,15 @@ export function recentPoints(times: number[], values: number[], now: number, spa
   return [...points, { offsetMs: 0, value: null }];
 }
 
+/** A line needs two points, so a value with a gap on both sides is also given as a `dot`. */
+export function withDots(points: ChartPoint[]): (ChartPoint & { dot: number | null })[] {
+  const isGap = (index: number): boolean => (points[index]?.value ?? null) === null;
+  return points.map((point, index) => ({
+    ...point,
+    dot: isGap(index - 1) && isGap(index + 1) ? point.value : null,
+  }));
+}
+
 export function formatSecondsBack(offsetMs: number): string {
   const seconds = Math.round(-offsetMs / SECOND_MS);
   return seconds === 0 ? 'now' : `−${seconds} s`;

@@ -78,6 +78,7 @@ export function LivePulse(): ReactNode {
         <Chart
           label="Heart rate over the last two minutes"
           points={points}
+          emptyText="No readings in the last two minutes."
           formatOffset={formatSecondsBack}
         />
       </Card>

@@ -51,7 +51,12 @@ export function PastSessionScreen(): ReactNode {
     >
       <Card title={formatDateTime(session.startedAt)}>
         <Text variant="muted">{session.strapName ?? UNNAMED}</Text>
-        <Chart label="Heart rate over the whole session" points={points} formatOffset={formatTimer} />
+        <Chart
+          label="Heart rate over the whole session"
+          points={points}
+          emptyText={session.avg === null ? 'No readings were recorded.' : 'Loading…'}
+          formatOffset={formatTimer}
+        />
       </Card>
       <Figures session={session} />
     </Screen>

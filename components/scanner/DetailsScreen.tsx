@@ -32,7 +32,12 @@ function SignalCard({ device, isLive, secondsAgo }: DeviceRow): ReactNode {
   const chart = useMemo(() => {
     const points = recentPoints(history.times, history.rssis, now, MINUTE_MS);
     return (
-      <Chart label="Raw RSSI over the last 60 seconds" points={points} formatOffset={formatSecondsBack} />
+      <Chart
+        label="Raw RSSI over the last 60 seconds"
+        points={points}
+        emptyText="Nothing heard in the last 60 s."
+        formatOffset={formatSecondsBack}
+      />
     );
   }, [history, now]);
   return (

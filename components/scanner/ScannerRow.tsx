@@ -28,8 +28,12 @@ const RowFacts = memo(function RowFacts({
       <Text variant="code" numberOfLines={1} className="text-left text-xs text-muted-foreground">
         {deviceId}
       </Text>
+      {manufacturerId !== null && (
+        <Text variant="muted" numberOfLines={1} className="text-left text-xs">
+          {companyLabel(manufacturerId)}
+        </Text>
+      )}
       <View className="flex-row gap-1">
-        {manufacturerId !== null && <Badge label={companyLabel(manufacturerId)} />}
         <Badge
           label={connectable ? 'Connectable' : 'Not connectable'}
           tone={connectable ? 'accent' : 'neutral'}
@@ -48,7 +52,7 @@ interface Props extends Facts {
   secondsAgo: number;
 }
 
-export const SCANNER_ROW_HEIGHT = 88;
+export const SCANNER_ROW_HEIGHT = 96;
 
 export const ScannerRow = memo(function ScannerRow({
   name,

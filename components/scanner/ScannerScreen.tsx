@@ -14,11 +14,11 @@ import { Text } from '@/components/ui/Text';
 import { useApp } from '@/lib/hooks/useApp';
 import { useDeviceList } from '@/lib/hooks/useDeviceList';
 import type { DeviceList } from '@/lib/services/deviceList';
-import { DEFAULT_SCANNER_OPTIONS, type ScannerOptions, scannerView } from '@/lib/services/listViews';
+import { DEFAULT_SCANNER_OPTIONS, type ScannerOptions, scannerView } from '@/lib/services/scannerView';
 import type { DeviceRow } from '@/lib/stores/deviceList';
 import { hiddenBeaconsNote } from '@/lib/wording/platform';
 
-import { FilterSheet } from './FilterSheet';
+import { ScannerOptionsSheet } from './ScannerOptionsSheet';
 import { SCANNER_ROW_HEIGHT, ScannerRow } from './ScannerRow';
 
 const SORT_LABELS = { rssi: 'RSSI', name: 'Name', lastSeen: 'Last seen' };
@@ -53,6 +53,9 @@ export function ScannerScreen(): ReactNode {
   const [isFiltering, setFiltering] = useState(false);
   const list = useDeviceList(useMemo(() => scannerView(options), [options]));
   const hearsAny = useStore(list.store, ({ heardCount }) => heardCount > 0);
+  const isEmpty = useStore(list.store, ({ rows }) => rows.length === 0);
+  const explainsEmptyList = hiddenNote !== null && options.beaconsOnly && isEmpty;
+  const advice = hearsAny ? 'Loosen or reset the filters.' : 'Devices appear here as they advertise.';
   const change = (changes: Partial<ScannerOptions>): void => setOptions((old) => ({ ...old, ...changes }));
   return (
     <Screen
@@ -77,7 +80,7 @@ export function ScannerScreen(): ReactNode {
               onChange={(sort) => change({ sort })}
             />
             <LogButtons />
-            {hiddenNote !== null && (
+            {hiddenNote !== null && !explainsEmptyList && (
               <Text variant="muted" className="text-xs">
                 {hiddenNote}
               </Text>
@@ -88,11 +91,13 @@ export function ScannerScreen(): ReactNode {
           <EmptyState
             icon={BluetoothSearching}
             title={hearsAny ? 'No device matches' : 'Listening…'}
-            text={hearsAny ? 'Loosen or reset the filters.' : 'Devices appear here as they advertise.'}
+            text={explainsEmptyList ? hiddenNote : advice}
           />
         }
       />
-      {isFiltering && <FilterSheet options={options} onChange={change} onClose={() => setFiltering(false)} />}
+      {isFiltering && (
+        <ScannerOptionsSheet options={options} onChange={change} onClose={() => setFiltering(false)} />
+      )}
     </Screen>
   );
 }

@@ -5,20 +5,24 @@ import { LineChart } from 'react-native-chart-kit/v2';
 import { signed } from '@/lib/protocols/wording';
 import { useTheme } from '@/lib/theme/colors';
 import type { ChartPoint } from '@/types/common';
+import { withDots } from '@/utils/chartPoints';
 
 import { Text } from './Text';
 
 const HEIGHT = 140;
 /** The axis moves in steps of this size, so that it does not twitch with every reading. */
 const AXIS_STEP = 10;
+const DOT = { visible: true, radius: 2, fill: 'series' } as const;
 
 interface Props {
   label: string;
   points: ChartPoint[];
+  /** Shown in place of a line when no point has a value. */
+  emptyText: string;
   formatOffset(offsetMs: number): string;
 }
 
-export function Chart({ label, points, formatOffset }: Props): ReactNode {
+export function Chart({ label, points, emptyText, formatOffset }: Props): ReactNode {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const values = points.flatMap(({ value }) => value ?? []);
@@ -27,16 +31,26 @@ export function Chart({ label, points, formatOffset }: Props): ReactNode {
   return (
     <View
       role="img"
-      aria-label={label}
+      aria-label={values.length > 0 ? label : `${label}. ${emptyText}`}
       style={{ paddingTop: HEIGHT }}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
+      {values.length === 0 && (
+        <View className="absolute inset-0 justify-center">
+          <Text variant="muted" className="text-center">
+            {emptyText}
+          </Text>
+        </View>
+      )}
       {width > 0 && values.length > 0 && (
         <View aria-hidden className="absolute top-0">
           <LineChart
-            data={points}
+            data={withDots(points)}
             xKey="offsetMs"
-            series={[{ yKey: 'value', color: colors.accent, strokeWidth: 2 }]}
+            series={[
+              { yKey: 'value', color: colors.accent, strokeWidth: 2 },
+              { yKey: 'dot', color: colors.accent, dot: DOT },
+            ]}
             width={width}
             height={HEIGHT}
             yDomain={[min, max]}

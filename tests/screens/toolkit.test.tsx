@@ -176,3 +176,30 @@ test('a paused session offers its strap again, and shows recorded and paused tim
   await press('Save session');
   expect(screen.getByText(/^2\d s recorded · 2 min 3\d s paused · average/)).toBeOnTheScreen();
 });
+
+test('the chart says when nothing was heard in its minute', async () => {
+  const { rig, pass } = await openApp({
+    url: `/details?device=${BOARD}`,
+    arrange: (rig) => rig.only(rig.household.devBoard),
+  });
+  await pass(2 * SECOND);
+  expect(screen.queryByText(/^Nothing heard/)).toBeNull();
+  rig.only();
+  await pass(62 * SECOND);
+  expect(screen.getByText('Nothing heard in the last 60 s.')).toBeOnTheScreen();
+});
+
+test('"Beacons only" with no match says that this phone hides some', async () => {
+  const { pass, press } = await openApp({
+    url: '/scanner',
+    arrange: (rig) => rig.app.settings.change({ proMode: true }),
+  });
+  await pass(2 * SECOND);
+  await press('Filters');
+  await press('Beacons only', 'switch');
+  await press('Done');
+  await pass(SECOND);
+  expect(screen.getByText('No device matches')).toBeOnTheScreen();
+  expect(screen.getByText(/^Android hides iBeacon/)).toBeOnTheScreen();
+  expect(screen.queryByText(/^Loosen/)).toBeNull();
+});

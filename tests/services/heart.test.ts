@@ -214,6 +214,17 @@ test('the strap can be picked again without ending the session', async () => {
   expect(rig.state().connections).toBe(1);
 });
 
+test('the notification’s Stop for a heart session ends that alone', async () => {
+  const { rig, state } = await recording();
+  await rig.search(rig.household.earbuds);
+  await rig.pass(SECOND);
+  rig.handset.stopPresses.emit(
+    rig.state().notice.stops.find(({ label }) => label === 'Stop heart session').id,
+  );
+  await rig.pass(SECOND);
+  expect([state().session, state().past.length, rig.state().notice.stops.length]).toEqual([null, 1, 1]);
+});
+
 test('nothing starts during "Delete all data", and nothing is left after it', async () => {
   const { rig, strap, state } = await recording();
   await rig.pass(5 * SECOND);

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Stepper } from '@/components/ui/Stepper';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { DEFAULT_SCANNER_OPTIONS, MIN_RSSI_RANGE, type ScannerOptions } from '@/lib/services/listViews';
+import { DEFAULT_SCANNER_OPTIONS, MIN_RSSI_RANGE, type ScannerOptions } from '@/lib/services/scannerView';
 import { formatDbm } from '@/lib/wording/devices';
 
 const SWITCHES = [
@@ -21,11 +21,11 @@ interface Props {
   onClose(): void;
 }
 
-export function FilterSheet({ options, onChange, onClose }: Props): ReactNode {
+export function ScannerOptionsSheet({ options, onChange, onClose }: Props): ReactNode {
   return (
     <Sheet title="Filters" onClose={onClose}>
       <Field
-        label="Name contains"
+        label="Name or address contains"
         defaultValue={options.text}
         onChangeText={(text) => onChange({ text })}
         autoCapitalize="none"
