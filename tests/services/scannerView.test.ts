@@ -13,7 +13,7 @@ async function scanning(names, options, spec = {}) {
     const adverts = [name ? { name } : { flags: 6 }];
     return createGadget({ label: address, address, position, power: -45, adverts, ...spec });
   });
-  gadgets.forEach((gadget) => rig.world.gadgets.add(gadget));
+  gadgets.forEach(rig.world.add);
   const list = rig.app.createList(scannerView({ ...DEFAULT_SCANNER_OPTIONS, ...options }));
   list.listen();
   await rig.pass(5 * SECOND);
