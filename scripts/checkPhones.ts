@@ -2,10 +2,12 @@ import { messageOf } from '../utils/errors';
 import { checkBundles } from './phones/bundles';
 import { checkPatches } from './phones/patches';
 import { checkNativeProjects } from './phones/prebuild';
+import { checkNativeSyntax } from './phones/syntax';
 
 /** What can be checked of the phone builds without compiling them. */
 const CHECKS: [name: string, check: () => void | Promise<void>][] = [
   ['Patches are applied', checkPatches],
+  ['The Kotlin, the Swift and the patched Java parse', checkNativeSyntax],
   ['Native projects, standard build', () => checkNativeProjects(false)],
   ['Native projects, beacon build', () => checkNativeProjects(true)],
   ['Android and iOS bundles', checkBundles],

@@ -11,8 +11,23 @@ function captures(text: string, pattern: RegExp): string[] {
   return [...text.matchAll(pattern)].map((match) => match[1] ?? '').sort();
 }
 
+/** Without scenes, a build made with Xcode 27 is ended at launch on iOS 27. */
+function checkScenes(plist: string, appDelegate: string): void {
+  const delegates = captures(plist, /<key>UISceneDelegateClassName<\/key>\s*<string>(.*?)<\/string>/g);
+  assert.deepEqual(delegates, ['EXExpoAppSceneDelegate'], 'The iOS app declares no scene.');
+  assert.match(appDelegate, /class AppDelegate: .*ExpoReactNativeFactoryProvider/);
+  assert.doesNotMatch(
+    appDelegate,
+    /startReactNative/,
+    'The scene must start React Native, not the app delegate.',
+  );
+}
+
 export function checkIosProject(project: string): void {
-  const plist = readFileSync(path.join(project, 'ios/BluetoothFinder/Info.plist'), 'utf8');
+  const read = (file: string): string => readFileSync(path.join(project, 'ios', file), 'utf8');
+  const plist = read('BluetoothFinder/Info.plist');
+  checkScenes(plist, read('BluetoothFinder/AppDelegate.swift'));
+  assert.equal(JSON.parse(read('Podfile.properties.json')).MOTION_PERMISSION, 'false');
   const [modes = ''] = captures(plist, /<key>UIBackgroundModes<\/key>\s*<array>([^]*?)<\/array>/g);
   assert.deepEqual(captures(modes, /<string>(.*?)<\/string>/g), ['audio', 'bluetooth-central']);
   assert.deepEqual(captures(plist, /<key>(\w+UsageDescription)<\/key>/g), USAGE_KEYS);

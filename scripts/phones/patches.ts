@@ -4,10 +4,15 @@ import path from 'node:path';
 
 import { ROOT } from './project';
 
-/** Each hunk, as it reads once applied, must be in the installed file. */
-function checkPatchedFile(diff: string): void {
+function fileOf(diff: string): string {
   const file = /^\+\+\+ b\/(.+)$/m.exec(diff)?.[1];
   assert.ok(file, 'A patch names no file.');
+  return file;
+}
+
+/** Each hunk, as it reads once applied, must be in the installed file. */
+function checkPatchedFile(diff: string): void {
+  const file = fileOf(diff);
   const installed = existsSync(path.join(ROOT, file)) ? readFileSync(path.join(ROOT, file), 'utf8') : '';
   for (const hunk of diff.split(/^@@.*\n/m).slice(1)) {
     const lines = hunk.split('\n').filter((line) => /^[ +]/.test(line));
@@ -16,7 +21,7 @@ function checkPatchedFile(diff: string): void {
   }
 }
 
-export function checkPatches(): void {
+function readDiffs(): string[] {
   const folder = path.join(ROOT, 'patches');
   const diffs = readdirSync(folder).flatMap((name) =>
     readFileSync(path.join(folder, name), 'utf8')
@@ -24,5 +29,13 @@ export function checkPatches(): void {
       .slice(1),
   );
   assert.ok(diffs.length > 0, 'The patch to react-native-ble-plx is missing.');
-  diffs.forEach(checkPatchedFile);
+  return diffs;
+}
+
+export function patchedFiles(): string[] {
+  return readDiffs().map(fileOf);
+}
+
+export function checkPatches(): void {
+  readDiffs().forEach(checkPatchedFile);
 }
