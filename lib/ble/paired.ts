@@ -1,5 +1,6 @@
 import { playsThrough, shownName } from '@/lib/phone/audioRoute';
 import type { Clock } from '@/lib/phone/clock';
+import type { BleClient, ConnectedDevice } from '@/types/ble';
 import type { Cancel } from '@/types/common';
 import type { DeviceLists, Phone, SystemDevice } from '@/types/phone';
 import { SECOND_MS } from '@/utils/time';
@@ -66,10 +67,7 @@ function joinAndroidLists({ bonded, connected, audioOutputs }: DeviceLists): Pai
   return [...byAddress.values()].map(describe);
 }
 
-function joinIosLists(
-  peripherals: { deviceId: string; name: string | null }[],
-  { audioOutputs }: DeviceLists,
-): PairedDevice[] {
+function joinIosLists(peripherals: ConnectedDevice[], { audioOutputs }: DeviceLists): PairedDevice[] {
   const describe = (deviceId: string, name: string | null, link: 'le' | 'audio'): PairedDevice => ({
     deviceId,
     name,
@@ -86,7 +84,7 @@ function joinIosLists(
 }
 
 interface Parts {
-  ble: { connectedDevices(): Promise<{ deviceId: string; name: string | null }[]> };
+  ble: BleClient;
   phone: Phone;
   clock: Clock;
   access: Access;
@@ -105,7 +103,7 @@ export function createPairedDevices({ ble, phone, clock, access }: Parts): Paire
     if (blocker !== null && blocker !== 'locationOff') return [];
     const lists = await phone.deviceLists();
     if (phone.system.os === 'android') return joinAndroidLists(lists);
-    return joinIosLists(await ble.connectedDevices().catch(() => []), lists);
+    return joinIosLists(await ble.connectedDevices(), lists);
   }
 
   async function poll(): Promise<void> {

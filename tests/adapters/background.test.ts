@@ -44,6 +44,12 @@ describe('on Android', () => {
     expect(lastArgs(notifee.displayNotification)[0].android.foregroundServiceTypes).toEqual(types);
   });
 
+  it('shows a notice with no text', async () => {
+    const { phone, notifee } = createFakePhone();
+    await phone.background.hold({ ...notice, body: '' });
+    expect(notifee.displayNotification).toHaveBeenCalledTimes(1);
+  });
+
   it('updates the same notice, and releases the service, its runner and the wake lock', async () => {
     const { phone, notifee, pocket, startRunner } = createFakePhone();
     await phone.background.hold(notice);

@@ -1,7 +1,5 @@
 import { createClock } from '@/lib/phone/clock';
 import { createKeepAlive } from '@/lib/services/keepAlive';
-import { createSimulatedPhone } from '@/lib/simulator/phone';
-import { startProcess } from '@/lib/simulator/process';
 import { batterySaverSteps } from '@/lib/wording/batterySaver';
 
 import { MINUTE, SECOND, createRig } from '../support/rig';
@@ -11,12 +9,7 @@ const note = { id: 'watch', title: 'Gym buds is near', body: 'Tap to search.', r
 /** The simulated phone and keepAlive, with none of the app's own jobs. */
 async function barePhone(options) {
   const rig = await createRig(options);
-  const phone = createSimulatedPhone(
-    rig.handset,
-    startProcess(rig.handset, rig.timeline),
-    rig.timeline,
-    rig.world,
-  );
+  const { phone } = rig.launch();
   const clock = createClock(phone.time);
   const keepAlive = createKeepAlive(phone, clock);
   function hold(name, changes = {}) {

@@ -52,8 +52,8 @@ export function toNotification({ os }: PhoneSystem, note: Note, android: Notific
     android: {
       smallIcon: SMALL_ICON,
       color: brand.violet,
-      // Lets a body of several lines be read whole.
-      style: { type: AndroidStyle.BIGTEXT, text: escapeHtml(body) },
+      // Lets a body of several lines be read whole. The library refuses this style with no text.
+      ...(body !== '' && { style: { type: AndroidStyle.BIGTEXT, text: escapeHtml(body) } }),
       pressAction: { id: OPEN_ACTION, launchActivity: 'default' },
       ...android,
     },
