@@ -14,7 +14,7 @@ export interface SlowDevice {
   everyMs: number;
   /** Moves on by `everyMs` when a packet is missed. */
   nextDueAt: number;
-  /** The last packet against the one before it; null when there is only one. */
+  /** The last packet against the one before it; null when there is only one, or they differ although the phone lay still. */
   lastStep: Comparison | null;
 }
 

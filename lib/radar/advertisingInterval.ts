@@ -16,7 +16,8 @@ const MOST_MISSED = 3;
 const STEP_MARGIN_DB = 4;
 
 interface AdvertisingInterval {
-  hear(at: number, rssi: number): void;
+  /** `restMs` is how long the phone has been at rest. */
+  hear(at: number, rssi: number, restMs: number): void;
   /** Keeps the interval, and forgets the last packet. */
   interrupt(): void;
   slowAt(now: number): SlowDevice | null;
@@ -43,14 +44,16 @@ export function createAdvertisingInterval(): AdvertisingInterval {
   let lastStep: Comparison | null = null;
 
   return {
-    hear(at, rssi) {
+    hear(at, rssi, restMs) {
       const gapMs = at - (last?.at ?? -Infinity);
       if (gapMs < SAME_EVENT_MS) return;
       if (gapMs <= LONGEST_GAP_MS) {
         gapsMs = [...gapsMs, gapMs].slice(-KEPT_GAPS);
         if (everyMs === null || !fits(gapMs, everyMs)) everyMs = slowIntervalOf(gapsMs);
       }
-      lastStep = last && compare(rssi, last.rssi, STEP_MARGIN_DB);
+      const step = last && compare(rssi, last.rssi, STEP_MARGIN_DB);
+      // Two packets heard at one place differ by noise alone.
+      lastStep = restMs >= gapMs && step !== 'same' ? null : step;
       last = { at, rssi };
     },
     interrupt() {

@@ -1,25 +1,31 @@
-const WEAK_BELOW_DBM = -80;
-const FALLEN_BY_DB = 5;
-/** The earlier level is an average over about this long. */
-const EARLIER_MS = 20_000;
-/** A silence counts for no more than this, so that a stray packet at the edge of range leaves the fall standing. */
-const LONGEST_STEP_MS = 3000;
+import { createAverage } from './average';
 
-interface Fall {
-  hear(at: number, smoothed: number): void;
-  hadFallen(): boolean;
+const WEAK_BELOW_DBM = -80;
+const FALLEN_BY_DB = 4;
+/** The fall is the average level over about the first of these times, less that over the second. */
+const EARLIER_MS = 30_000;
+const LATEST_MS = 3000;
+/** A silence counts for no more than this, so that a stray packet at the edge of range leaves the fall standing. */
+const LONGEST_GAP_MS = 3000;
+
+export interface Fall {
+  hear(at: number, level: number): void;
+  hadFallen(lastSmoothed: number): boolean;
 }
 
 /** Tells a signal that faded away from one that stopped, which may have been weak all along. */
-export function createFall(): Fall {
-  let last: { at: number; smoothed: number; earlier: number } | null = null;
+export function createFall(firstAt: number, firstRssi: number): Fall {
+  const earlier = createAverage(EARLIER_MS, firstRssi);
+  const latest = createAverage(LATEST_MS, firstRssi);
+  let lastAt = firstAt;
   return {
-    hear(at, smoothed) {
-      last ??= { at, smoothed, earlier: smoothed };
-      const weight = 1 - Math.exp(-Math.min(at - last.at, LONGEST_STEP_MS) / EARLIER_MS);
-      last = { at, smoothed, earlier: last.earlier + weight * (smoothed - last.earlier) };
+    hear(at, level) {
+      const gapMs = Math.min(at - lastAt, LONGEST_GAP_MS);
+      earlier.add(level, gapMs);
+      latest.add(level, gapMs);
+      lastAt = at;
     },
-    hadFallen: () =>
-      last !== null && last.smoothed < WEAK_BELOW_DBM && last.earlier - last.smoothed >= FALLEN_BY_DB,
+    hadFallen: (lastSmoothed) =>
+      lastSmoothed < WEAK_BELOW_DBM && earlier.value() - latest.value() >= FALLEN_BY_DB,
   };
 }

@@ -6,6 +6,8 @@ const SPAN_DB = 15;
 const PEAK_SINKS_DB_PER_MS = 15 / 60_000;
 const NEW_BEST_DB = 3;
 const BESTS_APART_MS = 2000;
+/** The first moments at Very close only set the level to beat. */
+const SETTLE_MS = 1500;
 
 interface FineMeter {
   hear(at: number, smoothed: number, isAtRest: boolean): void;
@@ -18,13 +20,15 @@ interface FineMeter {
 export function createFineMeter(): FineMeter {
   let peak = { at: 0, dbm: -Infinity };
   let share = 0;
-  let bestDbm: number | null = null;
+  let firstAt: number | null = null;
+  let bestDbm = -Infinity;
   let countedAt = -Infinity;
   let bestCount = 0;
 
   function countBest(at: number, smoothed: number, isAtRest: boolean): void {
-    if (bestDbm === null || isAtRest) {
-      bestDbm = Math.max(smoothed, bestDbm ?? smoothed);
+    firstAt ??= at;
+    if (isAtRest || at - firstAt < SETTLE_MS) {
+      bestDbm = Math.max(smoothed, bestDbm);
     } else if (smoothed >= bestDbm + NEW_BEST_DB && at - countedAt >= BESTS_APART_MS) {
       bestDbm = smoothed;
       countedAt = at;

@@ -4,11 +4,11 @@ import type { Arrow, Zone } from '@/types/radar';
 export const LOST_AFTER_MS = 10_000;
 /** The arrow compares the last window of this length with the one before it. */
 export const ARROW_WINDOW_MS = 3000;
+export const SMOOTHING_WEIGHT = 0.3;
 
 const ARROW_THRESHOLD_DB = 3;
 /** Keeps a change of exactly 3 dB steady, whichever way its arithmetic was rounded. */
 const ROUNDING_ERROR_DB = 1e-9;
-const SMOOTHING_WEIGHT = 0.3;
 const EMPTY_BAR_DBM = -100;
 const BAR_SPAN_DB = 60;
 const FULL_BAR = 100;

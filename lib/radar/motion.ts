@@ -3,9 +3,9 @@ import type { Acceleration } from '@/types/radar';
 import { createSeries } from './series';
 
 const WINDOW_MS = 2000;
-/** Over the window, a phone held still spreads by about 0.02 g and a walker's by about 0.3 g. */
-const MOVING_ABOVE_G = 0.08;
-/** Fewer samples than this much time holds could miss a step. */
+/** Over the window, a phone held still spreads by about 0.02 g, one swept slowly by 0.07 g, and a walker's by 0.3 g. */
+const MOVING_ABOVE_G = 0.045;
+/** A shorter run of samples could fall between two steps. */
 const JUDGE_AFTER_MS = 1000;
 const AXES = ['x', 'y', 'z'] as const;
 
@@ -13,6 +13,10 @@ interface Motion {
   add(at: number, acceleration: Acceleration): void;
   /** Null until samples have come for a moment, and again once they stop. */
   isMoving(now: number): boolean | null;
+  /** At rest, or moving for no longer than one jolt stays in the window. */
+  hasJustRested(now: number): boolean;
+  /** How long the phone is known to have been at rest; 0 unless it is. */
+  restMs(now: number): number;
 }
 
 /** Each axis counts by itself, so that tilting or turning the phone is movement although the total stays 1 g. */
@@ -24,9 +28,12 @@ export function createMotion(): Motion {
   }));
   let firstAt = -Infinity;
   let lastAt = -Infinity;
-  let spreadG = 0;
+  let restedAt = -Infinity;
+  let stirredAt = -Infinity;
 
   const hasStopped = (now: number): boolean => now - lastAt >= WINDOW_MS;
+  const canJudge = (now: number): boolean => !hasStopped(now) && lastAt - firstAt >= JUDGE_AFTER_MS;
+  const isMoving = (now: number): boolean | null => (canJudge(now) ? restedAt < lastAt : null);
 
   return {
     add(at, acceleration) {
@@ -39,9 +46,11 @@ export function createMotion(): Motion {
         squares.add(at, acceleration[name] ** 2);
         variance += squares.mean(at - WINDOW_MS, at) - values.mean(at - WINDOW_MS, at) ** 2;
       }
-      spreadG = Math.sqrt(Math.max(0, variance));
+      if (canJudge(at) && variance <= MOVING_ABOVE_G ** 2) restedAt = at;
+      else stirredAt = at;
     },
-    isMoving: (now) =>
-      hasStopped(now) || lastAt - firstAt < JUDGE_AFTER_MS ? null : spreadG > MOVING_ABOVE_G,
+    isMoving,
+    restMs: (now) => (isMoving(now) === false ? now - stirredAt : 0),
+    hasJustRested: (now) => now - restedAt < WINDOW_MS,
   };
 }

@@ -2,9 +2,9 @@ import { ARROW_WINDOW_MS } from './formulas';
 
 /** Nobody turns back twice within this time, so a level that does is showing noise. */
 const ZIGZAG_WITHIN_MS = 1000;
-/** A zigzag counts for as long as the arrow looks back, and for a few packets of a slow advertiser. */
+/** A zigzag counts for as long as the arrow looks back, and for a whole approach to a slow advertiser. */
 const NOISY_FOR_MS = 2 * ARROW_WINDOW_MS;
-const NOISY_FOR_PACKETS = 6;
+const NOISY_FOR_PACKETS = 20;
 
 /**
  * Says of each packet whether the signal is noisy: whether it has lately gone up, down and up again (or the

@@ -1,7 +1,7 @@
 import type { Radar, RadarReading } from '@/types/radar';
 
 import { createAdvertisingInterval } from './advertisingInterval';
-import { createFall } from './fall';
+import { type Fall, createFall } from './fall';
 import { createFineMeter } from './fineMeter';
 import { barOf, intervalOf, isUsableRssi, zoneOf } from './formulas';
 import { createMotion } from './motion';
@@ -14,21 +14,27 @@ export function createRadar(): Radar {
   const advertisingInterval = createAdvertisingInterval();
   const spots = createSpots();
   const fineMeter = createFineMeter();
-  let fall = createFall();
+  let fall: Fall | null = null;
   let reception: Reception | null = null;
 
   function read(now: number): RadarReading {
-    if (reception === null) return { state: 'waiting' };
+    if (reception === null || fall === null) return { state: 'waiting' };
     const lastHeardAt = reception.lastHeardAt();
     const smoothed = reception.smoothed();
     const slow = advertisingInterval.slowAt(now);
     if (reception.isLost(now)) {
-      return { state: 'lost', lastHeardAt, lastSmoothed: smoothed, hadFallen: fall.hadFallen(), slow };
+      return {
+        state: 'lost',
+        lastHeardAt,
+        lastSmoothed: smoothed,
+        hadFallen: fall.hadFallen(smoothed),
+        slow,
+      };
     }
     const bar = barOf(smoothed);
     const heldZone = reception.heldZoneAt(now);
     const isMoving = motion.isMoving(now);
-    const { arrow, firm } = reception.arrowAt(now);
+    const { arrow, firm } = reception.arrowAt(now, isMoving);
     return {
       state: 'live',
       lastHeardAt,
@@ -37,7 +43,7 @@ export function createRadar(): Radar {
       zone: zoneOf(smoothed),
       heldZone,
       arrow,
-      firm: firm && isMoving !== false,
+      firm: firm && !motion.hasJustRested(now),
       intervalMs: intervalOf(bar),
       isMoving,
       fine: heldZone === 'Very close' ? fineMeter.share() : null,
@@ -52,11 +58,11 @@ export function createRadar(): Radar {
       if (!isUsableRssi(rssi)) return;
       if (reception === null || reception.isLost(at)) reception = createReception(at, rssi);
       const level = reception.hear(at, rssi);
-      const isAtRest = motion.isMoving(at) === false;
-      if (isAtRest) spots.hear(level);
-      advertisingInterval.hear(at, rssi);
-      fineMeter.hear(at, reception.smoothed(), isAtRest);
-      fall.hear(at, reception.smoothed());
+      if (motion.isMoving(at) === false) spots.hear(level);
+      advertisingInterval.hear(at, rssi, motion.restMs(at));
+      fineMeter.hear(at, reception.smoothed(), motion.hasJustRested(at));
+      fall ??= createFall(at, rssi);
+      fall.hear(at, level);
     },
     move(at, acceleration) {
       motion.add(at, acceleration);
@@ -64,7 +70,7 @@ export function createRadar(): Radar {
     },
     interrupt() {
       reception = null;
-      fall = createFall();
+      fall = null;
       advertisingInterval.interrupt();
     },
     read,

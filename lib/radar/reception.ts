@@ -1,11 +1,12 @@
-import type { Arrow, Zone } from '@/types/radar';
+import type { Zone } from '@/types/radar';
 
+import { weightOf } from './average';
 import { withoutFade } from './fade';
-import { LOST_AFTER_MS, smooth, zoneOf } from './formulas';
+import { LOST_AFTER_MS, SMOOTHING_WEIGHT, smooth, zoneOf } from './formulas';
 import { createHeldZone } from './heldZone';
 import { createNoiseDetector } from './noise';
 import { createStaircase } from './staircase';
-import { createTrend } from './trend';
+import { type ArrowReading, PRESENT_MS, createTrend } from './trend';
 
 /** The packets from one device, from the first until the signal is lost. */
 export interface Reception {
@@ -15,13 +16,18 @@ export interface Reception {
   lastHeardAt(): number;
   smoothed(): number;
   heldZoneAt(now: number): Zone;
-  arrowAt(now: number): { arrow: Arrow; firm: boolean };
+  arrowAt(now: number, isMoving: boolean | null): ArrowReading;
+}
+
+/** A packet after a long gap counts for more, or the bar would go on climbing long after the person stops. */
+function smoothOverGap(smoothed: number, level: number, gapMs: number): number {
+  return smoothed + Math.max(SMOOTHING_WEIGHT, weightOf(gapMs, PRESENT_MS)) * (level - smoothed);
 }
 
 export function createReception(firstAt: number, firstRssi: number): Reception {
   const detectNoise = createNoiseDetector();
   const channelOffsetDb = createStaircase(firstAt, firstRssi);
-  const trend = createTrend();
+  const trend = createTrend(firstAt, firstRssi);
   const heldZone = createHeldZone(zoneOf(firstRssi));
   let smoothed = firstRssi;
   let lastHeardAt = firstAt;
@@ -31,8 +37,9 @@ export function createReception(firstAt: number, firstRssi: number): Reception {
     hear(at, rssi) {
       isNoisy = detectNoise(at, rssi);
       const levelled = rssi - channelOffsetDb(at, rssi);
-      const level = isNoisy ? withoutFade(levelled, smoothed, at - lastHeardAt) : rssi;
-      smoothed = smooth(smoothed, level);
+      const gapMs = at - lastHeardAt;
+      const level = isNoisy ? withoutFade(levelled, smoothed, gapMs) : rssi;
+      smoothed = isNoisy ? smoothOverGap(smoothed, level, gapMs) : smooth(smoothed, level);
       lastHeardAt = at;
       trend.add(at, level, smoothed);
       heldZone.update(at, zoneOf(smoothed));
@@ -42,9 +49,6 @@ export function createReception(firstAt: number, firstRssi: number): Reception {
     lastHeardAt: () => lastHeardAt,
     smoothed: () => smoothed,
     heldZoneAt: heldZone.at,
-    arrowAt(now) {
-      const arrow = trend.arrowAt(now);
-      return { arrow, firm: arrow !== 'steady' && (!isNoisy || trend.supports(arrow, now)) };
-    },
+    arrowAt: (now, isMoving) => trend.arrowAt(now, { isNoisy, isMoving }),
   };
 }

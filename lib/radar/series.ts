@@ -1,16 +1,13 @@
-/** Timed values with cheap statistics over a window. Windows exclude `after` and include `upTo`. */
+/** Timed values with a cheap mean over a window. Windows exclude `after` and include `upTo`. */
 export interface Series {
   add(at: number, value: number): void;
   /** NaN for an empty window, so that no comparison with it holds. */
   mean(after: number, upTo: number): number;
-  /** -Infinity for an empty window. */
-  max(after: number, upTo: number): number;
 }
 
 /** Remembers at least the `keepMs` before the newest value, and at most twice that. */
 export function createSeries(keepMs: number): Series {
   let times: number[] = [];
-  let values: number[] = [];
   /** `totals[i]` is the sum of the values before index `i`, which makes a mean two look-ups. */
   let totals = [0];
 
@@ -29,7 +26,6 @@ export function createSeries(keepMs: number): Series {
     const first = firstIndexAfter(time);
     const forgottenTotal = totals[first] ?? 0;
     times = times.slice(first);
-    values = values.slice(first);
     totals = totals.slice(first).map((total) => total - forgottenTotal);
   }
 
@@ -38,21 +34,11 @@ export function createSeries(keepMs: number): Series {
       if (at - (times[0] ?? at) > 2 * keepMs) forgetUpTo(at - keepMs);
       totals.push((totals[times.length] ?? 0) + value);
       times.push(at);
-      values.push(value);
     },
     mean(after, upTo) {
       const first = firstIndexAfter(after);
       const end = firstIndexAfter(upTo);
       return ((totals[end] ?? 0) - (totals[first] ?? 0)) / (end - first);
-    },
-    max(after, upTo) {
-      const end = firstIndexAfter(upTo);
-      let largest = -Infinity;
-      for (let index = firstIndexAfter(after); index < end; index++) {
-        const value = values[index] ?? largest;
-        if (value > largest) largest = value;
-      }
-      return largest;
     },
   };
 }

@@ -1,70 +1,68 @@
 import type { Arrow } from '@/types/radar';
 
+import { createAverage } from './average';
 import { ARROW_WINDOW_MS, arrowOf } from './formulas';
 import { createSeries } from './series';
 
-/** The present level is the mean of the packets this close to the newest. */
-const PRESENT_MS = ARROW_WINDOW_MS / 2;
-/** How far back the lead and the travel look. Both stop where the arrow's recent window starts. */
-const LEAD_FROM_MS = 3 * ARROW_WINDOW_MS;
-const TRAVEL_FROM_MS = 4 * ARROW_WINDOW_MS;
-/** A change that has shrunk to this is already over, whatever the lagging means say. */
-const STILL_HOLDS_DB = 2;
-/** Whole-dBm readings hide steps of about this size, so the usual step is never less. */
-const ROUNDING_STEP_DB = 0.25;
-const FIRM_ABOVE_SCORE = 3;
+/** The lead is the average level over about the first of these times, less that over the second. */
+export const PRESENT_MS = 1500;
+const RECENT_MS = 4000;
+const LEAD_MARGIN_DB = 1.75;
+/** So much of the last packet is taken for noise, which matters the more the fewer packets there are. */
+const PACKET_NOISE_DB = 1;
+/** After a gap of over a second, the lead needs this much more unless the person is known to be moving. */
+const LONG_GAP = { fromMs: 1000, marginDb: 1.5 };
+/** After this long without a packet, the person may have turned round. */
+const LEAD_HOLDS_MS = 3500;
 
-interface Trend {
-  /** `level` is the sample as it went into the smoothing. */
-  add(at: number, level: number, smoothed: number): void;
-  arrowAt(now: number): Arrow;
-  /** Whether a noisy signal bears the arrow out. */
-  supports(arrow: 'warmer' | 'colder', now: number): boolean;
+export interface ArrowReading {
+  arrow: Arrow;
+  firm: boolean;
 }
 
-export function createTrend(): Trend {
-  const levels = createSeries(PRESENT_MS);
-  const stepSizes = createSeries(2 * ARROW_WINDOW_MS);
-  const smoothedLevels = createSeries(TRAVEL_FROM_MS);
-  const smoothedSquares = createSeries(TRAVEL_FROM_MS);
-  let newestAt = 0;
-  let newestLevel: number | null = null;
+interface Trend {
+  /** `level` is the packet as it went into the smoothing. */
+  add(at: number, level: number, smoothed: number): void;
+  arrowAt(now: number, evidence: { isNoisy: boolean; isMoving: boolean | null }): ArrowReading;
+}
 
-  /** The standard deviation before the change: a walk is usually under way by then, a still signal level. */
-  function travelDb(now: number): number {
-    const after = now - TRAVEL_FROM_MS;
-    const upTo = now - ARROW_WINDOW_MS;
-    return Math.sqrt(Math.max(0, smoothedSquares.mean(after, upTo) - smoothedLevels.mean(after, upTo) ** 2));
+export function createTrend(firstAt: number, firstRssi: number): Trend {
+  const smoothedLevels = createSeries(2 * ARROW_WINDOW_MS);
+  const present = createAverage(PRESENT_MS, firstRssi);
+  const recent = createAverage(RECENT_MS, firstRssi);
+  let lastAt = firstAt;
+  let lastGapMs = 0;
+  /** How far the lead moves for each dB of the last packet. */
+  let lastPacketPull = 0;
+
+  /** The last window's mean less that of the window before; NaN when either is empty. */
+  function riseDb(now: number): number {
+    const split = now - ARROW_WINDOW_MS;
+    return smoothedLevels.mean(split, now) - smoothedLevels.mean(split - ARROW_WINDOW_MS, split);
   }
 
-  /** The largest step in usual steps: a walk changes the level bit by bit, a hand or a channel in one jump. */
-  function abruptness(now: number): number {
-    const after = now - 2 * ARROW_WINDOW_MS;
-    return stepSizes.max(after, now) / (stepSizes.mean(after, now) + ROUNDING_STEP_DB);
+  function leadAt(now: number, isMoving: boolean | null): Arrow {
+    if (now - firstAt < ARROW_WINDOW_MS || now - lastAt >= LEAD_HOLDS_MS) return 'steady';
+    const leadDb = present.value() - recent.value();
+    const gapMarginDb = !isMoving && lastGapMs > LONG_GAP.fromMs ? LONG_GAP.marginDb : 0;
+    if (Math.abs(leadDb) <= LEAD_MARGIN_DB + PACKET_NOISE_DB * lastPacketPull + gapMarginDb) return 'steady';
+    return leadDb > 0 ? 'warmer' : 'colder';
   }
 
   return {
     add(at, level, smoothed) {
-      levels.add(at, level);
-      stepSizes.add(at, Math.abs(level - (newestLevel ?? level)));
       smoothedLevels.add(at, smoothed);
-      smoothedSquares.add(at, smoothed * smoothed);
-      newestAt = at;
-      newestLevel = level;
+      // After a longer gap both averages would be the last packet alone, and never differ.
+      lastGapMs = Math.min(at - lastAt, RECENT_MS);
+      lastPacketPull = present.add(level, lastGapMs) - recent.add(level, lastGapMs);
+      lastAt = at;
     },
-    arrowAt(now) {
-      const split = now - ARROW_WINDOW_MS;
-      return arrowOf(smoothedLevels.mean(split, now) - smoothedLevels.mean(split - ARROW_WINDOW_MS, split));
-    },
-    supports(arrow, now) {
-      const sign = arrow === 'warmer' ? 1 : -1;
-      const present = levels.mean(newestAt - PRESENT_MS, newestAt);
-      const leadDb = (fromMs: number): number =>
-        sign * (present - smoothedLevels.mean(now - fromMs, now - ARROW_WINDOW_MS));
-      return (
-        leadDb(2 * ARROW_WINDOW_MS) > STILL_HOLDS_DB &&
-        leadDb(LEAD_FROM_MS) + travelDb(now) - abruptness(now) > FIRM_ABOVE_SCORE
-      );
+    arrowAt(now, { isNoisy, isMoving }) {
+      const rise = riseDb(now);
+      const arrow = arrowOf(rise);
+      if (!isNoisy && !Number.isNaN(rise)) return { arrow, firm: arrow !== 'steady' };
+      const lead = leadAt(now, isMoving);
+      return lead === 'steady' ? { arrow, firm: false } : { arrow: lead, firm: true };
     },
   };
 }

@@ -19,11 +19,17 @@ describe.each(Object.keys(SIGNALS))('%s', (name) => {
     'follows the plain formulas at a packet every %d ms',
     (everyMs) => {
       const packets = sample(SIGNALS[name], { seconds: 40, everyMs });
-      const plainArrows = [...playBack(packets, createPlainRule())].map(({ reading }) => reading);
+      const hasPacket = (upTo) => packets.some(({ atMs }) => atMs > upTo - 3000 && atMs <= upTo);
+      // At 4 s a window is often empty, and the plain rule then has nothing to compare.
+      const isCompared = ({ atMs }) => everyMs < 3000 || (hasPacket(atMs) && hasPacket(atMs - 3000));
+      const plainArrows = [...playBack(packets, createPlainRule())]
+        .filter(isCompared)
+        .map(({ reading }) => reading);
       const readings = readingsOf(packets);
+      const compared = readings.filter(isCompared);
 
-      expect(readings.map(({ arrow }) => arrow)).toEqual(plainArrows);
-      expect(readings.map(({ firm }) => firm)).toEqual(plainArrows.map((arrow) => arrow !== 'steady'));
+      expect(compared.map(({ arrow }) => arrow)).toEqual(plainArrows);
+      expect(compared.map(({ firm }) => firm)).toEqual(plainArrows.map((arrow) => arrow !== 'steady'));
       for (const { atMs, smoothed } of readings) {
         const heard = packets.filter((packet) => packet.atMs <= atMs).map(({ rssi }) => rssi);
         const average = heard.reduce((level, rssi) => 0.7 * level + 0.3 * rssi);

@@ -14,9 +14,28 @@ test.each([
   ['semicolons', 't_ms;rssi\n0;-70\n250;-61.5\n'],
   ['tabs', 't_ms\trssi\n0\t-70\n250\t-61.5\n'],
   ['mixed line ends', 't_ms,rssi\r\n0,-70\n250,-61.5\r'],
+  ['a title', 'Walk 3; "kitchen, t_ms and rssi\n\nt_ms,rssi\n0,-70\n250,-61.5\n'],
+  ['a comment that names the columns', '# columns, t_ms, rssi\nt_ms,rssi\n0,-70\n250,-61.5\n'],
+  ['a sep= line', 'sep=;\r\n"t_ms";"rssi"\r\n0;-70\r\n250;-61.5\r\n'],
+  ['a column headed #', '#,t_ms,rssi\n1,0,-70\n2,250,-61.5\n'],
+  ['a typographic minus', 't_ms,rssi\n0,−70\n250,−61.5\n'],
   ['blank rows', '\nt_ms,rssi\n0,-70\n\n,\n250,-61.5\n\n'],
 ])('reads %s', (_name, csv) => {
   expect(parseRecording(csv)).toEqual(PACKETS);
+});
+
+test('a row holds a packet, a motion sample or both', () => {
+  const acceleration = { x: 0, y: -0.1, z: 1 };
+  expect(parseRecording('t_ms,rssi,ax,ay,az\n0,-70,,,\n80,,0,−0.1,1\n90,-60,0,-0.1,1')).toEqual([
+    { atMs: 0, rssi: -70 },
+    { atMs: 80, acceleration },
+    { atMs: 90, rssi: -60, acceleration },
+  ]);
+  expect(parseRecording('t_ms,ax,ay,az\n0,0,-0.1,1')).toEqual([{ atMs: 0, acceleration }]);
+});
+
+test('refuses a cell of 200,000 digits, and quotes only its start', () => {
+  expect(() => parseRecording(`t_ms,rssi\n0,${'7'.repeat(200_000)}x`)).toThrow(/^line 2: rssi is "7{60}…"/);
 });
 
 test('reads the extra columns that are asked for', () => {
@@ -32,6 +51,9 @@ test.each([
   ['t_ms,rssi,RSSI\n0,-70,-70', 'line 1: the header names rssi more than once'],
   ['t_ms,rssi\n0,-70\n\n\n100,weak', 'line 5: rssi is "weak"'],
   ['t_ms,rssi,note\n0,-70,"two\nlines"\n100,,', 'line 4: rssi is empty'],
+  ['Title\n# note\nt_ms,rssi\n0,-70\n100,weak', 'line 5: rssi is "weak"'],
+  ['t_ms,rssi,ax,ay,az\n0,,0,,1', 'line 2: ay is empty'],
+  ['t_ms,rssi,ax,ay,az\n0,,,,', 'line 2: rssi is empty'],
   ['t_ms,rssi\n0x10,-70', 'line 2: t_ms is "0x10"'],
   ['t_ms,rssi\n0,-1e999', 'line 2: rssi is "-1e999"'],
   ['t_ms,rssi\n0,-70,5', 'line 2: 3 cells under a header of 2'],

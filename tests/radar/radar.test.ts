@@ -72,11 +72,11 @@ describe('the held zone', () => {
 });
 
 test.each([2000, 3000, 5000, 8000])(
-  'a still device that advertises every %d ms is live and steady',
+  'a still device that advertises every %d ms is live and never firm',
   (everyMs) => {
     const packets = sample(() => -72, { seconds: 300, everyMs });
-    const shown = readingsOf(withNoise(packets, 4)).map(({ state, arrow }) => `${state} ${arrow}`);
-    expect(new Set(shown)).toEqual(new Set(['live steady']));
+    const shown = readingsOf(withNoise(packets, 4)).map(({ state, firm }) => `${state} ${firm}`);
+    expect(new Set(shown)).toEqual(new Set(['live false']));
   },
 );
 

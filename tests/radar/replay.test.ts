@@ -34,6 +34,12 @@ test('prints a row every 250 ms, from the packets up to and including that time'
   ]);
 });
 
+test('motion rows at rest take the firmness from an arrow', () => {
+  const rows = Array.from({ length: 41 }, (_, step) => `${step * 200},${step - 90},,,\n${step * 200},,0,0,1`);
+  save('rest.csv', ['t_ms,rssi,ax,ay,az', ...rows].join('\n'));
+  expect(replay('rest.csv').stdout).toMatch(/,8000,live,.*,warmer,0,[\d.]+\n$/);
+});
+
 test('names each bad file and replays the others', () => {
   save('bad.csv', 't_ms,rssi\n0,-70\n100,loud\n');
   save('good.csv', 't_ms,rssi\n0,-40\n');
