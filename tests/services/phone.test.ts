@@ -77,6 +77,7 @@ describe('the sticky notification', () => {
 test('an iPhone’s screen is guarded until the last job that needs it lets go', async () => {
   const { rig, keepAlive, hold } = await barePhone({ phone: 'ios' });
   let needsAppOpen = true;
+  hold('workout');
   const endSearch = hold('search', { guardsScreen: () => true });
   hold('watch', { guardsScreen: () => needsAppOpen });
   endSearch();
