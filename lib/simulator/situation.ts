@@ -36,6 +36,7 @@ export interface Situation extends Brief {
   lose(): void;
   /** As its owner would: AirPods go on for a few seconds after their case shuts. */
   setOn(on: boolean): void;
+  isOn(): boolean;
 }
 
 interface Stage {
@@ -78,13 +79,19 @@ export function stageSituation(id: SituationId, stage: Stage): Situation {
   [thing, ...twins, ...others].flatMap(({ gadgets }) => gadgets).forEach(world.add);
 
   let isLost = false;
+  let isOn = true;
   let place: Point | null = null;
+
+  function setOn(on: boolean): void {
+    isOn = on;
+    thing.setOn(on);
+  }
 
   function setLost(next: boolean, position: Point): void {
     isLost = next;
     changeAll(thing, { position });
     thing.setLost?.(isLost);
-    thing.setOn(!(isLost && plot.isOffWhenLost));
+    setOn(!(isLost && plot.isOffWhenLost));
     if (plot.isOffWhenLost) twins.forEach((twin) => twin.setOn(isLost || areTwinsOnAtFirst));
   }
 
@@ -114,6 +121,7 @@ export function stageSituation(id: SituationId, stage: Stage): Situation {
     twins: twins.flatMap(({ gadgets }) => gadgets),
     retraceTo: places.every(isIndoors) ? null : PATH_END,
     isLost: () => isLost,
-    setOn: thing.setOn,
+    setOn,
+    isOn: () => isOn,
   };
 }

@@ -1,11 +1,32 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { DOUBLE_TAP_MS } from '@/components/ui/doubleTap';
 import type { Point } from '@/lib/simulator/flat';
 import type { Demo } from '@/lib/simulator/demo';
+import { type Kept, STORAGE_KEY, type Scene } from '@/lib/simulator/kept';
 
 declare global {
   /** In the demo's page. */
   const demo: Demo;
+}
+
+/**
+ * Call it before the page loads; the last call wins. Relaunches keep the scene, as they keep one that is
+ * chosen in the panel.
+ */
+export async function chooseScene(
+  page: Page,
+  scene: Scene,
+  options: Partial<Pick<Kept, 'seed' | 'profile'>> = {},
+): Promise<void> {
+  await page.addInitScript(
+    ({ key, choice }) => {
+      // Only the page itself stores a snapshot, as it closes.
+      if (location.protocol === 'about:' || localStorage.getItem(key)?.includes('"snapshot"')) return;
+      localStorage.setItem(key, choice);
+    },
+    { key: STORAGE_KEY, choice: JSON.stringify({ scene, ...options }) },
+  );
 }
 
 /** Uses the demo as a person would, for the browser tests and the benchmarks. */
@@ -22,7 +43,13 @@ export interface Driver {
   save(name: string, nickname: string): Promise<void>;
   searchFor(name: string): Promise<void>;
   turnOnProMode(): Promise<void>;
+  /** These two relaunch the app. */
+  switchScene(scene: Scene): Promise<void>;
+  loseOvernight(): Promise<void>;
+  /** A jump, which the accelerometer does not feel. */
   standAt(point: Point): Promise<void>;
+  /** Resolves on arrival. */
+  walkTo(point: Point): Promise<void>;
   skip(seconds: number): Promise<void>;
 }
 
@@ -31,6 +58,8 @@ export function drive(page: Page): Driver {
   const panel = page.locator('aside[aria-label=Simulator]');
   const button = (name: string | RegExp): Locator => app.getByRole('button', { name, exact: true });
   const tab = (name: string): Promise<void> => app.getByRole('tab', { name }).click();
+  const untilRelaunched = async (action: () => Promise<unknown>): Promise<void> =>
+    void (await Promise.all([page.waitForEvent('load'), action()]));
   return {
     page,
     app,
@@ -41,7 +70,8 @@ export function drive(page: Page): Driver {
     toggle: (label, on) => panel.getByLabel(label, { exact: true }).setChecked(on),
     async onboard() {
       await button('Continue').click();
-      await button('Ask for permissions').click();
+      // It comes up under the pointer, where a quick second click would be ignored.
+      await button('Ask for permissions').click({ delay: DOUBLE_TAP_MS });
       await button('Search a new device').waitFor();
     },
     async save(name, nickname) {
@@ -62,6 +92,12 @@ export function drive(page: Page): Driver {
       await app.getByRole('switch', { name: 'Pro mode' }).click();
     },
     standAt: (point) => page.evaluate((to) => demo.simulation.world.standAt(to), point),
+    switchScene: (scene) => untilRelaunched(() => panel.getByLabel('Situation').selectOption(String(scene))),
+    loseOvernight: () => untilRelaunched(() => panel.getByRole('button', { name: /overnight/ }).click()),
+    async walkTo(point) {
+      await page.evaluate((to) => demo.simulation.world.walkTo(to), point);
+      await page.waitForFunction(() => demo.simulation.world.hasArrived());
+    },
     async skip(seconds) {
       await page.evaluate((ms) => demo.skip(ms), seconds * 1000);
       await page.waitForFunction(() => !demo.isSkipping(), undefined, { timeout: 90_000 });

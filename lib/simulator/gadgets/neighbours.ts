@@ -99,8 +99,7 @@ export function createNeighbours(
   }
 
   function comeAndGo(thing: Thing): Thing {
-    let isOn = true;
-    timeline.every(random.between(3, 20) * MINUTE_MS, () => thing.setOn((isOn = !isOn)));
+    timeline.every(random.between(3, 20) * MINUTE_MS, () => thing.setOn(!thing.gadgets[0].on));
     return thing;
   }
 
