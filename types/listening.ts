@@ -1,5 +1,4 @@
 import type { BeaconFrame } from '@/lib/protocols/beacons';
-import type { Identity } from '@/lib/protocols/identity';
 import type { Tracker } from '@/lib/protocols/trackers';
 
 import type { Advert } from './advert';
@@ -18,16 +17,22 @@ export interface NearbyDevice extends Fingerprint {
   rssi: number;
   smoothedRssi: number;
   txPower: number | null;
+  /** The first of `manufacturerIds`. */
+  manufacturerId: number | null;
   /** The latest payload, decoded. */
   advert: Advert;
-  identity: Identity;
+  /** Each distinct frame that it still sends, in a steady order. */
+  frames: { advert: Advert; lastSeenAt: number }[];
   /** The latest frame of each type. */
   beacons: BeaconFrame[];
   tracker: Tracker | null;
+  /** Goes up whenever what it sends changes. */
+  factsVersion: number;
   firstSeenAt: number;
+  firstRssi: number;
   /** When it last came back after a silence. */
   appearedAt: number;
   lastSeenAt: number;
-  /** Raw readings of at least the last minute, as parallel lists. */
+  /** Raw readings of at least the last minute in which it was heard, as parallel lists. */
   history: { times: number[]; rssis: number[] };
 }

@@ -5,14 +5,45 @@ import type { Uuid } from './ble';
 export const DEVICE_KINDS = ['earbuds', 'watch', 'band', 'other'] as const;
 export type DeviceKind = (typeof DEVICE_KINDS)[number];
 
+/** In percent. */
+export interface Battery {
+  left: number | null;
+  right: number | null;
+  case: number | null;
+}
+
+/** What a device is. It names a product, never one person's device. */
+export interface Product {
+  /** The key of its entry in the catalogue. Saved devices store it, so a key never changes. */
+  family: string | null;
+  maker: string | null;
+  /** Set only where the bytes or the name give one exact model. */
+  model: string | null;
+  /** `other` is surely not earbuds, a watch or a band. Null means that there is no telling. */
+  kind: DeviceKind | null;
+  /** Reads as a title: "AirPods Pro 2", "Garmin Forerunner". */
+  description: string | null;
+  colour: string | null;
+  battery: Battery | null;
+  /** One of the catalogue's `EVIDENCE` levels. It settles disagreements between packets. */
+  evidence: number;
+}
+
 /** What a device can be recognised and filtered by when its address changes. */
 export interface Fingerprint {
   deviceId: string;
   advertisedName: string | null;
-  manufacturerId: number | null;
+  /** The name with any padding, which is what Android's filters compare. */
+  sentName: string | null;
+  manufacturerIds: number[];
   serviceUuids: Uuid[];
   serviceDataUuids: Uuid[];
   connectable: boolean;
+  /** Heard only by an extended scan. */
+  extendedOnly: boolean;
+  product: Product;
+  /** How the phone's Bluetooth settings know it. Earbuds advertise under other addresses than this. */
+  pairing: { deviceId: string; name: string | null } | null;
 }
 
 export interface SavedDevice extends Fingerprint {
@@ -21,6 +52,8 @@ export interface SavedDevice extends Fingerprint {
   kind: DeviceKind;
   createdAt: number;
   lastFoundAt: number | null;
+  /** Look-alikes that were heard together with it, and so are other devices. */
+  neighbourIds: string[];
 }
 
 export type SearchOutcome = 'active' | 'found' | 'abandoned' | 'lost_signal';
@@ -36,14 +69,28 @@ export interface SearchSession {
   vibrationOn: boolean;
 }
 
+/** A device that has never been heard, as its owner describes it. */
+export interface Wanted {
+  /** Empty for any kind. */
+  kinds: DeviceKind[];
+  /** A make or a name, as typed. Empty for any. */
+  text: string;
+}
+
 export interface WatchJob {
   id: string;
-  savedDeviceId: string;
+  /** One of these two is set. */
+  savedDeviceId: string | null;
+  wanted: Wanted | null;
   startedAt: number;
   expiresAt: number;
   state: 'running' | 'detected' | 'expired' | 'cancelled';
   /** How much of the watch the phone could listen for. */
   listenedMs: number;
+  /** How many devices that may be the right one it has announced. */
+  lookAlikeCount: number;
+  /** False while its result still waits to be seen. */
+  dismissed: boolean;
 }
 
 export interface HrSample {

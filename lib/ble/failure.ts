@@ -23,3 +23,6 @@ const MESSAGES: Record<BleFailureCode, string> = {
 export function bleFailure(code: BleFailureCode, detail?: string): BleFailure {
   return Object.assign(new Error(detail ? `${MESSAGES[code]} (${detail})` : MESSAGES[code]), { code });
 }
+
+export const isFailure = (error: unknown, code: BleFailureCode): boolean =>
+  error instanceof Error && 'code' in error && error.code === code;

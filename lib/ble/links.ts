@@ -16,8 +16,6 @@ interface OpenRequest extends ConnectRequest {
 }
 
 interface LinkKeeper {
-  /** For a long wait: no attempt has a time limit. */
-  isPatient?: boolean;
   /** Called for each connection. What it returns is called when that connection ends. */
   onConnect(connection: Connection): Cancel | void;
   onFailure?(error: unknown): void;
@@ -87,7 +85,7 @@ export function createLinks(ble: BleClient, clock: Clock, os: PhoneSystem['os'])
       keepConnecting(parts, {
         // Only the first attempt has reason to expect the device, so only that one may hold up scans.
         attempt: (onDisconnect, isFirst) =>
-          open(deviceId, { timeoutMs: timeoutFor(keeper.isPatient), isSpeculative: !isFirst, onDisconnect }),
+          open(deviceId, { timeoutMs: timeoutFor(), isSpeculative: !isFirst, onDisconnect }),
         onReady: keeper.onConnect,
         onFailure: (error) => keeper.onFailure?.(error),
       }),

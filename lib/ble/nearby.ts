@@ -1,21 +1,24 @@
 import { parseAdvert } from '@/lib/protocols/advert';
-import { parseBeacons } from '@/lib/protocols/beacons';
-import { fromBase64 } from '@/lib/protocols/bytes';
-import { guessIdentity } from '@/lib/protocols/identity';
+import { describeName } from '@/lib/protocols/catalogue/describe';
+import { UNKNOWN_PRODUCT, mergeProducts } from '@/lib/protocols/catalogue/product';
 import { flagTracker, identifyTracker } from '@/lib/protocols/trackers';
 import { LOST_AFTER_MS, isUsableRssi, smooth } from '@/lib/radar/formulas';
-import type { Advert } from '@/types/advert';
 import type { Packet } from '@/types/ble';
+import type { Cancel } from '@/types/common';
 import type { NearbyDevice } from '@/types/listening';
+import { createListeners } from '@/utils/listeners';
 import { MINUTE_MS, SECOND_MS } from '@/utils/time';
+
+import { type Frame, type FrameSet, takePayload } from './frames';
+import { nameAsSent } from './onAir';
 
 const HISTORY_MS = MINUTE_MS;
 const FORGET_AFTER_MS = 2 * MINUTE_MS;
+/** A fact is dropped once the device has gone on advertising for this long without repeating it. */
+const FACT_LASTS_MS = 45 * SECOND_MS;
 const SWEEP_EVERY_MS = 5 * SECOND_MS;
-/** Enough for a beacon that takes turns between its frames. */
-const REMEMBERED_PAYLOADS = 4;
 /** Bounds a device that never stops inventing service UUIDs. */
-const MAX_UUIDS = 16;
+const MAX_IDS = 16;
 
 /** The devices heard lately. */
 export interface Nearby {
@@ -23,95 +26,102 @@ export interface Nearby {
   record(packet: Packet, at: number): NearbyDevice | null;
   get(deviceId: string): NearbyDevice | undefined;
   all(now: number): NearbyDevice[];
+  /** Reports a device when it is first heard, and whenever what it sends changes. */
+  onFacts(listener: (device: NearbyDevice) => void): Cancel;
   clear(): void;
 }
 
-interface Entry extends NearbyDevice {
-  payload: string;
-  decoded: Map<string, Advert>;
+interface Entry extends NearbyDevice, FrameSet {
+  frames: Frame[];
+  latest: Frame | null;
+  connectableAt: number;
 }
 
-function union(known: string[], more: string[]): string[] {
-  if (more.every((item) => known.includes(item))) return known;
-  return [...new Set([...known, ...more])].slice(0, MAX_UUIDS);
-}
+const distinct = <T>(items: T[]): T[] => (items.length < 2 ? items : [...new Set(items)].slice(0, MAX_IDS));
 
-/** Fields add up across packets, since a device spreads them over adverts and scan responses. */
-function absorb(entry: Entry, advert: Advert): void {
-  entry.advertisedName = advert.name ?? entry.advertisedName;
-  entry.txPower = advert.txPower ?? entry.txPower;
-  entry.manufacturerId ??= advert.manufacturerData[0]?.companyId ?? null;
-  entry.serviceUuids = union(entry.serviceUuids, advert.serviceUuids);
-  entry.serviceDataUuids = union(
-    entry.serviceDataUuids,
-    advert.serviceData.map(({ uuid }) => uuid),
-  );
-  const guess = guessIdentity(advert);
-  entry.identity = {
-    maker: guess.maker ?? entry.identity.maker,
-    label: guess.label ?? entry.identity.label,
-    kind: guess.kind ?? entry.identity.kind,
-  };
-  for (const frame of parseBeacons(advert)) {
-    const others = entry.beacons.filter(({ type }) => type !== frame.type);
-    entry.beacons = [...others, frame].sort((a, b) => a.type.localeCompare(b.type));
+/** A device spreads its facts over several frames. Where they disagree, the latest counts. */
+function gatherFacts(entry: Entry): void {
+  const frames = [...entry.frames].sort((a, b) => a.lastSeenAt - b.lastSeenAt);
+  const adverts = frames.map(({ advert }) => advert);
+  const named = adverts.findLast(({ name }) => name !== null);
+  if (named) {
+    entry.name = entry.advertisedName = named.name;
+    entry.sentName = nameAsSent(named);
   }
-}
-
-/** Nearly every packet repeats an earlier one, so each payload is decoded once. */
-function takePayload(entry: Entry, payload: string): void {
-  let advert = entry.decoded.get(payload);
-  if (!advert) {
-    advert = parseAdvert(fromBase64(payload));
-    if (entry.decoded.size >= REMEMBERED_PAYLOADS) entry.decoded.clear();
-    entry.decoded.set(payload, advert);
-    absorb(entry, advert);
-  }
-  // Also for a remembered payload, since a tag goes back and forth between near its owner and away.
-  if (identifyTracker(advert)) entry.tracker = flagTracker(advert);
-  entry.payload = payload;
-  entry.advert = advert;
+  entry.txPower = adverts.findLast(({ txPower }) => txPower !== null)?.txPower ?? null;
+  const steady = entry.frames.map(({ advert }) => advert);
+  entry.manufacturerIds = distinct(steady.flatMap((a) => a.manufacturerData.map((m) => m.companyId)));
+  entry.manufacturerId = entry.manufacturerIds[0] ?? null;
+  entry.serviceUuids = distinct(steady.flatMap(({ serviceUuids }) => serviceUuids));
+  entry.serviceDataUuids = distinct(steady.flatMap(({ serviceData }) => serviceData.map((s) => s.uuid)));
+  const byName = entry.name !== null && !named ? describeName(entry.name) : UNKNOWN_PRODUCT;
+  entry.product = frames.reduce((known, { product }) => mergeProducts(known, product), byName);
+  const beacons = new Map(frames.flatMap((frame) => frame.beacons.map((beacon) => [beacon.type, beacon])));
+  entry.beacons = [...beacons.values()].sort((a, b) => a.type.localeCompare(b.type));
+  const tagged = adverts.findLast((advert) => identifyTracker(advert) !== null);
+  entry.tracker = tagged ? flagTracker(tagged) : null;
+  entry.factsVersion += 1;
 }
 
 const NO_ADVERT = parseAdvert(new Uint8Array());
 
-function newEntry({ deviceId, rssi }: Packet, at: number): Entry {
+function newEntry({ deviceId, rssi, cachedName }: Packet, at: number): Entry {
   return {
     deviceId,
     advertisedName: null,
-    name: null,
+    sentName: null,
+    name: cachedName,
     manufacturerId: null,
+    manufacturerIds: [],
     serviceUuids: [],
     serviceDataUuids: [],
     connectable: false,
+    connectableAt: -Infinity,
+    extendedOnly: true,
+    pairing: null,
     rssi,
     smoothedRssi: rssi,
     txPower: null,
     advert: NO_ADVERT,
-    identity: { maker: null, label: null, kind: null },
+    product: UNKNOWN_PRODUCT,
     beacons: [],
     tracker: null,
+    factsVersion: 0,
     firstSeenAt: at,
+    firstRssi: rssi,
     appearedAt: at,
     lastSeenAt: at,
     history: { times: [], rssis: [] },
-    payload: '',
-    decoded: new Map(),
+    frames: [],
+    replaced: [],
+    latest: null,
   };
+}
+
+function dropWhatIsOld(entry: Entry): void {
+  const { history, lastSeenAt } = entry;
+  let old = 0;
+  while ((history.times[old] ?? lastSeenAt) < lastSeenAt - HISTORY_MS) old += 1;
+  history.times.splice(0, old);
+  history.rssis.splice(0, old);
+
+  entry.connectable = lastSeenAt - entry.connectableAt <= FACT_LASTS_MS;
+  const isCurrent = (frame: Frame): boolean => lastSeenAt - frame.lastSeenAt <= FACT_LASTS_MS;
+  if (entry.frames.every(isCurrent)) return;
+  entry.frames = entry.frames.filter(isCurrent);
+  gatherFacts(entry);
 }
 
 export function createNearby(): Nearby {
   const entries = new Map<string, Entry>();
+  const newFacts = createListeners<NearbyDevice>();
   let sweepAt = 0;
 
   function sweep(now: number): void {
     sweepAt = now + SWEEP_EVERY_MS;
-    entries.forEach(({ deviceId, lastSeenAt, history }) => {
-      if (now - lastSeenAt > FORGET_AFTER_MS) entries.delete(deviceId);
-      let old = 0;
-      while ((history.times[old] ?? now) < now - HISTORY_MS) old += 1;
-      history.times.splice(0, old);
-      history.rssis.splice(0, old);
+    entries.forEach((entry) => {
+      if (now - entry.lastSeenAt > FORGET_AFTER_MS) entries.delete(entry.deviceId);
+      else dropWhatIsOld(entry);
     });
   }
 
@@ -125,16 +135,30 @@ export function createNearby(): Nearby {
         entry = newEntry(packet, at);
         entries.set(packet.deviceId, entry);
       }
-      if (packet.payload !== entry.payload) takePayload(entry, packet.payload);
       const cameBack = at - entry.lastSeenAt > LOST_AFTER_MS;
       if (cameBack) entry.appearedAt = at;
       entry.smoothedRssi = smooth(cameBack ? null : entry.smoothedRssi, rssi);
       entry.rssi = rssi;
       entry.lastSeenAt = at;
-      entry.connectable ||= packet.connectable;
-      entry.name = entry.advertisedName ?? packet.cachedName ?? entry.name;
       entry.history.times.push(at);
       entry.history.rssis.push(rssi);
+      if (!packet.extended) entry.extendedOnly = false;
+      if (packet.connectable) {
+        entry.connectable = true;
+        entry.connectableAt = at;
+      }
+
+      const { frames } = entry;
+      const frame =
+        packet.payload === entry.latest?.payload ? entry.latest : takePayload(entry, packet.payload);
+      frame.lastSeenAt = at;
+      entry.latest = frame;
+      entry.advert = frame.advert;
+      if (entry.frames !== frames) {
+        entry.name = entry.advertisedName ?? packet.cachedName ?? entry.name;
+        gatherFacts(entry);
+        newFacts.emit(entry);
+      }
       return entry;
     },
     get: (deviceId) => entries.get(deviceId),
@@ -142,6 +166,7 @@ export function createNearby(): Nearby {
       if (now >= sweepAt) sweep(now);
       return [...entries.values()];
     },
+    onFacts: newFacts.add,
     clear: () => entries.clear(),
   };
 }

@@ -1,6 +1,6 @@
 import type { ManufacturerData } from '@/types/advert';
+import type { Battery } from '@/types/records';
 import { AIRPODS_COLOURS, AIRPODS_MODELS } from './airPodsModels';
-import type { Battery } from './catalogue/product';
 import { uint8At } from './numbers';
 
 export const APPLE_COMPANY_ID = 0x004c;

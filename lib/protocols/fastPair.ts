@@ -1,5 +1,5 @@
 import type { ServiceData } from '@/types/advert';
-import type { Battery } from './catalogue/product';
+import type { Battery } from '@/types/records';
 import { uint8At } from './numbers';
 import { fullUuid } from './uuid';
 

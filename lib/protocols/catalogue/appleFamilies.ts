@@ -1,3 +1,4 @@
+import type { Product } from '@/types/records';
 import {
   APPLE_COMPANY_ID,
   APPLE_MESSAGE,
@@ -8,7 +9,7 @@ import {
 } from '../apple';
 import { uint8At } from '../numbers';
 import { identified, plainProduct, tagOrBeacon, type Family } from './family';
-import { knownBattery, mergeProducts, UNKNOWN_PRODUCT, type Product } from './product';
+import { knownBattery, mergeProducts, UNKNOWN_PRODUCT } from './product';
 
 const BY_APPLE = { maker: 'Apple', finder: 'Find My', traits: { hiddenOnIphone: true } };
 

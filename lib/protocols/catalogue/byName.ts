@@ -1,9 +1,9 @@
-import type { DeviceKind } from '@/types/records';
+import type { DeviceKind, Product } from '@/types/records';
 import { FAMILIES } from './families';
 import { plainProduct, type Family } from './family';
 import { compileNames, missingLetters, type NameMatcher } from './nameMatching';
 import { foldName, plainName } from './pairedName';
-import { EVIDENCE, evidenceFor, mergeProducts, UNKNOWN_PRODUCT, type Product } from './product';
+import { EVIDENCE, evidenceFor, mergeProducts, UNKNOWN_PRODUCT } from './product';
 
 const MATCHERS = FAMILIES.filter(({ brands, lines }) => brands ?? lines).map(compileNames);
 const MATCHER_BY_KEY = new Map<string | null, NameMatcher>(

@@ -1,5 +1,6 @@
 import type { Advert, ManufacturerData } from '@/types/advert';
 import type { Uuid } from '@/types/ble';
+import type { Product } from '@/types/records';
 import { readAppearance } from '../appearance';
 import { parseBeacons } from '../beacons';
 import { toUtf8Bytes } from '../bytes';
@@ -11,7 +12,7 @@ import { readName } from './byName';
 import { TILE } from './clutterFamilies';
 import { FAMILIES } from './families';
 import { plainProduct, tagOrBeacon, type Family } from './family';
-import { EVIDENCE, evidenceFor, mergeProducts, UNKNOWN_PRODUCT, type Product } from './product';
+import { EVIDENCE, evidenceFor, mergeProducts, UNKNOWN_PRODUCT } from './product';
 
 interface Marked {
   family: Family;

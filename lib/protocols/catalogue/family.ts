@@ -1,5 +1,5 @@
-import type { DeviceKind } from '@/types/records';
-import { EVIDENCE, evidenceFor, UNKNOWN_PRODUCT, type Product } from './product';
+import type { DeviceKind, Product } from '@/types/records';
+import { EVIDENCE, evidenceFor, UNKNOWN_PRODUCT } from './product';
 
 /** Whole words, in lower case and without accents. The kinds are tried in the order written. */
 export type Phrases = Partial<Record<DeviceKind, string[]>>;

@@ -1,15 +1,11 @@
-import type { DeviceKind } from '@/types/records';
+import type { Battery, DeviceKind, Product } from '@/types/records';
 
-/** In percent. */
-export interface Battery {
-  left: number | null;
-  right: number | null;
-  case: number | null;
-}
+export type { Battery };
 
 /**
  * What a conclusion rests on, weakest first. Every sign of earbuds, a watch or a band outranks
  * every sign of clutter except a model's name, so that the lost thing is not filed away.
+ * Saved devices store these numbers.
  */
 export const EVIDENCE = {
   none: 0,
@@ -31,23 +27,6 @@ export const EVIDENCE = {
   word: 10,
   modelName: 11,
 } as const;
-
-/** What a device is. It names a product, never one person's device. */
-export interface Product {
-  /** The key of its entry in the catalogue. Saved devices store it, so a key never changes. */
-  family: string | null;
-  maker: string | null;
-  /** Set only where the bytes or the name give one exact model. */
-  model: string | null;
-  /** `other` is surely not earbuds, a watch or a band. Null means that there is no telling. */
-  kind: DeviceKind | null;
-  /** Reads as a title: "AirPods Pro 2", "Garmin Forerunner". */
-  description: string | null;
-  colour: string | null;
-  battery: Battery | null;
-  /** One of `EVIDENCE`. It settles disagreements between packets. */
-  evidence: number;
-}
 
 export const UNKNOWN_PRODUCT: Product = {
   family: null,

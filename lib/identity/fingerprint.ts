@@ -1,0 +1,47 @@
+import { UNKNOWN_PRODUCT, mergeProducts } from '@/lib/protocols/catalogue/product';
+import type { ScanFilter } from '@/types/ble';
+import type { Fingerprint } from '@/types/records';
+
+/** An address, and whatever else is known of it. */
+export type KnownDevice = Pick<Fingerprint, 'deviceId'> & Partial<Fingerprint>;
+
+/** A copy with a fingerprint's fields and no others. */
+export function fingerprintOf(device: KnownDevice): Fingerprint {
+  return {
+    deviceId: device.deviceId,
+    advertisedName: device.advertisedName ?? null,
+    sentName: device.sentName ?? null,
+    manufacturerIds: device.manufacturerIds ?? [],
+    serviceUuids: device.serviceUuids ?? [],
+    serviceDataUuids: device.serviceDataUuids ?? [],
+    connectable: device.connectable ?? false,
+    extendedOnly: device.extendedOnly ?? false,
+    product: device.product ?? UNKNOWN_PRODUCT,
+    pairing: device.pairing ?? null,
+  };
+}
+
+const MAX_IDS = 16;
+const union = <T>(known: T[], more: T[]): T[] => [...new Set([...known, ...more])].slice(0, MAX_IDS);
+
+/** The same device, heard again: it takes the address that was heard, and no fact is forgotten. */
+export function mergeFingerprints(known: Fingerprint, heard: Fingerprint): Fingerprint {
+  const named = heard.advertisedName === null ? known : heard;
+  return {
+    deviceId: heard.deviceId,
+    advertisedName: named.advertisedName,
+    sentName: named.sentName,
+    manufacturerIds: union(known.manufacturerIds, heard.manufacturerIds),
+    serviceUuids: union(known.serviceUuids, heard.serviceUuids),
+    serviceDataUuids: union(known.serviceDataUuids, heard.serviceDataUuids),
+    connectable: heard.connectable || (known.connectable && known.deviceId === heard.deviceId),
+    extendedOnly: heard.extendedOnly,
+    product: mergeProducts(known.product, heard.product),
+    pairing: heard.pairing ?? known.pairing,
+  };
+}
+
+/** The addresses that are the device's beyond doubt: where it was confirmed, and where it is paired. */
+export function addressesOf({ deviceId, pairing }: Fingerprint): string[] {
+  return pairing && pairing.deviceId !== deviceId ? [deviceId, pairing.deviceId] : [deviceId];
+}

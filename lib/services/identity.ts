@@ -1,0 +1,96 @@
+import type { PairedDevice } from '@/lib/ble/paired';
+import { type KnownDevice, addressesOf, fingerprintOf } from '@/lib/identity/fingerprint';
+import { type Context, type Follower, createFollower } from '@/lib/identity/follower';
+import { hasStopped } from '@/lib/identity/handover';
+import { likenessOf } from '@/lib/identity/likeness';
+import { isSameName } from '@/lib/protocols/catalogue/pairedName';
+import type { NearbyDevice } from '@/types/listening';
+import type { Fingerprint, SavedDevice } from '@/types/records';
+
+import type { Core } from './core';
+
+/** A saved device that another is, or may be. */
+export interface Recognition {
+  saved: SavedDevice;
+  isSure: boolean;
+}
+
+/** The one answer to "Which device is this?", for searches, watches, lists and the heart strap. */
+export interface Identity {
+  /** The caller passes on what it hears. A saved device brings all that is stored of it. */
+  follow(target: KnownDevice): Follower;
+  /** Null also when it resembles two saved devices equally. */
+  recognise(device: NearbyDevice): Recognition | null;
+  /** The paired device that this is, by address or else, as a guess, by name. */
+  pairedAs(device: Fingerprint, paired: PairedDevice[]): PairedDevice | undefined;
+}
+
+type Parts = Pick<Core, 'clock' | 'nearby' | 'saved' | 'wipe'>;
+
+/** Where the bytes give no kind, the one that the owner chose stands in. "Other" is only the default. */
+function knownAs(saved: SavedDevice): Fingerprint {
+  const kind = saved.product.kind ?? (saved.kind === 'other' ? null : saved.kind);
+  return fingerprintOf({ ...saved, product: { ...saved.product, kind } });
+}
+
+export function createIdentity({ clock, nearby, saved, wipe }: Parts): Identity {
+  /** By saved device, or else by address. Kept until the app closes or the user takes them back. */
+  const rulings = new Map<string, Set<string>>();
+  wipe.register({ stop: () => undefined, reset: () => rulings.clear() });
+
+  function isHeardNow(record: SavedDevice): boolean {
+    const heard = addressesOf(record).flatMap((address) => nearby.get(address) ?? []);
+    return heard.some((device) => !hasStopped(device, clock.now()));
+  }
+
+  const resembled = (device: NearbyDevice): SavedDevice[] =>
+    saved.store
+      .getState()
+      .devices.filter(
+        (record) =>
+          likenessOf(record, device) === 'model' &&
+          !record.neighbourIds.includes(device.deviceId) &&
+          !rulings.get(record.id)?.has(device.deviceId) &&
+          !isHeardNow(record),
+      );
+
+  function follow(target: KnownDevice): Follower {
+    const record = saved.byAddress(target.deviceId);
+    const key = record?.id ?? target.deviceId;
+    const ruledOut = rulings.get(key) ?? new Set();
+    rulings.set(key, ruledOut);
+    const now = clock.now();
+    const context: Context = {
+      startedAt: now,
+      ruledOut,
+      neighbourIds: record?.neighbourIds ?? [],
+      otherOwner(device) {
+        if (saved.byAddress(device.deviceId)) return 'sure';
+        return resembled(device).some(({ id }) => id !== record?.id) ? 'possible' : null;
+      },
+    };
+    const follower = createFollower(record ? knownAs(record) : fingerprintOf(target), context);
+    // What was heard just before, as by a list, shows who was there all along.
+    const heard = nearby.all(now).sort((a, b) => a.lastSeenAt - b.lastSeenAt);
+    heard.forEach(follower.hear);
+    return follower;
+  }
+
+  return {
+    follow,
+    recognise(device) {
+      const record = saved.byAddress(device.deviceId);
+      if (record) return { saved: record, isSure: true };
+      const [only, ...more] = resembled(device);
+      return only && more.length === 0 ? { saved: only, isSure: false } : null;
+    },
+    pairedAs(device, paired) {
+      const { advertisedName } = device;
+      const addresses = addressesOf(device);
+      return (
+        paired.find(({ deviceId }) => addresses.includes(deviceId)) ??
+        paired.find(({ ownName }) => ownName && advertisedName && isSameName(advertisedName, ownName))
+      );
+    },
+  };
+}
