@@ -10,8 +10,11 @@ export const ROUTES = {
   checklist: '/checklist',
   watch: '/watch',
   heart: '/heart',
+  trackers: '/trackers',
   /** Starts a search for the saved device. */
   radarFor: (savedDeviceId: string): string => withParam('/radar', 'saved', savedDeviceId),
+  /** Starts a search for a device that "Notify me" has announced. */
+  radarForHeard: (deviceId: string): string => withParam('/radar', 'heard', deviceId),
   checklistFor: (savedDeviceId: string): string => withParam('/checklist', 'saved', savedDeviceId),
   detailsFor: (deviceId: string): string => withParam('/details', 'device', deviceId),
   gattFor: (deviceId: string): string => withParam('/gatt', 'device', deviceId),

@@ -19,16 +19,16 @@ import type { SavedDevice } from '@/types/records';
 import { Step } from './Step';
 
 function WatchOutcome({ device }: { device: SavedDevice }): ReactNode {
-  const job = useStore(useApp().watch.store, (state) => state.job);
+  const { job, reach } = useStore(useApp().watch.store);
   if (job?.state !== 'expired' || job.savedDeviceId !== device.id) return null;
-  const { title, body } = expiredResult(device.nickname, job);
+  const { title, body } = expiredResult(device.nickname, job, reach);
   return <Notice icon={Radar} title={title} text={body} />;
 }
 
 export function ChecklistScreen(): ReactNode {
   const { permissions, search, saved } = useApp();
   const { blocker } = useStore(permissions.store);
-  const watched = useSavedDevice('id', useParam('saved'));
+  const watched = useSavedDevice(useParam('saved'));
   // As the search stood when the screen opened, so that the steps keep their places.
   const [{ active, signal }] = useState(search.store.getState);
   const device = watched ?? active?.target;

@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { BlockerNotice } from '@/components/access/DeafnessNotice';
+import { InterruptionNotice } from '@/components/access/InterruptionNotice';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -17,6 +18,15 @@ import { MINUTE_MS } from '@/utils/time';
 
 import { EditDeviceSheets } from './EditDeviceSheets';
 import { SavedDeviceCard } from './SavedDeviceCard';
+
+function Notices(): ReactNode {
+  return (
+    <>
+      <BlockerNotice />
+      <InterruptionNotice />
+    </>
+  );
+}
 
 export function FindScreen(): ReactNode {
   const { devices } = useStore(useApp().saved.store);
@@ -40,7 +50,7 @@ export function FindScreen(): ReactNode {
         data={devices}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <SavedDeviceCard device={item} now={now} onEdit={setEditing} />}
-        ListHeaderComponent={BlockerNotice}
+        ListHeaderComponent={Notices}
         ListEmptyComponent={
           <EmptyState
             icon={Headphones}

@@ -4,15 +4,17 @@ import Bell from 'lucide-react-native/icons/bell';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Radar from 'lucide-react-native/icons/radar';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Icon } from '@/components/ui/Icon';
+import { Pressable } from '@/components/ui/Pressable';
 import { STEADY_DIGITS, Text } from '@/components/ui/Text';
 import { useApp } from '@/lib/hooks/useApp';
-import { useSavedDevice } from '@/lib/hooks/useSavedDevice';
+import { useSavedDevice, useSearchedDevice } from '@/lib/hooks/useSavedDevice';
 import { useSearch } from '@/lib/hooks/useSearch';
 import { ROUTES } from '@/lib/routes';
+import { questionOf } from '@/lib/wording/search';
 import { headlineOf } from '@/lib/wording/signal';
 import { formatCountdown, formatTimer } from '@/utils/time';
 
@@ -41,26 +43,33 @@ function JobBar({ icon, title, status, route }: JobBarProps): ReactNode {
   );
 }
 
+/** The running search, or one that ran out of time while the Radar was not on screen. */
 export function SearchBar(): ReactNode {
-  const active = useSearch((state) => state.active);
-  const status = useSearch(
-    ({ signal, now }) => `${headlineOf(signal)} · ${formatTimer(now - (active?.startedAt ?? now))}`,
-  );
-  const saved = useSavedDevice('deviceId', active?.target.deviceId);
+  const shown = useSearch(({ active, ended }) => active ?? (ended?.isSeen === false ? ended : null));
+  const status = useSearch(({ active, signal, match, now }) => {
+    if (!active) return 'Stopped after 30 minutes';
+    const headline = questionOf(match) ? 'Is it yours?' : headlineOf(signal);
+    return `${headline} · ${formatTimer(now - active.startedAt)}`;
+  });
+  const saved = useSearchedDevice(shown);
   return (
-    active && (
-      <JobBar icon={Radar} title={saved?.nickname ?? active.name} status={status} route={ROUTES.radar} />
+    shown && (
+      <JobBar icon={Radar} title={saved?.nickname ?? shown.name} status={status} route={ROUTES.radar} />
     )
   );
 }
 
 function WatchBar(): ReactNode {
-  const { job, remainingMs, deafness } = useStore(useApp().watch.store);
-  const saved = useSavedDevice('id', job?.savedDeviceId);
-  if (!saved || !job || job.state === 'cancelled') return null;
-  const running = `${deafness ? 'Not listening' : 'Watching'} · ${formatCountdown(remainingMs)}`;
-  const status = { running, detected: 'Was heard', expired: 'Watch ended' }[job.state];
-  return <JobBar icon={Bell} title={saved.nickname} status={status} route={ROUTES.watch} />;
+  const { watch } = useApp();
+  const { job, remainingMs, deafness, possibles } = useStore(watch.store);
+  const saved = useSavedDevice(job?.savedDeviceId);
+  if (!job) return null;
+  const listening = possibles.length > 0 ? 'Heard one like it' : 'Listening';
+  const running = `${deafness ? 'Not listening' : listening} · ${formatCountdown(remainingMs)}`;
+  const status = job.state === 'running' ? running : job.state === 'detected' ? 'Was heard' : 'Time is up';
+  return (
+    <JobBar icon={Bell} title={saved?.nickname ?? watch.nameOf(job)} status={status} route={ROUTES.watch} />
+  );
 }
 
 function HeartBar(): ReactNode {

@@ -26,7 +26,7 @@ import { PICK_ROW_HEIGHT, PickRow } from './PickRow';
 import { barsOf } from './RowSignal';
 
 export function PickScreen(): ReactNode {
-  const { saved } = useApp();
+  const { saved, identity } = useApp();
   const { devices } = useStore(saved.store);
   const [text, setText] = useState('');
   const [hiddenIds, setHiddenIds] = useState<string[]>([]);
@@ -114,7 +114,7 @@ export function PickScreen(): ReactNode {
               bars={barsOf(row)}
               secondsAgo={row.secondsAgo}
               isSaved={nickname !== undefined}
-              resembles={nickname === undefined ? saved.lookAlikeOf(row.device)?.nickname : undefined}
+              resembles={nickname === undefined ? identity.recognise(row.device)?.saved.nickname : undefined}
               justAppeared={row.justAppeared}
               onPick={pick}
               onSave={setSaving}

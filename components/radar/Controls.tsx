@@ -77,7 +77,7 @@ export function Controls({ soundOn, vibrationOn }: ActiveSearch): ReactNode {
           label={RING_LABELS[ringing]}
           icon={BellRing}
           isOn={ringing === 'ringing'}
-          onPress={search.toggleRinging}
+          onPress={() => (ringing === 'idle' || ringing === 'failed' ? search.ring() : search.stopRinging())}
         />
       </View>
       <Button label="Found it!" icon={Check} size="large" onPress={search.found} />

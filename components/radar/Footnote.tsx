@@ -15,7 +15,7 @@ import { CandidateList } from './CandidateList';
 /** Says so when the radar follows something other than the saved address. */
 function MatchNote({ deviceId }: { deviceId: string }): ReactNode {
   const { search } = useApp();
-  const isByName = useSearch(({ match }) => match.by === 'name');
+  const isByName = useSearch(({ match }) => match.by === 'likeness');
   const hasRivals = useSearch(({ match }) => match.candidates.length > 0);
   const [isChoosing, setChoosing] = useState(false);
   const close = (): void => setChoosing(false);

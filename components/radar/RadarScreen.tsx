@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { STEADY_DIGITS, Text } from '@/components/ui/Text';
 import { useApp } from '@/lib/hooks/useApp';
 import { useParam } from '@/lib/hooks/useParam';
-import { useSavedDevice } from '@/lib/hooks/useSavedDevice';
+import { useSavedDevice, useSearchedDevice } from '@/lib/hooks/useSavedDevice';
 import { useSearch } from '@/lib/hooks/useSearch';
 import type { ActiveSearch } from '@/lib/stores/search';
 import { formatTimer } from '@/utils/time';
@@ -39,7 +39,7 @@ function Reading(): ReactNode {
 
 function RunningSearch({ active }: { active: ActiveSearch }): ReactNode {
   const { search } = useApp();
-  const saved = useSavedDevice('deviceId', active.target.deviceId);
+  const saved = useSearchedDevice(active);
   function stop(): void {
     goBack();
     void search.stop();
@@ -64,7 +64,7 @@ function RunningSearch({ active }: { active: ActiveSearch }): ReactNode {
 export function RadarScreen(): ReactNode {
   const { search, saved } = useApp();
   const requestedId = useParam('saved');
-  const isRequestKnown = useSavedDevice('id', requestedId) !== undefined;
+  const isRequestKnown = useSavedDevice(requestedId) !== undefined;
   const navigation = useNavigation<{ setParams(params: { saved: undefined }): void }>();
   const active = useSearch((state) => state.active);
   const ended = useSearch((state) => state.ended);

@@ -12,7 +12,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useApp } from '@/lib/hooks/useApp';
-import { useSavedDevice } from '@/lib/hooks/useSavedDevice';
+import { useSearchedDevice } from '@/lib/hooks/useSavedDevice';
 import type { EndedSearch } from '@/lib/stores/search';
 import { formatSpan } from '@/utils/time';
 
@@ -20,7 +20,7 @@ import { formatSpan } from '@/utils/time';
 export function SearchResult({ ended }: { ended: EndedSearch }): ReactNode {
   const { search } = useApp();
   const { target, outcome, startedAt, endedAt, timedOut, storeProblem } = ended;
-  const saved = useSavedDevice('deviceId', target.deviceId);
+  const saved = useSearchedDevice(ended);
   const [isSaving, setSaving] = useState(false);
   const name = saved?.nickname ?? ended.name;
 
@@ -31,7 +31,7 @@ export function SearchResult({ ended }: { ended: EndedSearch }): ReactNode {
     return (
       <Screen title={name}>
         <EmptyState icon={TimerOff} title="Search stopped" text={text}>
-          <Button label="Search again" icon={Radar} onPress={() => search.start(target, name)} />
+          <Button label="Search again" icon={Radar} onPress={search.startAgain} />
           <Button label="Done" variant="outline" onPress={goHome} />
         </EmptyState>
       </Screen>

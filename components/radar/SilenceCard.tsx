@@ -18,11 +18,10 @@ import { DEAFNESS, explainCause } from '@/lib/wording/signal';
 export function SilenceCard(): ReactNode {
   const signal = useSearch((state) => state.signal);
   const now = useSearch((state) => state.now);
+  const product = useSearch((state) => state.product);
   if (signal.state !== 'deaf' && signal.state !== 'silent') return null;
   const isDeaf = signal.state === 'deaf';
-  const { title, why, nextStep } = isDeaf
-    ? DEAFNESS[signal.reason]
-    : explainCause(signal.cause, signal.lastHeardAt === null ? null : now - signal.lastHeardAt);
+  const { title, why, nextStep } = isDeaf ? DEAFNESS[signal.reason] : explainCause(signal, now, product);
   return (
     <Card className="grow justify-center">
       <View className="flex-row items-center gap-2">

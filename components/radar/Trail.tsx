@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useApp } from '@/lib/hooks/useApp';
 import { useSearch } from '@/lib/hooks/useSearch';
-import { TRAIL_SECONDS } from '@/lib/services/search/run';
+import { TRAIL_SECONDS } from '@/lib/stores/search';
 import { useTheme } from '@/lib/theme/colors';
 
 const BOX = { width: 180, height: 40, margin: 3 };

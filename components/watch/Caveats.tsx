@@ -6,13 +6,13 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useApp } from '@/lib/hooks/useApp';
-import type { SavedDevice } from '@/types/records';
+import type { ScreenOffReach } from '@/lib/stores/watch';
+import { REACH_LIMITS } from '@/lib/wording/watch';
 
 /** What would keep a watch from reaching the user with the screen off. */
-export function Caveats({ device }: { device: SavedDevice }): ReactNode {
-  const { permissions, watch, keepAlive } = useApp();
+export function Caveats({ reach }: { reach: ScreenOffReach }): ReactNode {
+  const { permissions } = useApp();
   const { mayNotify } = useStore(permissions.store);
-  useStore(keepAlive.store);
   return (
     <>
       {!mayNotify && (
@@ -29,12 +29,8 @@ export function Caveats({ device }: { device: SavedDevice }): ReactNode {
           />
         </Notice>
       )}
-      {!watch.worksWithScreenOff(device) && (
-        <Notice
-          icon={Smartphone}
-          title="Keep the app open"
-          text="This phone can listen for this device only while the app is on screen."
-        />
+      {reach !== 'full' && (
+        <Notice icon={Smartphone} title={REACH_LIMITS[reach].title} text={REACH_LIMITS[reach].body} />
       )}
     </>
   );

@@ -8,33 +8,52 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { DeafnessNotice } from '@/components/access/DeafnessNotice';
+import { InterruptionNotice } from '@/components/access/InterruptionNotice';
 import { DeadEnd } from '@/components/layout/DeadEnd';
 import { Screen } from '@/components/layout/Screen';
 import { goHome } from '@/components/layout/navigation';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { STEADY_DIGITS, Text } from '@/components/ui/Text';
 import { useApp } from '@/lib/hooks/useApp';
-import { useSavedDevice } from '@/lib/hooks/useSavedDevice';
 import { ROUTES } from '@/lib/routes';
-import { detectedResult, expiredResult } from '@/lib/wording/watch';
+import { checklistRouteOf, radarRouteOf } from '@/lib/services/watch/routes';
+import { detectedResult, expiredResult, possibleTitle } from '@/lib/wording/watch';
+import type { WatchJob } from '@/types/records';
 import { formatCountdown } from '@/utils/time';
 
 import { Caveats } from './Caveats';
 
+/** Devices that may be the right one. The Radar of a saved device offers them all, so one card is enough. */
+function Possibles({ job }: { job: WatchJob }): ReactNode {
+  const { watch } = useApp();
+  const possibles = useStore(watch.store, (state) => state.possibles);
+  return (job.wanted ? possibles : possibles.slice(0, 1)).map(({ device, name }) => (
+    <Card key={device.deviceId} title={possibleTitle(watch.nameOf(job), job, name)} className="border-accent">
+      <Text variant="muted">It may be yours, or someone else’s.</Text>
+      <Button
+        label="Open the radar"
+        icon={Radar}
+        onPress={() => router.navigate(radarRouteOf(job, device.deviceId))}
+      />
+    </Card>
+  ));
+}
+
 export function WatchScreen(): ReactNode {
   const { watch } = useApp();
-  const { job, remainingMs, deafness, lookAlikeIds } = useStore(watch.store);
-  const device = useSavedDevice('id', job?.savedDeviceId);
-  if (!job || !device || job.state === 'cancelled') {
+  const { job, remainingMs, deafness, reach } = useStore(watch.store);
+  if (!job) {
     return (
       <DeadEnd
         screen="Notify me"
-        title="No watch is running"
-        text="Choose “Notify me” on a saved device to start one."
+        title="Not listening for anything"
+        text="Choose “Notify me” on a saved device to start."
       />
     );
   }
+  const name = watch.nameOf(job);
 
   function leave(): void {
     goHome();
@@ -44,16 +63,15 @@ export function WatchScreen(): ReactNode {
 
   if (job.state === 'running') {
     return (
-      <Screen
-        title="Notify me"
-        footer={<Button label="Cancel the watch" variant="outline" onPress={leave} />}
-      >
+      <Screen title="Notify me" footer={<Button label="Stop listening" variant="outline" onPress={leave} />}>
         <DeafnessNotice reason={deafness} />
-        <Caveats device={device} />
+        <Possibles job={job} />
+        <InterruptionNotice />
+        <Caveats reach={reach} />
         <EmptyState
           icon={Bell}
-          title={`Watching for ${device.nickname}`}
-          text="Carry the phone about. It vibrates as soon as the device is on and in range."
+          title={`Listening for ${name}`}
+          text={`Carry the phone about. It vibrates as soon as ${job.wanted ? 'a new one' : 'the device'} is on and in range.`}
         >
           <Text role="timer" variant="display" style={STEADY_DIGITS} className="text-center text-6xl">
             {formatCountdown(remainingMs)}
@@ -64,31 +82,22 @@ export function WatchScreen(): ReactNode {
   }
 
   const isDetected = job.state === 'detected';
-  const isLookAlike = lookAlikeIds.length > 0;
-  const { title, body } = isDetected
-    ? detectedResult(device.nickname, isLookAlike)
-    : expiredResult(device.nickname, job);
+  const { title, body } = isDetected ? detectedResult(name) : expiredResult(name, job, reach);
   return (
     <Screen title="Notify me">
+      <InterruptionNotice />
       <EmptyState icon={isDetected ? BellRing : TimerOff} title={title} text={body}>
         {isDetected ? (
           <Button
             label="Open the radar"
             icon={Radar}
-            onPress={() => router.replace(ROUTES.radarFor(device.id))}
+            onPress={() => router.replace(ROUTES.radarFor(job.savedDeviceId ?? ''))}
           />
         ) : (
           <Button
             label="Open the Checklist"
             icon={ListChecks}
-            onPress={() => router.navigate(ROUTES.checklistFor(device.id))}
-          />
-        )}
-        {isLookAlike && (
-          <Button
-            label="Not mine: keep watching"
-            variant="outline"
-            onPress={() => watch.keepWatching(device)}
+            onPress={() => router.navigate(checklistRouteOf(job))}
           />
         )}
         <Button label="Done" variant="outline" onPress={leave} />

@@ -69,6 +69,34 @@ export const MIGRATIONS: string[] = [
   );
   `,
   `
+  ALTER TABLE saved_devices ADD COLUMN manufacturerIds TEXT NOT NULL DEFAULT '[]';
+  UPDATE saved_devices SET manufacturerIds = '[' || manufacturerId || ']' WHERE manufacturerId IS NOT NULL;
+  ALTER TABLE saved_devices DROP COLUMN manufacturerId;
+  ALTER TABLE saved_devices ADD COLUMN sentName TEXT;
+  -- Version 1 always scanned the extended way, so only that is known to hear its devices.
+  ALTER TABLE saved_devices ADD COLUMN extendedOnly INTEGER NOT NULL DEFAULT 1;
+  ALTER TABLE saved_devices ADD COLUMN product TEXT NOT NULL DEFAULT '{}';
+  ALTER TABLE saved_devices ADD COLUMN pairing TEXT NOT NULL DEFAULT 'null';
+  ALTER TABLE saved_devices ADD COLUMN neighbourIds TEXT NOT NULL DEFAULT '[]';
+  CREATE INDEX search_sessions_by_device ON search_sessions (savedDeviceId, outcome, endedAt);
+
+  ALTER TABLE watch_jobs RENAME TO old_watch_jobs;
+  CREATE TABLE watch_jobs (
+    id TEXT PRIMARY KEY,
+    savedDeviceId TEXT REFERENCES saved_devices (id) ON DELETE CASCADE,
+    wanted TEXT NOT NULL,
+    startedAt INTEGER NOT NULL,
+    expiresAt INTEGER NOT NULL,
+    state TEXT NOT NULL,
+    listenedMs INTEGER NOT NULL,
+    lookAlikeCount INTEGER NOT NULL,
+    dismissed INTEGER NOT NULL
+  );
+  INSERT INTO watch_jobs
+  SELECT id, savedDeviceId, 'null', startedAt, expiresAt, state, listenedMs, 0, state != 'running'
+  FROM old_watch_jobs;
+  DROP TABLE old_watch_jobs;
+
   ALTER TABLE hr_sessions ADD COLUMN recordedMs INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE hr_sessions ADD COLUMN pausedMs INTEGER NOT NULL DEFAULT 0;
   -- A sample stands for the time since the one before it, unless that was over 5 s: a pause.

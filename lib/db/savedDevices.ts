@@ -1,37 +1,45 @@
-import type { SavedDevice } from '@/types/records';
+import { UNKNOWN_PRODUCT } from '@/lib/protocols/catalogue/product';
+import type { Product, SavedDevice } from '@/types/records';
 
 import { type Database, type RowOf, upsert } from './database';
+import { stampLastFind } from './searchSessions';
+
+type Row = Omit<RowOf<SavedDevice>, 'product' | 'pairing'> & Record<'product' | 'pairing', string>;
 
 export async function listSavedDevices(db: Database): Promise<SavedDevice[]> {
-  const rows = await db.read<RowOf<SavedDevice>>('SELECT * FROM saved_devices ORDER BY createdAt, rowid');
+  const rows = await db.read<Row>('SELECT * FROM saved_devices ORDER BY createdAt, rowid');
   return rows.map((row) => ({
     ...row,
+    manufacturerIds: JSON.parse(row.manufacturerIds) as number[],
     serviceUuids: JSON.parse(row.serviceUuids) as string[],
     serviceDataUuids: JSON.parse(row.serviceDataUuids) as string[],
+    neighbourIds: JSON.parse(row.neighbourIds) as string[],
+    product: { ...UNKNOWN_PRODUCT, ...(JSON.parse(row.product) as Partial<Product>) },
+    pairing: JSON.parse(row.pairing) as SavedDevice['pairing'],
     connectable: row.connectable === 1,
+    extendedOnly: row.extendedOnly === 1,
   }));
 }
 
-/** Searches made before the device was saved become its own, so its last find is known from the start. */
-export function putSavedDevice(db: Database, device: Omit<SavedDevice, 'lastFoundAt'>): Promise<void> {
+/** Searches that ended on this address before it was saved become its own, and with them its last find. */
+export function putSavedDevice(db: Database, device: SavedDevice): Promise<void> {
   const { id, deviceId } = device;
   return db.write([
     upsert('saved_devices', 'id', {
       ...device,
+      manufacturerIds: JSON.stringify(device.manufacturerIds),
       serviceUuids: JSON.stringify(device.serviceUuids),
       serviceDataUuids: JSON.stringify(device.serviceDataUuids),
+      neighbourIds: JSON.stringify(device.neighbourIds),
+      product: JSON.stringify(device.product),
+      pairing: JSON.stringify(device.pairing),
     }),
     [
-      'UPDATE search_sessions SET savedDeviceId = ? WHERE deviceId = ? AND savedDeviceId IS NULL',
+      'UPDATE search_sessions SET savedDeviceId = ? WHERE savedDeviceId IS NULL AND deviceId = ?',
       id,
       deviceId,
     ],
-    [
-      `UPDATE saved_devices SET lastFoundAt = (
-         SELECT MAX(endedAt) FROM search_sessions WHERE savedDeviceId = saved_devices.id AND outcome = 'found'
-       ) WHERE id = ? AND lastFoundAt IS NULL`,
-      id,
-    ],
+    stampLastFind(id),
   ]);
 }
 

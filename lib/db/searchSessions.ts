@@ -8,24 +8,20 @@ interface Checkpoint {
   wasLost: boolean;
 }
 
-/** Links the session to whichever saved device has its address, and stamps that device if it was found. */
-export function putSearchSession(
-  db: Database,
-  session: Omit<SearchSession, 'savedDeviceId'> & Checkpoint,
-): Promise<void> {
-  const { id, deviceId, endedAt, outcome } = session;
-  const statements: Statement[] = [
-    upsert('search_sessions', 'id', { ...session }),
-    [
-      'UPDATE search_sessions SET savedDeviceId = (SELECT id FROM saved_devices WHERE deviceId = ?) WHERE id = ?',
-      deviceId,
-      id,
-    ],
-  ];
-  if (outcome === 'found') {
-    statements.push(['UPDATE saved_devices SET lastFoundAt = ? WHERE deviceId = ?', endedAt, deviceId]);
-  }
-  return db.write(statements);
+/** A device's last find is that of its searches, so a find that is taken back leaves no trace. */
+export const stampLastFind = (savedDeviceId: string | null): Statement => [
+  `UPDATE saved_devices SET lastFoundAt = (
+     SELECT MAX(endedAt) FROM search_sessions WHERE savedDeviceId = saved_devices.id AND outcome = 'found'
+   ) WHERE id = ?`,
+  savedDeviceId,
+];
+
+export function putSearchSession(db: Database, session: SearchSession & Checkpoint): Promise<void> {
+  return db.write([upsert('search_sessions', 'id', { ...session }), stampLastFind(session.savedDeviceId)]);
+}
+
+export async function hasUnfinishedSearch(db: Database): Promise<boolean> {
+  return (await db.read("SELECT 1 FROM search_sessions WHERE outcome = 'active' LIMIT 1")).length > 0;
 }
 
 export function closeInterruptedSearches(db: Database): Promise<void> {

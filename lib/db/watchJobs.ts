@@ -1,20 +1,24 @@
 import type { WatchJob } from '@/types/records';
 
-import { type Database, upsert } from './database';
+import { type Database, type RowOf, upsert } from './database';
 
-/** Cancels any other running job, so that only one ever is. */
+/** A running job takes the place of every other, so that only one ever runs or waits to be seen. */
 export function putWatchJob(db: Database, job: WatchJob): Promise<void> {
   return db.write([
     [
-      "UPDATE watch_jobs SET state = 'cancelled' WHERE state = 'running' AND id != ? AND ? = 'running'",
+      `UPDATE watch_jobs SET dismissed = 1, state = CASE state WHEN 'running' THEN 'cancelled' ELSE state END
+       WHERE NOT dismissed AND id != ? AND ? = 'running'`,
       job.id,
       job.state,
     ],
-    upsert('watch_jobs', 'id', { ...job }),
+    upsert('watch_jobs', 'id', { ...job, wanted: JSON.stringify(job.wanted) }),
   ]);
 }
 
-export async function runningWatchJob(db: Database): Promise<WatchJob | null> {
-  const [job] = await db.read<WatchJob>("SELECT * FROM watch_jobs WHERE state = 'running'");
-  return job ?? null;
+/** The job that is running, or whose result has not been seen. */
+export async function currentWatchJob(db: Database): Promise<WatchJob | null> {
+  const [row] = await db.read<Omit<RowOf<WatchJob>, 'wanted'> & { wanted: string }>(
+    'SELECT * FROM watch_jobs WHERE NOT dismissed ORDER BY rowid DESC LIMIT 1',
+  );
+  return row ? { ...row, wanted: JSON.parse(row.wanted) as WatchJob['wanted'], dismissed: false } : null;
 }

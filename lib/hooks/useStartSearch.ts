@@ -2,16 +2,16 @@ import { router } from 'expo-router';
 import { useCallback } from 'react';
 
 import { ROUTES } from '@/lib/routes';
-import type { Fingerprint } from '@/types/records';
+import type { SearchService } from '@/lib/services/search/service';
 
 import { useApp } from './useApp';
 
 /** Starts a search and opens the Radar. */
-export function useStartSearch(): (device: Fingerprint, name: string) => void {
+export function useStartSearch(): SearchService['start'] {
   const { search } = useApp();
   return useCallback(
-    (device, name) => {
-      search.start(device, name);
+    (device, name, options) => {
+      search.start(device, name, options);
       router.navigate(ROUTES.radar);
     },
     [search],

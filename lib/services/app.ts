@@ -1,12 +1,12 @@
 import { createAccess } from '@/lib/ble/access';
 import { createLinks } from '@/lib/ble/links';
 import { createNearby } from '@/lib/ble/nearby';
+import { createPairedDevices } from '@/lib/ble/paired';
 import { createScanOwner } from '@/lib/ble/scanOwner';
 import { openDatabase } from '@/lib/db/database';
-import { closeInterruptedSearches } from '@/lib/db/searchSessions';
+import { closeInterruptedSearches, hasUnfinishedSearch } from '@/lib/db/searchSessions';
 import { createLocalAds } from '@/lib/phone/ads';
 import { type Clock, createClock } from '@/lib/phone/clock';
-import { NO_SEARCH } from '@/lib/stores/search';
 import type { BleClient } from '@/types/ble';
 import type { Phone } from '@/types/phone';
 import type { Storage } from '@/types/storage';
@@ -14,7 +14,10 @@ import type { Storage } from '@/types/storage';
 import type { Core } from './core';
 import { type DeviceList, type ListView, createDeviceList } from './deviceList';
 import { type HeartService, createHeartService } from './heart/service';
+import { createIdentity } from './identity';
 import { type InspectorService, createInspectorService } from './inspector/service';
+import { type Interruptions, createInterruptions } from './interruptions';
+import { applyJobRules } from './jobRules';
 import { createKeepAlive } from './keepAlive';
 import { type PermissionsService, createPermissionsService } from './permissions';
 import { createProblems } from './problems';
@@ -34,7 +37,7 @@ export interface Hardware {
 }
 
 /** All that screens may use. */
-export interface App extends Pick<Core, 'settings' | 'problems' | 'keepAlive' | 'wipe'> {
+export interface App extends Pick<Core, 'settings' | 'problems' | 'keepAlive' | 'wipe' | 'identity'> {
   clock: Clock;
   permissions: PermissionsService;
   saved: SavedDevicesService;
@@ -44,6 +47,7 @@ export interface App extends Pick<Core, 'settings' | 'problems' | 'keepAlive' | 
   trackers: TrackersService;
   inspector: InspectorService;
   rewards: RewardsService;
+  interruptions: Interruptions;
   createList(view: ListView): DeviceList;
   onNotificationTap: Phone['notifications']['onTap'];
   deleteAllData(): Promise<void>;
@@ -60,64 +64,52 @@ async function openCore({ ble, phone, storage }: Hardware): Promise<Core> {
   const links = createLinks(ble, clock, phone.system.os);
   const keepAlive = createKeepAlive(phone, clock);
   const wipe = await openWipe({ db, phone, settings, keyValue: storage.keyValue });
-  return {
-    phone,
-    clock,
-    access,
-    nearby,
-    scans,
-    links,
-    db,
-    keepAlive,
-    problems,
-    settings,
-    wipe,
-    newId: storage.newId,
-  };
+  const paired = createPairedDevices({ ble, phone, clock, access });
+  const { newId } = storage;
+  const saved = createSavedDevicesService({ db, clock, newId, nearby, wipe });
+  const identity = createIdentity({ clock, nearby, saved, wipe });
+  wipe.register({ stop: () => undefined, reset: nearby.clear });
+  const bluetooth = { access, nearby, scans, links, paired };
+  return { phone, clock, ...bluetooth, db, newId, keepAlive, problems, settings, saved, identity, wipe };
 }
 
 /** Opens what is stored and takes up what was running. Rejects, changing nothing, if storage will not open. */
 export async function startApp(hardware: Hardware): Promise<App> {
   const core = await openCore(hardware);
-  const { access, clock, db, keepAlive, nearby, phone, problems, settings, wipe } = core;
+  const { access, clock, db, keepAlive, phone, problems, saved, settings, wipe } = core;
   const permissions = createPermissionsService(core);
-  const saved = createSavedDevicesService(core);
-  const search = createSearchService(core, saved);
-  const watch = createWatchService(core, saved);
+  const search = createSearchService(core);
+  const watch = createWatchService(core, permissions);
   const heart = createHeartService(core);
   const trackers = createTrackersService(core);
   const rewards = createRewardsService(core, createLocalAds(clock));
   const inspector = createInspectorService(core, rewards);
 
-  // Starting a search answers a finished watch's result.
-  search.store.subscribe(
-    ({ active }, before) => active && active.id !== before.active?.id && watch.dismiss(),
-  );
+  const interruptions = createInterruptions(core);
+  applyJobRules(search, watch);
 
   const load = (): Promise<unknown> => Promise.all([saved.reload(), heart.restore(), trackers.reload()]);
 
   wipe.register({
     async stop() {
-      watch.cancel();
       trackers.stopScan();
       rewards.closeVideo();
       inspector.disconnect();
       heart.disconnect();
-      await Promise.all([search.stop(), heart.stop()]);
+      await heart.stop();
     },
     reset() {
-      search.store.setState(NO_SEARCH);
-      watch.dismiss();
       inspector.forgetLogs();
-      nearby.clear();
       void load();
     },
   });
 
   if (settings.store.getState().onboarded) access.open();
+  const wasSearching = hasUnfinishedSearch(db);
   void problems.attempt('An unfinished search could not be closed.', closeInterruptedSearches(db));
-  await Promise.all([access.recheck(), load()]);
-  await watch.restore();
+  await Promise.all([access.recheck(), load(), wasSearching]);
+  const wasWatching = await watch.restore();
+  if (wasWatching || (await wasSearching)) interruptions.report('killed');
 
   return {
     clock,
@@ -133,6 +125,8 @@ export async function startApp(hardware: Hardware): Promise<App> {
     trackers,
     inspector,
     rewards,
+    interruptions,
+    identity: core.identity,
     createList: (view) => createDeviceList(core, view),
     onNotificationTap: phone.notifications.onTap,
     deleteAllData: wipe.run,

@@ -1,13 +1,16 @@
 import type { Access } from '@/lib/ble/access';
 import type { Links } from '@/lib/ble/links';
 import type { Nearby } from '@/lib/ble/nearby';
+import type { PairedDevices } from '@/lib/ble/paired';
 import type { ScanOwner } from '@/lib/ble/scanOwner';
 import type { Database } from '@/lib/db/database';
 import type { Clock } from '@/lib/phone/clock';
 import type { Phone } from '@/types/phone';
 
+import type { Identity } from './identity';
 import type { KeepAlive } from './keepAlive';
 import type { Problems } from './problems';
+import type { SavedDevicesService } from './savedDevices';
 import type { SettingsService } from './settings';
 import type { Wipe } from './wipe';
 
@@ -24,5 +27,8 @@ export interface Core {
   keepAlive: KeepAlive;
   problems: Problems;
   settings: SettingsService;
+  paired: PairedDevices;
+  saved: SavedDevicesService;
+  identity: Identity;
   wipe: Wipe;
 }

@@ -45,11 +45,11 @@ function textFilter(
 }
 
 export function pickView(text: string, hiddenIds: string[], nicknames: Map<string, string>): ListView {
-  const matchesText = textFilter(text, ({ name, device: { deviceId, identity } }) => [
+  const matchesText = textFilter(text, ({ name, device: { deviceId, product } }) => [
     name ?? UNNAMED,
     nicknames.get(deviceId),
-    identity.maker,
-    identity.label,
+    product.maker,
+    product.description,
     deviceId,
   ]);
   return {

@@ -1,87 +1,134 @@
-import { type StoreApi, createStore } from 'zustand/vanilla';
-
-import { fingerprintOf, looksAlike } from '@/lib/ble/fingerprint';
 import { deleteSavedDevice, listSavedDevices, putSavedDevice } from '@/lib/db/savedDevices';
+import { type KnownDevice, addressesOf, fingerprintOf, mergeFingerprints } from '@/lib/identity/fingerprint';
+import { likenessOf, wereHeardTogether } from '@/lib/identity/likeness';
+import type { ReadonlyStore } from '@/lib/stores/readonly';
+import { type SavedDevicesState, createSavedDevicesStore } from '@/lib/stores/savedDevices';
+import { suggestNickname } from '@/lib/wording/devices';
+import type { NearbyDevice } from '@/types/listening';
 import type { DeviceKind, Fingerprint, SavedDevice } from '@/types/records';
+import { sameJson } from '@/utils/json';
 import { createQueue } from '@/utils/queue';
 
 import type { Core } from './core';
 
+const MAX_NEIGHBOURS = 20;
+
 export interface SavedDevicesService {
-  store: StoreApi<{ devices: SavedDevice[] }>;
-  byId(id: string): SavedDevice | undefined;
+  store: ReadonlyStore<SavedDevicesState>;
+  byId(id: string | null | undefined): SavedDevice | undefined;
+  /** The device that is saved with this address, or as paired under it. */
   byAddress(deviceId: string): SavedDevice | undefined;
-  lookAlikeOf(device: Fingerprint): SavedDevice | undefined;
   /** What the Save sheet starts with. */
-  suggestFor(device: Fingerprint): { nickname: string; kind: DeviceKind; isSaved: boolean };
+  suggestFor(device: KnownDevice): { nickname: string; kind: DeviceKind; isSaved: boolean };
   /** Saves or renames, and resolves to the record's id. `nickname` has passed `checkNickname`. */
-  save(device: Fingerprint, nickname: string, kind: DeviceKind): Promise<string>;
+  save(device: KnownDevice, nickname: string, kind: DeviceKind): Promise<string>;
+  /** The user has confirmed that this is the saved device, which takes its address and facts. */
+  learn(id: string, device: Fingerprint, neighbourIds?: string[]): Promise<void>;
+  /** Puts back what was known of a device before it learned an address. */
+  unlearn(before: SavedDevice): Promise<void>;
   remove(id: string): Promise<void>;
   reload(): Promise<void>;
-  /** Look-alikes that are known not to be the device with this address. Kept until the app closes. */
-  ruledOutFor(deviceId: string): Set<string>;
 }
 
-export function createSavedDevicesService({ db, clock, newId, nearby }: Core): SavedDevicesService {
-  const store = createStore<{ devices: SavedDevice[] }>(() => ({ devices: [] }));
-  const ruledOut = new Map<string, Set<string>>();
+type Parts = Pick<Core, 'db' | 'clock' | 'newId' | 'nearby' | 'wipe'>;
+
+export function createSavedDevicesService({ db, clock, newId, nearby, wipe }: Parts): SavedDevicesService {
+  const store = createSavedDevicesStore();
   const inTurn = createQueue();
+  let addressBook = new Map<string, SavedDevice>();
 
-  const find = (test: (saved: SavedDevice) => boolean): SavedDevice | undefined =>
-    store.getState().devices.find(test);
-  const byAddress = (deviceId: string): SavedDevice | undefined =>
-    find((saved) => saved.deviceId === deviceId);
+  const byId: SavedDevicesService['byId'] = (id) => store.getState().devices.find((saved) => saved.id === id);
+  const byAddress = (deviceId: string): SavedDevice | undefined => addressBook.get(deviceId);
 
-  async function reload(): Promise<void> {
-    store.setState({ devices: await listSavedDevices(db) });
+  function publish(devices: SavedDevice[]): void {
+    addressBook = new Map(devices.flatMap((saved) => addressesOf(saved).map((address) => [address, saved])));
+    store.setState({ devices });
   }
 
-  /** A look-alike saved under the same nickname is the same device under a new address. */
-  const earlierRecordOf = (device: Fingerprint, nickname: string): SavedDevice | undefined =>
-    byAddress(device.deviceId) ??
-    find((saved) => looksAlike(saved, device) && saved.nickname.toLowerCase() === nickname.toLowerCase());
+  const reload = async (): Promise<void> => publish(await listSavedDevices(db));
 
-  /** The name often arrives in a later packet than the one that listed the device. */
-  function fullestFingerprint(device: Fingerprint): Fingerprint {
+  /** Changes are worked out in turn, each from what the one before it stored. */
+  const change = <T extends SavedDevice | undefined>(next: () => T): Promise<T> =>
+    inTurn(async () => {
+      if (wipe.isUnderWay()) throw new Error('All data is being deleted.');
+      const device = next();
+      if (!device || sameJson(device, byId(device.id))) return device;
+      await putSavedDevice(db, device);
+      await reload();
+      return device;
+    });
+
+  /** Adds all that is heard at this address now, since a name often arrives in a later packet. */
+  function withFacts(saved: SavedDevice, device: Fingerprint, moreNeighbourIds: string[] = []): SavedDevice {
     const heard = nearby.get(device.deviceId);
-    const addsName = heard && device.advertisedName === null && heard.advertisedName !== null;
-    return fingerprintOf(addsName ? heard : device);
+    const merged = mergeFingerprints(saved, device);
+    const alongside = heard ? neighboursOf(heard) : [];
+    const neighbourIds = new Set([...saved.neighbourIds, ...moreNeighbourIds, ...alongside]);
+    neighbourIds.delete(device.deviceId);
+    return {
+      ...saved,
+      ...(heard ? mergeFingerprints(merged, fingerprintOf(heard)) : merged),
+      neighbourIds: [...neighbourIds].slice(-MAX_NEIGHBOURS),
+    };
   }
+
+  const neighboursOf = (device: NearbyDevice): string[] =>
+    nearby
+      .all(clock.now())
+      .filter((other) => other !== device && wereHeardTogether(device, other))
+      .filter((other) => likenessOf(device, other) === 'model')
+      .map(({ deviceId }) => deviceId);
+
+  function learn(id: string, device: Fingerprint, neighbourIds?: string[]): Promise<unknown> {
+    return change(() => {
+      const saved = byId(id);
+      return saved && withFacts(saved, device, neighbourIds);
+    });
+  }
+
+  nearby.onFacts((device) => {
+    const saved = byAddress(device.deviceId);
+    if (!saved || sameJson(fingerprintOf(saved), mergeFingerprints(saved, fingerprintOf(device)))) return;
+    // These facts are a bonus that nobody asked for, and the next change of payload brings them again.
+    learn(saved.id, fingerprintOf(device)).catch(() => undefined);
+  });
+  wipe.register({ stop: () => inTurn(async () => undefined), reset: () => publish([]) });
 
   return {
     store,
-    byId: (id) => find((saved) => saved.id === id),
+    byId,
     byAddress,
-    lookAlikeOf: (device) => find((saved) => looksAlike(saved, device)),
     reload,
-    suggestFor({ deviceId, advertisedName }) {
-      const record = byAddress(deviceId);
-      const heard = nearby.get(deviceId);
-      return {
-        nickname: record?.nickname ?? heard?.name ?? advertisedName ?? '',
-        kind: record?.kind ?? heard?.identity.kind ?? 'other',
-        isSaved: record !== undefined,
-      };
+    suggestFor(device) {
+      const record = byAddress(device.deviceId);
+      if (record) return { nickname: record.nickname, kind: record.kind, isSaved: true };
+      const heard = nearby.get(device.deviceId);
+      const known = fingerprintOf(device);
+      const fullest = heard ? mergeFingerprints(known, fingerprintOf(heard)) : known;
+      const taken = store.getState().devices.map(({ nickname }) => nickname);
+      const nickname = suggestNickname({ ...fullest, name: heard?.name ?? null }, taken);
+      return { nickname, kind: fullest.product.kind ?? 'other', isSaved: false };
     },
-    save: (device, nickname, kind) =>
-      inTurn(async () => {
-        const { id, createdAt } = earlierRecordOf(device, nickname) ?? {
-          id: newId(),
-          createdAt: clock.now(),
-        };
-        await putSavedDevice(db, { ...fullestFingerprint(device), id, nickname, kind, createdAt });
-        await reload();
-        return id;
-      }),
+    async save(device, nickname, kind) {
+      const fingerprint = fingerprintOf(device);
+      const saved = await change(() => {
+        const record = byAddress(device.deviceId);
+        if (record) return { ...record, nickname, kind };
+        const fresh = { id: newId(), createdAt: clock.wall(), lastFoundAt: null, neighbourIds: [] };
+        return withFacts({ ...fingerprint, ...fresh, nickname, kind }, fingerprint);
+      });
+      return saved.id;
+    },
+    learn: async (...args) => void (await learn(...args)),
+    unlearn: async (before) =>
+      void (await change(() => {
+        const saved = byId(before.id);
+        return saved && { ...saved, ...fingerprintOf(before), neighbourIds: before.neighbourIds };
+      })),
     remove: (id) =>
       inTurn(async () => {
         await deleteSavedDevice(db, id);
         await reload();
       }),
-    ruledOutFor(deviceId) {
-      const ids = ruledOut.get(deviceId) ?? new Set();
-      ruledOut.set(deviceId, ids);
-      return ids;
-    },
   };
 }

@@ -1,74 +1,121 @@
 import { type StoreApi, createStore } from 'zustand/vanilla';
 
+import { type Match, NO_MATCH } from '@/lib/identity/match';
+import { UNKNOWN_PRODUCT } from '@/lib/protocols/catalogue/product';
 import type { Deafness } from '@/types/listening';
-import type { LiveSignal } from '@/types/radar';
-import type { Fingerprint, SearchOutcome } from '@/types/records';
+import type { LiveSignal, SlowDevice } from '@/types/radar';
+import type { Fingerprint, Product, SearchOutcome } from '@/types/records';
+
+import type { Ringing } from './ringing';
 
 /** Why a listening phone does not hear the device, as far as the evidence goes. */
-export type SilenceCause = 'nothingHeard' | 'othersOnly' | 'neverHeard' | 'faded' | 'stoppedStrong';
+export type SilenceCause =
+  | 'hiddenOnIphone'
+  | 'everythingStopped'
+  | 'nothingHeard'
+  | 'othersOnly'
+  | 'neverHeard'
+  | 'notSinceResuming'
+  | 'slow'
+  | 'heardBriefly'
+  | 'faded'
+  | 'wasFaint'
+  | 'stopped';
+
+export interface Silence {
+  state: 'silent';
+  cause: SilenceCause;
+  /** The last reading, if there has been one. */
+  last: { at: number; bar: number } | null;
+  slow: SlowDevice | null;
+}
 
 export type SearchSignal =
   | { state: 'waiting' }
-  | ({ state: 'live' } & LiveSignal)
-  | { state: 'silent'; cause: SilenceCause; lastHeardAt: number | null }
+  | ({ state: 'live'; lastHeardAt: number } & LiveSignal)
+  | Silence
+  /** Connected to this phone for audio: in range, but with no signal to read. */
+  | { state: 'audioOnly' }
   | { state: 'deaf'; reason: Deafness };
 
-/** A device that may be the target, offered for the user to choose. */
-export interface Candidate {
-  deviceId: string;
-  bar: number;
-}
-
-export interface Match {
-  /** How the followed device was identified: by its address, by name and maker, or by the user. */
-  by: 'address' | 'name' | 'choice' | null;
-  deviceId: string | null;
-  candidates: Candidate[];
-}
-
-export interface ActiveSearch {
-  id: string;
-  target: Fingerprint;
-  /** What to call the target unless it is saved. */
-  name: string;
-  startedAt: number;
+export interface Switches {
   soundOn: boolean;
   vibrationOn: boolean;
 }
 
+export interface ActiveSearch extends Switches {
+  id: string;
+  /** Null unless it was saved when the search began. */
+  savedDeviceId: string | null;
+  /** At its confirmed address. */
+  target: Fingerprint;
+  /** The address that it was started on. */
+  firstDeviceId: string;
+  /** What to call the target unless it is saved. */
+  name: string;
+  purpose: 'lost' | 'tracker';
+  /** On the app's clock, as are all times here. */
+  startedAt: number;
+}
+
+/** After a find, `target` is the device that was followed. */
 export interface EndedSearch extends ActiveSearch {
   outcome: SearchOutcome;
   endedAt: number;
   timedOut: boolean;
+  /** Whether the find taught the saved device a new address. */
+  hasLearned: boolean;
+  /** Whether the user has been shown how it ended. */
+  isSeen: boolean;
   /** Why the outcome could not be stored, if it could not. */
   storeProblem: string | null;
 }
 
-export type Ringing = { state: 'idle' | 'connecting' | 'ringing' } | { state: 'failed'; problem: string };
+/** Something that has just happened, shown for a few seconds. */
+export type SearchNews = { kind: 'replaced'; name: string } | { kind: 'wasPaused'; pausedMs: number };
 
 export interface SearchState {
   active: ActiveSearch | null;
   ended: EndedSearch | null;
   signal: SearchSignal;
   match: Match;
+  /** What the followed device is, with its last known battery level. */
+  product: Product;
   /** The search's clock, which moves once a second. */
   now: number;
   /** The highest bar since the start or the last reset. */
   bestBar: number | null;
   /** Smoothed dBm for each second of the last minute, oldest first; null where nothing was heard. */
   trail: (number | null)[];
+  /** How the target may be made to sound: by a command, or by playing a chirp through it. */
+  ringBy: 'command' | 'chirp' | null;
   ringing: Ringing;
+  /** How the target is connected to this phone: `none` if it is paired but not connected, null if not paired. */
+  phoneLink: 'le' | 'audio' | 'none' | null;
+  /** The Bluetooth earbuds or speaker that the beeps are going to. */
+  audioRoute: string | null;
+  /** Whether locking the phone would pause this search. */
+  pausesWhenLocked: boolean;
+  news: SearchNews | null;
 }
+
+export const TRAIL_SECONDS = 60;
 
 export const NO_SEARCH: SearchState = {
   active: null,
   ended: null,
   signal: { state: 'waiting' },
-  match: { by: null, deviceId: null, candidates: [] },
+  match: NO_MATCH,
+  product: UNKNOWN_PRODUCT,
   now: 0,
   bestBar: null,
   trail: [],
+  ringBy: null,
   ringing: { state: 'idle' },
+  phoneLink: null,
+  audioRoute: null,
+  pausesWhenLocked: false,
+  news: null,
 };
 
 export const createSearchStore = (): StoreApi<SearchState> => createStore(() => NO_SEARCH);

@@ -1,17 +1,37 @@
 import { type StoreApi, createStore } from 'zustand/vanilla';
 
 import type { Deafness } from '@/types/listening';
-import type { WatchJob } from '@/types/records';
+import type { Fingerprint, WatchJob } from '@/types/records';
+
+/**
+ * How well the phone can listen for a target with the screen off.
+ * - `knownMakes`: only for makes that it can filter by.
+ * - `lastAddress`: a locked iPhone only waits for a connection, which never hears a new address.
+ */
+export type ScreenOffReach = 'full' | 'knownMakes' | 'lastAddress' | 'none';
+
+/** A device that may be the one that is watched for. */
+export interface Possible {
+  device: Fingerprint;
+  name: string;
+}
 
 export interface WatchState {
   /** The running watch, or one whose result has not been dismissed. */
   job: WatchJob | null;
   remainingMs: number;
   deafness: Deafness | null;
-  /** Set when the watch was ended by look-alikes rather than by the saved address. */
-  lookAlikeIds: string[];
+  reach: ScreenOffReach;
+  /** Those announced so far, latest first. */
+  possibles: Possible[];
 }
 
-export const NO_WATCH: WatchState = { job: null, remainingMs: 0, deafness: null, lookAlikeIds: [] };
+export const NO_WATCH: WatchState = {
+  job: null,
+  remainingMs: 0,
+  deafness: null,
+  reach: 'full',
+  possibles: [],
+};
 
 export const createWatchStore = (): StoreApi<WatchState> => createStore(() => NO_WATCH);

@@ -53,12 +53,12 @@ const BLOCKED_STEPS: Partial<Record<Blocker, StepId>> = {
 function likeliestFirst({ blocker, cause, kind }: Evidence): StepId[] {
   const blocked = blocker && BLOCKED_STEPS[blocker];
   if (blocked) return [blocked];
-  if (cause === 'nothingHeard') return ['bluetooth', 'range'];
-  if (cause === 'faded') return ['range'];
+  if (cause === 'everythingStopped') return ['bluetooth', 'range'];
+  if (cause === 'faded' || cause === 'wasFaint') return ['range'];
   const connected: StepId[] = ['thisPhone', 'otherPhone'];
   if (kind === 'watch' || kind === 'band') return connected;
   if (kind === 'earbuds') return ['lid', ...connected];
-  return cause === 'stoppedStrong' ? ['power', 'lid', ...connected] : [];
+  return cause === 'stopped' ? ['power', 'lid', ...connected] : [];
 }
 
 /** Blockers are found in this order, so the steps before the failed one are known to hold. */

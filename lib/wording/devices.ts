@@ -1,6 +1,7 @@
+import { plainName } from '@/lib/protocols/catalogue/pairedName';
 import { signed } from '@/lib/protocols/wording';
 import type { NearbyDevice } from '@/types/listening';
-import type { DeviceKind } from '@/types/records';
+import type { DeviceKind, Fingerprint } from '@/types/records';
 
 export const KIND_LABELS: Record<DeviceKind, string> = {
   earbuds: 'Earbuds',
@@ -10,17 +11,35 @@ export const KIND_LABELS: Record<DeviceKind, string> = {
 };
 
 export const UNNAMED = 'Unnamed';
+/** Leaves room for a number within a nickname's limit. */
+const SUGGESTION_LENGTH = 34;
 
 /** Enough of an address or identifier to tell two devices apart. No line breaks after the dots. */
 export const idEnd = (deviceId: string): string => `…\u2060${deviceId.slice(-5)}`;
 
-export function cluesOf({ identity, deviceId }: NearbyDevice): string {
-  return [identity.maker, identity.label, idEnd(deviceId)].filter(Boolean).join(' · ');
+export function cluesOf({ product, deviceId }: NearbyDevice): string {
+  return [product.description ?? product.maker, idEnd(deviceId)].filter(Boolean).join(' · ');
+}
+
+type Named = Pick<Fingerprint, 'advertisedName' | 'pairing' | 'product'> & { name?: string | null };
+
+/** The name that its owner knows, or else what it is. Null if there is neither. */
+function knownNameOf({ name, advertisedName, pairing, product }: Named): string | null {
+  const sent = name ?? advertisedName;
+  return pairing?.name ?? (sent ? plainName(sent) : product.description);
 }
 
 /** What to call a device where there is room for a few words only. */
-export function shortNameOf({ name, identity, deviceId }: NearbyDevice): string {
-  return name ?? `${identity.label ?? UNNAMED} ${idEnd(deviceId)}`;
+export const shortNameOf = (device: Named): string => knownNameOf(device) ?? 'Unnamed device';
+
+/** One that passes as a nickname, and that no saved device has yet. */
+export function suggestNickname(device: Named, taken: string[]): string {
+  const base = [...(knownNameOf(device) ?? '')].slice(0, SUGGESTION_LENGTH).join('').trim();
+  const isTaken = (nickname: string): boolean =>
+    taken.some((other) => other.toLowerCase() === nickname.toLowerCase());
+  let nickname = base;
+  for (let number = 2; base !== '' && isTaken(nickname); number += 1) nickname = `${base} (${number})`;
+  return nickname;
 }
 
 export const formatDbm = (rssi: number): string => `${signed(rssi)} dBm`;

@@ -1,9 +1,10 @@
-import type { SearchSignal, SilenceCause } from '@/lib/stores/search';
+import type { SearchSignal, Silence, SilenceCause } from '@/lib/stores/search';
 import type { Deafness } from '@/types/listening';
-import { formatSpan } from '@/utils/time';
+import type { Product } from '@/types/records';
+import { SECOND_MS, formatSpan } from '@/utils/time';
 
 export const FINDING_RULE =
-  'A device is heard only while it is on, charged and advertising, within about 10–30 m.';
+  'A device is heard only while it is on, charged and signalling, within about 10–30 m.';
 
 export interface Explanation {
   title: string;
@@ -55,39 +56,73 @@ export const DEAFNESS: Record<Deafness, Explanation> = {
   },
 };
 
-const NOT_HEARD_REASONS = 'It may be off, flat, in a closed case, connected to a phone, or out of range.';
+const NOT_HEARD = 'It may be off, flat, in a closed case, connected to another phone, or out of range.';
+const LOW_BATTERY_PERCENT = 20;
 
-export function explainCause(cause: SilenceCause, lastHeardAgoMs: number | null): Explanation {
-  const title = lastHeardAgoMs === null ? 'Not heard yet' : 'Signal lost';
-  const ago = `${formatSpan(lastHeardAgoMs ?? 0)} ago`;
-  switch (cause) {
-    case 'nothingHeard':
-      return {
-        title: 'Nothing heard at all',
-        why: 'No Bluetooth device of any kind is being heard, so the phone may be the cause.',
-        nextStep: 'Turn Bluetooth off and on.',
-      };
-    case 'othersOnly':
-      return {
-        title,
-        why: `Other devices are heard, but not this one. ${NOT_HEARD_REASONS}`,
-        nextStep: 'Try another room.',
-      };
-    case 'neverHeard':
-      return { title, why: NOT_HEARD_REASONS, nextStep: 'Try another room.' };
-    case 'faded':
-      return {
-        title,
-        why: `It faded away, and was last heard ${ago}. You have probably walked out of range.`,
-        nextStep: 'Go back to where you were then.',
-      };
-    case 'stoppedStrong':
-      return {
-        title,
-        why: `It stopped ${ago} while still strong. It probably switched off, closed in its case, or connected to a phone.`,
-        nextStep: 'Look around where you were then.',
-      };
-  }
+interface Circumstances {
+  ago: string;
+  every: string;
+}
+
+const CAUSES: Record<SilenceCause, (circumstances: Circumstances) => [why: string, nextStep: string]> = {
+  hiddenOnIphone: () => [
+    'An iPhone does not let apps hear AirPods or Beats, so this search cannot find them.',
+    'Use Apple’s Find My app.',
+  ],
+  nothingHeard: () => [
+    `${NOT_HEARD} No other device is heard either.`,
+    'Try another room. If other devices should be heard here, turn Bluetooth off and on.',
+  ],
+  othersOnly: () => [`Other devices are heard, but not this one. ${NOT_HEARD}`, 'Try another room.'],
+  neverHeard: () => [NOT_HEARD, 'Try another room.'],
+  everythingStopped: () => [
+    'Every other device fell silent with it, so the phone may be the cause.',
+    'Turn Bluetooth off and on.',
+  ],
+  notSinceResuming: ({ ago }) => [
+    `It has not been heard since listening resumed, and was last heard ${ago}. It may be out of range, or off.`,
+    'Go back to where you were then.',
+  ],
+  slow: ({ every }) => [`It is slow: it signals about every ${every}.`, 'Wait here for the next one.'],
+  heardBriefly: ({ ago }) => [
+    `It was heard only briefly, ${ago}. It may signal seldom, or be at the edge of range.`,
+    'Wait where you were then.',
+  ],
+  faded: ({ ago }) => [
+    `It faded away, and was last heard ${ago}. You have probably walked out of range.`,
+    'Go back to where you were then.',
+  ],
+  wasFaint: ({ ago }) => [
+    `It was faint, and was last heard ${ago}. It may be just out of range, or it may have switched off.`,
+    'Go back to where you were then.',
+  ],
+  stopped: ({ ago }) => [
+    `It stopped suddenly, ${ago}. It probably switched off, closed in its case, or connected to a phone.`,
+    'Look around where you were then.',
+  ],
+};
+
+/** The emptier earbud's level, or the case's if neither says. */
+export function lowestBattery({ battery }: Product): number | null {
+  const buds = [battery?.left, battery?.right].filter((level) => typeof level === 'number');
+  return buds.length > 0 ? Math.min(...buds) : (battery?.case ?? null);
+}
+
+function silenceTitle({ cause, last }: Silence): string {
+  if (cause === 'hiddenOnIphone') return 'An iPhone cannot hear it';
+  return last ? 'Signal lost' : 'Not heard yet';
+}
+
+export function explainCause(silence: Silence, now: number, product: Product): Explanation {
+  const { cause, last, slow } = silence;
+  const [why, nextStep] = CAUSES[cause]({
+    ago: `${formatSpan(now - (last?.at ?? now))} ago`,
+    every: `${Math.round((slow?.everyMs ?? 0) / SECOND_MS)} s`,
+  });
+  const battery = lowestBattery(product);
+  const mayBeFlat = battery !== null && battery <= LOW_BATTERY_PERCENT && cause !== 'slow';
+  const batteryNote = mayBeFlat ? ` Its battery was at ${battery}% when last heard, so it may be flat.` : '';
+  return { title: silenceTitle(silence), why: why + batteryNote, nextStep };
 }
 
 /** The state of a search in a few words. */
@@ -97,9 +132,11 @@ export function headlineOf(signal: SearchSignal): string {
       return 'Listening';
     case 'live':
       return signal.heldZone;
+    case 'audioOnly':
+      return 'Within range';
     case 'deaf':
       return DEAFNESS[signal.reason].title;
     case 'silent':
-      return explainCause(signal.cause, signal.lastHeardAt === null ? null : 0).title;
+      return silenceTitle(signal);
   }
 }

@@ -1,48 +1,112 @@
-import type { WatchJob } from '@/types/records';
+import type { ScreenOffReach, WatchState } from '@/lib/stores/watch';
+import type { Wanted, WatchJob } from '@/types/records';
 import { SECOND_MS, formatSpan } from '@/utils/time';
+
+import { DEAFNESS } from './signal';
 
 /** Starting and renewing the scan cost a few seconds, in which an advertising device is not missed. */
 const NEGLIGIBLE_GAP_MS = 10 * SECOND_MS;
 
-interface Result {
+interface Message {
   title: string;
   body: string;
 }
 
-export function detectedResult(nickname: string, isLookAlike: boolean): Result {
-  return isLookAlike
-    ? {
-        title: `Something like ${nickname} is nearby`,
-        body: 'It has the same name and maker, but another address. It may be yours, or the same model.',
-      }
-    : { title: `${nickname} is nearby`, body: 'It has come into range. Open the radar to walk to it.' };
+/** What locking the phone costs, for each reach but the full one. */
+export const REACH_LIMITS: Record<Exclude<ScreenOffReach, 'full'>, Message> = {
+  none: {
+    title: 'Keep the app open',
+    body: 'This phone can listen for this only while the app is on screen.',
+  },
+  lastAddress: {
+    title: 'Best with the app open',
+    body: 'Locked, this phone notices the device only if it accepts a connection as it did before. Many do not.',
+  },
+  knownMakes: {
+    title: 'Best with the app open',
+    body: 'With the screen off, this phone hears well-known makes only.',
+  },
+};
+
+/** Reads after "Listening for". */
+export function wantedName({ kinds, text }: Wanted): string {
+  if (text.trim() !== '') return `“${text.trim()}”`;
+  if (kinds.length === 0) return 'earbuds, a watch or a band';
+  return kinds.map((kind) => (kind === 'earbuds' ? kind : `a ${kind}`)).join(' or ');
 }
 
-/** Says "Not found" only of time in which the phone was listening. */
-export function expiredResult(nickname: string, job: WatchJob): Result {
-  const lengthMs = job.expiresAt - job.startedAt;
-  if (job.listenedMs < NEGLIGIBLE_GAP_MS) {
-    return {
-      title: 'Could not listen',
-      body: `The phone could not listen for ${nickname} during the watch, so it may still be nearby.`,
-    };
+export const detectedResult = (nickname: string): Message => ({
+  title: `${nickname} is nearby`,
+  body: 'It has come into range. Open the radar to walk to it.',
+});
+
+export const possibleTitle = (name: string, { wanted }: WatchJob, heardName: string): string =>
+  wanted ? `${heardName} has shown up` : `Something like ${name} is nearby`;
+
+export const possibleAlert = (name: string, job: WatchJob, heardName: string): Message => ({
+  title: possibleTitle(name, job, heardName),
+  body: 'It may be yours, or someone else’s. Open the radar to check. The phone keeps listening.',
+});
+
+export function watchStatus({ deafness, possibles }: WatchState): string {
+  if (deafness) return `${DEAFNESS[deafness].title}.`;
+  return possibles.length > 0
+    ? 'One that may be yours was heard. Open the app to check.'
+    : 'You will be told when it is in range.';
+}
+
+const MAY_BE_NEARBY = 'It may still be nearby.';
+const ONLY_WAITED = 'While locked, it could only wait for a connection, which misses many devices.';
+
+function heardInstead({ lookAlikeCount }: WatchJob): string {
+  return lookAlikeCount > 0 ? 'Something like it was heard, but not confirmed as yours.' : '';
+}
+
+const sentences = (...parts: (string | false)[]): string => parts.filter(Boolean).join(' ');
+
+function notHeard(name: string, { wanted }: WatchJob): string {
+  return wanted ? `Nothing new like ${name} was found` : `${name} was not heard`;
+}
+
+/** Says "not heard" only of time in which the phone was listening. */
+export function expiredResult(name: string, job: WatchJob, reach: ScreenOffReach): Message {
+  const { listenedMs } = job;
+  if (job.expiresAt - job.startedAt - listenedMs < NEGLIGIBLE_GAP_MS) {
+    const caveat = reach === 'knownMakes' && REACH_LIMITS.knownMakes.body;
+    const body = sentences(
+      `${notHeard(name, job)} in 30 minutes.`,
+      heardInstead(job),
+      caveat,
+      'See what to check.',
+    );
+    return { title: 'Not found', body };
   }
-  const body =
-    lengthMs - job.listenedMs < NEGLIGIBLE_GAP_MS
-      ? `${nickname} was not heard in 30 minutes. See what to check.`
-      : `The phone could listen for only ${formatSpan(job.listenedMs)} of the 30 minutes, so ${nickname} may still be nearby.`;
-  return { title: 'Not found', body };
+  const hasWaited = reach === 'lastAddress';
+  const hasListened = listenedMs >= NEGLIGIBLE_GAP_MS;
+  const listening = hasListened
+    ? `The phone could listen for ${name} for only ${formatSpan(listenedMs)} of the 30 minutes.`
+    : `The phone could not listen for ${name}.`;
+  return {
+    title: hasListened || hasWaited ? 'Not found' : 'Could not listen',
+    body: sentences(listening, hasWaited && ONLY_WAITED, heardInstead(job), MAY_BE_NEARBY),
+  };
 }
 
 /** For the notification that the system shows if the app is suspended or gone when the time runs out. */
-export function unattendedResult(nickname: string, wasListening: boolean): Result {
-  return wasListening
-    ? {
-        title: 'Not found',
-        body: `${nickname} was not heard. If the app was closed or Bluetooth was off meanwhile, it may still be nearby.`,
-      }
-    : {
-        title: 'The watch has ended',
-        body: `The phone could not listen all the time, so ${nickname} may still be nearby.`,
-      };
+export function unattendedResult(
+  name: string,
+  job: WatchJob,
+  reach: ScreenOffReach,
+  hasMissedAny: boolean,
+): Message {
+  if (!hasMissedAny) {
+    const caveat = 'If the app was closed or Bluetooth was off meanwhile, it may still be nearby.';
+    return { title: 'Not found', body: sentences(`${notHeard(name, job)}.`, heardInstead(job), caveat) };
+  }
+  const hasWaited = reach === 'lastAddress';
+  const listening = `The phone could not listen for ${name} all the time.`;
+  return {
+    title: hasWaited ? 'Not found' : 'Listening has ended',
+    body: sentences(listening, hasWaited && ONLY_WAITED, heardInstead(job), MAY_BE_NEARBY),
+  };
 }

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 
 import { DEFAULT_SETTINGS, loadSettings } from '@/lib/db/settings';
+import { UNKNOWN_PRODUCT } from '@/lib/protocols/catalogue/product';
 
 import { SECOND, createRig, startRig } from '../support/rig';
 
@@ -31,7 +32,12 @@ test('the first released database and settings open whole', async () => {
       nickname: 'Gym buds 🎧',
       deviceId: 'D4:3A:2C:71:9E:05',
       advertisedName: 'Pocket Buds',
-      manufacturerId: 301,
+      sentName: null,
+      manufacturerIds: [301],
+      extendedOnly: true,
+      product: UNKNOWN_PRODUCT,
+      pairing: null,
+      neighbourIds: [],
       serviceUuids: ['0000180f-0000-1000-8000-00805f9b34fb'],
       serviceDataUuids: [],
       connectable: true,
@@ -42,12 +48,25 @@ test('the first released database and settings open whole', async () => {
   ]);
   const [session] = heart.store.getState().past;
   expect(session).toMatchObject({ strapName: 'Chest Strap', avg: 141, max: 142, min: 140, saved: true });
+  expect(session).toMatchObject({ recordedMs: 2000, pausedMs: 1000 });
   expect((await heart.chartOf(session)).map(({ value }) => value)).toEqual([140, 142]);
   expect(trackers.store.getState().sightings).toMatchObject([{ type: 'tile_like', count: 3, ignored: true }]);
   expect(rig.rows('SELECT outcome, vibrationOn FROM search_sessions')).toEqual([
     { outcome: 'found', vibrationOn: 0 },
   ]);
   expect(rig.rows('SELECT state FROM watch_jobs')).toEqual([{ state: 'expired' }]);
+  expect(rig.app.watch.store.getState().job).toBeNull();
+
+  await rig.pick(rig.household.earbuds);
+  await rig.pass(SECOND);
+  await rig.relaunch();
+  expect(rig.app.saved.byId('d1')).toMatchObject({
+    nickname: 'Gym buds 🎧',
+    lastFoundAt: 1799000100000,
+    sentName: 'Pocket Buds',
+    extendedOnly: false,
+    product: { maker: 'Sony', kind: 'earbuds' },
+  });
 });
 
 test('a damaged database is reported, and not replaced by an empty one', async () => {

@@ -117,14 +117,14 @@ test('with notifications refused, "Notify me" explains before it starts', async 
   await press('Notify me');
   expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
   expect(rig.rows('SELECT state FROM watch_jobs')).toEqual([]);
-  await press('Start the watch');
+  await press('Start listening');
   expect(rig.rows('SELECT state FROM watch_jobs')).toEqual([{ state: 'running' }]);
 });
 
 test.each([
   ['/radar', 'No search is running'],
   ['/radar?saved=a&saved=b', 'That device is not saved'],
-  ['/watch', 'No watch is running'],
+  ['/watch', 'Not listening for anything'],
   ['/gatt', 'No device is chosen'],
   ['/details?device=nonsense', 'Not heard lately'],
   ['/checklist?saved=nonsense', 'It is switched on'],

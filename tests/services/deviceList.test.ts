@@ -57,8 +57,8 @@ test('only what has just appeared is marked, and an old reading is not live', as
   expect(
     rows()
       .filter(({ justAppeared }) => justAppeared)
-      .map(({ device }) => device.identity.label),
-  ).toEqual(['Fast Pair accessory']);
+      .map(({ device }) => device.deviceId),
+  ).toEqual([rig.household.unnamedBuds.address]);
   expect(rows().at(-1)).toMatchObject({ name: 'Dev Board', isLive: false });
   rig.set({ bluetoothOn: false });
   await rig.pass(SECOND);

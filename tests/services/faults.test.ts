@@ -4,18 +4,24 @@ import { EVERYTHING, HOUR, MINUTE, PHONES, SECOND, createRig } from '../support/
 
 const SEQUENCES = 1000;
 const STEPS = 14;
-const HEALTHY = { locked: false, bluetoothOn: true, locationOn: true, scanPermission: 'granted' };
+const HEALTHY = {
+  locked: false,
+  bluetoothOn: true,
+  locationOn: true,
+  scanPermission: 'granted',
+  frozen: false,
+  notificationFault: null,
+  serviceFault: null,
+};
 
 const fingerprint = (rig, name) => {
   const gadget = rig.household[name];
   const [{ name: advertisedName, manufacturerData, serviceUuids = [] }] = gadget.adverts;
-  const manufacturerId = manufacturerData?.[0].companyId ?? null;
   return {
     deviceId: rig.idOf(gadget),
     advertisedName,
-    manufacturerId,
+    manufacturerIds: manufacturerData?.map(({ companyId }) => companyId),
     serviceUuids,
-    serviceDataUuids: [],
     connectable: gadget.services !== null,
   };
 };
@@ -35,7 +41,7 @@ function actionsFor(rig, pick, kept, lists) {
     search: () => rig.app.search.start(fingerprint(rig, name()), 'It'),
     found: () => searched('found'),
     stop: () => searched('stop'),
-    ring: () => rig.app.search.toggleRinging(),
+    ring: () => rig.app.search.ring(),
     async watch() {
       const id = await rig.app.saved
         .save(fingerprint(rig, name()), `Mine ${kept.devices.size}`, 'other')
@@ -54,7 +60,25 @@ function actionsFor(rig, pick, kept, lists) {
     list: () => (lists.length > 0 ? lists.pop()() : lists.push(rig.app.createList(EVERYTHING).listen())),
     inspect: () => rig.app.inspector.connect(rig.idOf(rig.household[pick(['watch', 'strap'])])),
     trackers: () => rig.app.trackers.startScan(),
-    stopFromNotification: () => rig.handset.stopPresses.emit(),
+    stopFromNotification: () => rig.handset.stopPresses.emit(pick(rig.state().notice?.stops ?? [])?.id),
+    watchForAny: () => rig.app.watch.start({ kinds: ['earbuds'], text: '' }),
+    async notIt() {
+      const { ended } = rig.app.search.store.getState();
+      await rig.app.search.resume();
+      if (rig.app.search.store.getState().active?.id === ended?.id) kept.searches.delete(ended?.id);
+    },
+    confirm: () => rig.app.search.confirm(),
+    newAddress: () => rig.world.rotateAddress(rig.household[pick(['earbuds', 'watch', 'band', 'strap'])]),
+    freeze: flip('frozen'),
+    notifications: () => rig.set({ notificationFault: pick([null, 'neverAnswers', 'cancelFails']) }),
+    service: () => rig.set({ serviceFault: pick([null, 'neverAnswers']) }),
+    deviceFault() {
+      rig.household[pick(['earbuds', 'watch', 'strap'])].fault = pick([
+        null,
+        'neverAnswers',
+        'hangsUpAtOnce',
+      ]);
+    },
     lock: flip('locked'),
     bluetooth: flip('bluetoothOn'),
     location: flip('locationOn'),
@@ -116,7 +140,7 @@ async function play(seed, story) {
   // Whatever happened, a search on a healthy phone hears its device.
   rig.set(HEALTHY);
   rig.diskFull = false;
-  earbuds.on = true;
+  Object.assign(earbuds, { on: true, fault: null });
   await rig.pass(SECOND, 400);
   rig.app.search.start(fingerprint(rig, 'earbuds'), 'It');
   await rig.pass(36 * SECOND, 400);

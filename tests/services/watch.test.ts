@@ -15,7 +15,7 @@ const states = (rig) => rig.rows('SELECT state FROM watch_jobs').map(({ state })
 
 test('only one runs at a time, and cancelling leaves nothing behind', async () => {
   const { rig, device } = await watching();
-  expect(rig.state().notice).toMatchObject({ title: 'Watching for Gym buds', countdownMs: 30 * MINUTE });
+  expect(rig.state().notice).toMatchObject({ title: 'Listening for Gym buds', countdownMs: 30 * MINUTE });
   rig.app.watch.start(device);
   await rig.pass(SECOND);
   expect([states(rig), rig.handset.scheduledNotes.size]).toEqual([['cancelled', 'running'], 1]);
@@ -31,7 +31,7 @@ test('time without Bluetooth is owned up to', async () => {
   await rig.pass(SECOND);
   expect(rig.state().notice.body).toBe('Bluetooth is off.');
   await rig.pass(21 * MINUTE);
-  expect(rig.state().notes[0].body).toMatch(/could listen for only 10 min of the 30 minutes/);
+  expect(rig.state().notes[0].body).toMatch(/could listen for Gym buds for only 10 min of the 30 minutes/);
 });
 
 test('a watch that never could listen does not say "Not found"', async () => {
@@ -86,15 +86,181 @@ test('deleting the device ends its watch', async () => {
   ]);
 });
 
-test('the service is held until the last job ends, and its Stop ends them all', async () => {
+test('the service is held until the last job ends, and each Stop ends only the job that it names', async () => {
   const { rig } = await watching();
   await rig.search(rig.household.watch);
-  await rig.app.search.found();
   await rig.pass(SECOND);
-  expect(rig.state().notice.title).toBe('Watching for Gym buds');
-  await rig.search(rig.household.watch);
-  expect(rig.state().notice.title).toBe('2 jobs are running');
-  rig.handset.stopPresses.emit();
+  const { stops } = rig.state().notice;
+  expect(stops.map(({ label }) => label)).toEqual(['Stop listening', 'Stop search']);
+  rig.handset.stopPresses.emit(stops[1].id);
+  await rig.pass(SECOND);
+  expect(rig.state().notice.title).toBe('Listening for Gym buds');
+  rig.handset.stopPresses.emit(stops[0].id);
   await rig.pass(SECOND);
   expect(rig.held()).toEqual([]);
+});
+
+test('a clock that is set forward does not end it, nor does a relaunch after that', async () => {
+  const { rig } = await watching();
+  rig.set({ clockShiftMs: HOUR });
+  await rig.pass(MINUTE);
+  await rig.relaunch();
+  expect(Math.round(rig.app.watch.store.getState().remainingMs / MINUTE)).toBe(29);
+});
+
+test('time in which the app was frozen is not counted as listened', async () => {
+  const { rig } = await watching();
+  rig.set({ locked: true });
+  await rig.pass(MINUTE);
+  rig.set({ frozen: true });
+  await rig.pass(10 * MINUTE);
+  rig.set({ frozen: false });
+  await rig.pass(19 * MINUTE);
+  expect(rig.state().notes[0].body).toMatch(/for only (19 min 5\d s|20 min( \d s)?) of the 30/);
+});
+
+describe('a search', () => {
+  const jobOf = (rig) => rig.app.watch.store.getState().job;
+
+  test('that finds the device ends its watch, without an alert', async () => {
+    const { rig, device } = await watching();
+    rig.app.search.start(device, 'Pocket Buds');
+    await rig.app.search.found();
+    await rig.pass(31 * MINUTE);
+    expect([states(rig), jobOf(rig), rig.held(), rig.state().notes]).toEqual([['detected'], null, [], []]);
+  });
+
+  test('for another device leaves the result alone, and one for the same device clears it and the tray', async () => {
+    const { rig, earbuds, device } = await watching();
+    earbuds.on = true;
+    await rig.pass(3 * SECOND);
+    await rig.search(rig.household.watch);
+    await rig.app.search.found();
+    expect([jobOf(rig).state, rig.state().notes.length]).toEqual(['detected', 1]);
+    rig.app.search.start(device, 'Pocket Buds');
+    await rig.pass(SECOND);
+    expect([jobOf(rig), rig.state().notes]).toEqual([null, []]);
+  });
+
+  test('stops when "Notify me" starts for its device', async () => {
+    const { rig, device } = await watching();
+    rig.app.watch.cancel();
+    rig.app.search.start(device, 'Pocket Buds');
+    rig.app.watch.start(device);
+    expect(rig.app.search.store.getState().active).toBeNull();
+  });
+
+  test('that confirms a look-alike ends the watch that announced it', async () => {
+    const { rig, earbuds, device } = await watching();
+    await rig.pass(MINUTE);
+    rig.world.rotateAddress(earbuds);
+    earbuds.on = true;
+    await rig.pass(5 * SECOND);
+    rig.app.search.start(device, 'Pocket Buds');
+    await rig.pass(3 * SECOND);
+    expect([jobOf(rig).state, rig.state().notes]).toEqual(['running', []]);
+    await rig.app.search.confirm();
+    expect([jobOf(rig), rig.app.saved.byId(device.id).deviceId]).toEqual([null, earbuds.address]);
+  });
+});
+
+test('a result survives relaunches until it is dismissed', async () => {
+  const { rig, earbuds } = await watching({ switches: { notifyPermission: 'denied' } });
+  earbuds.on = true;
+  await rig.pass(3 * SECOND);
+  await rig.relaunch();
+  await rig.relaunch();
+  expect(rig.app.watch.store.getState().job.state).toBe('detected');
+  rig.app.watch.dismiss();
+  await rig.pass(0);
+  await rig.relaunch();
+  expect(rig.app.watch.store.getState().job).toBeNull();
+});
+
+test('notifications that are allowed mid-watch take effect, also if the app is then killed', async () => {
+  const { rig } = await watching({ switches: { notifyPermission: 'denied' } });
+  rig.set({ notifyPermission: 'granted' });
+  await rig.pass(5 * SECOND);
+  rig.kill();
+  await rig.pass(31 * MINUTE);
+  expect(rig.state().notes).toMatchObject([{ title: 'Not found' }]);
+});
+
+test('a cancel that fails does not lose the alert', async () => {
+  const { rig, earbuds } = await watching();
+  rig.set({ notificationFault: 'cancelFails' });
+  earbuds.on = true;
+  await rig.pass(3 * SECOND);
+  expect(rig.state().notes).toMatchObject([{ title: 'Gym buds is nearby' }]);
+});
+
+test('a notification call that never answers does not hold the phone awake', async () => {
+  const { rig, earbuds } = await watching();
+  rig.set({ notificationFault: 'neverAnswers' });
+  earbuds.on = true;
+  await rig.pass(MINUTE);
+  expect([states(rig), rig.held()]).toEqual([['detected'], []]);
+});
+
+test('a locked iPhone beside earbuds with a new address does not claim to have listened', async () => {
+  const { rig, earbuds } = await watching({ phone: 'ios' });
+  expect([rig.app.watch.store.getState().reach, rig.state().screenGuarded]).toEqual(['lastAddress', true]);
+  await rig.pass(MINUTE);
+  rig.set({ locked: true });
+  rig.world.rotateAddress(earbuds);
+  earbuds.on = true;
+  await rig.pass(30 * MINUTE);
+  expect(rig.state().notes[0].body).toMatch(
+    /could not listen for Gym buds all the time.*may still be nearby/,
+  );
+  rig.set({ locked: false });
+  await rig.pass(SECOND);
+  expect(Math.round(rig.app.watch.store.getState().job.listenedMs / SECOND)).toBe(61);
+});
+
+describe('for a device that has never been heard', () => {
+  const titles = (rig) => rig.state().notes.map(({ title }) => title);
+
+  test.each([
+    [{ kinds: ['earbuds'], text: '' }, true, 'knownMakes'],
+    [{ kinds: [], text: ' SONY ' }, true, 'knownMakes'],
+    [{ kinds: [], text: 'pocket' }, false, 'none'],
+  ])(
+    '%j ignores what was here, also under a new address, and announces a newcomer',
+    async (wanted, locked, reach) => {
+      const rig = await startRig();
+      const { earbuds, neighboursBuds, watch } = rig.household;
+      rig.only(neighboursBuds);
+      await rig.pick(neighboursBuds);
+      rig.app.watch.start(wanted);
+      await rig.pass(SECOND);
+      rig.set({ locked });
+      await rig.pass(MINUTE);
+      rig.world.rotateAddress(neighboursBuds);
+      watch.on = true;
+      await rig.pass(MINUTE);
+      expect([titles(rig), rig.app.watch.store.getState().reach]).toEqual([[], reach]);
+      earbuds.on = true;
+      await rig.pass(5 * SECOND);
+      const route = `/radar?heard=${encodeURIComponent(earbuds.address)}`;
+      expect(rig.state().notes).toMatchObject([{ title: 'Pocket Buds has shown up', route }]);
+      rig.set({ locked: false });
+      await rig.search(earbuds);
+      await rig.app.search.found();
+      await rig.pass(SECOND);
+      expect([states(rig), rig.held()]).toEqual([['detected'], []]);
+    },
+  );
+
+  test('it survives a relaunch, and ends after its 30 minutes', async () => {
+    const rig = await startRig();
+    await rig.pick(rig.household.earbuds);
+    rig.app.watch.start({ kinds: ['earbuds'], text: '' });
+    await rig.pass(MINUTE);
+    await rig.relaunch();
+    await rig.pass(28 * MINUTE);
+    expect(titles(rig)).toEqual([]);
+    await rig.pass(2 * MINUTE);
+    expect(rig.state().notes).toMatchObject([{ title: 'Not found', route: '/checklist' }]);
+  });
 });

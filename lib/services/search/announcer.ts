@@ -1,22 +1,28 @@
-import type { SearchSignal } from '@/lib/stores/search';
+import type { SearchState } from '@/lib/stores/search';
+import { questionOf } from '@/lib/wording/search';
 import { headlineOf } from '@/lib/wording/signal';
 import { SECOND_MS } from '@/utils/time';
 
 const CALM_GAP_MS = 4 * SECOND_MS;
 
 /** Tells a screen reader what has changed, no faster than it can be listened to. */
-export function createAnnouncer(
-  announce: (text: string) => void,
-): (signal: SearchSignal, now: number) => void {
+export function createAnnouncer(announce: (text: string) => void): (state: SearchState, now: number) => void {
   let saidAt = -Infinity;
   let saidHeadline = '';
   let saidDirection = '';
+  let saidQuestion: string | null = null;
 
-  return (signal, now) => {
-    if (now - saidAt < CALM_GAP_MS || signal.state === 'waiting') return;
+  return ({ signal, match }, now) => {
+    const question = questionOf(match);
+    if (now - saidAt < CALM_GAP_MS || (signal.state === 'waiting' && !question)) return;
     const headline = headlineOf(signal);
     const direction = signal.state === 'live' && signal.firm && signal.arrow !== 'steady' ? signal.arrow : '';
-    const news = [headline !== saidHeadline && headline, direction !== saidDirection && direction];
+    const news = [
+      headline !== saidHeadline && headline,
+      direction !== saidDirection && direction,
+      question !== saidQuestion && question,
+    ];
+    saidQuestion = question;
     saidHeadline = headline;
     saidDirection = direction;
     const text = news.filter(Boolean).join(', ');

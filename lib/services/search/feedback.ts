@@ -1,23 +1,24 @@
+import type { Switches } from '@/lib/stores/search';
 import type { Cancel } from '@/types/common';
+import type { Buzz, Cue } from '@/types/phone';
 import type { LiveSignal } from '@/types/radar';
 import { SECOND_MS } from '@/utils/time';
 
 import type { Core } from '../core';
+import type { EventCue } from './cues';
 
 const COLDER_CUE_EVERY_MS = 3 * SECOND_MS;
-/** Beats are muted for this long after the "colder" cue, so that it stands out. */
-const COLDER_CUE_MS = 400;
-
-interface Switches {
-  soundOn: boolean;
-  vibrationOn: boolean;
-}
+/** Beats are muted for this long after any other cue, so that it stands out. */
+const CUE_MS = 400;
 
 /** Beeps and vibrates at the signal's pace. */
 export interface Feedback {
   /** Null while there is no live signal, which is silent. */
   follow(signal: LiveSignal | null): void;
+  cue(kind: EventCue): void;
   setSwitches(switches: Switches): void;
+  /** Keeps the phone quiet while the device itself sounds. */
+  setMuted(isMuted: boolean): void;
   stop(): void;
 }
 
@@ -27,16 +28,26 @@ export function createFeedback({ clock, phone, settings, problems }: Core): Feed
   let live: LiveSignal | null = null;
   let lastBeatAt = -Infinity;
   let colderAt = -Infinity;
+  let cuedAt = -Infinity;
+  let isMuted = false;
   let cancelBeat: Cancel | undefined;
 
-  function perform({ arrow, firm, bar }: LiveSignal, now: number): void {
-    if (now - colderAt < COLDER_CUE_MS) return;
+  function emit(tone: Cue, buzz: Buzz): void {
+    if (switches.soundOn && !isMuted) sound.play(tone, settings.store.getState().volume);
+    if (switches.vibrationOn) vibrator.buzz(buzz);
+  }
+
+  function cue(kind: EventCue | 'colder'): void {
+    cuedAt = clock.now();
+    emit({ kind }, kind);
+  }
+
+  function perform({ arrow, firm, bar, fine }: LiveSignal, now: number): void {
+    if (now - cuedAt < CUE_MS) return;
     const isColder = firm && arrow === 'colder' && now - colderAt >= COLDER_CUE_EVERY_MS;
-    if (isColder) colderAt = now;
-    if (switches.soundOn) {
-      sound.play(isColder ? { kind: 'colder' } : { kind: 'beep', bar }, settings.store.getState().volume);
-    }
-    if (switches.vibrationOn) vibrator.buzz(isColder ? 'colder' : 'pulse');
+    if (!isColder) return emit({ kind: 'beep', bar, fine }, 'pulse');
+    colderAt = now;
+    cue('colder');
   }
 
   /** A beat is timed from when the last one was due, not from when it ran, so lateness does not add up. */
@@ -71,7 +82,9 @@ export function createFeedback({ clock, phone, settings, problems }: Core): Feed
 
   return {
     follow,
+    cue,
     setSwitches,
+    setMuted: (muted) => void (isMuted = muted),
     stop() {
       follow(null);
       setSwitches({ soundOn: false, vibrationOn: false });

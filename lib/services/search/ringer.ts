@@ -1,55 +1,63 @@
-import { CONNECT_TIMEOUT_MS } from '@/lib/ble/links';
-import { CHARACTERISTIC, SERVICE, findCharacteristic } from '@/lib/protocols/gatt';
-import type { Ringing } from '@/lib/stores/search';
-import type { Connection } from '@/types/ble';
+import type { Ringing } from '@/lib/stores/ringing';
+import type { SearchState } from '@/lib/stores/search';
 import type { Cancel } from '@/types/common';
-import { messageOf } from '@/utils/errors';
 import { SECOND_MS } from '@/utils/time';
 
 import type { Core } from '../core';
+import { type ChirpSide, playChirp } from '../ringing/chirp';
+import { ringDevice } from '../ringing/deviceRinger';
 
-const RING_FOR_MS = 20 * SECOND_MS;
-/** How long hanging up waits for the device to take the "off" command. */
-const SILENCE_WITHIN_MS = SECOND_MS;
-const ALERT_LEVEL = { off: 0, high: 2 };
+const SHOW_FAILURE_MS = 10 * SECOND_MS;
 
-export const CANNOT_RING =
-  'This device cannot ring: it has no standard alert. Its maker’s app may be able to.';
-
-function alertWriter({ services, write }: Connection): (level: number) => Promise<void> {
-  const alert = findCharacteristic(services, SERVICE.immediateAlert, CHARACTERISTIC.alertLevel);
-  if (!alert) throw new Error(CANNOT_RING);
-  const kind = alert.properties.includes('writeWithoutResponse') ? 'writeWithoutResponse' : 'write';
-  return (level) => write(alert.key, Uint8Array.of(level), kind);
+/** The ways in which the target may be made to sound just now. */
+export interface RingOptions {
+  /** Where it may take a command. */
+  commandId: string | null;
+  /** The audio route, if the target is it. */
+  routeName: string | null;
 }
 
-/** Rings a device through its Immediate Alert service. The last state reported is `idle` or `failed`. */
-export function ring({ links, clock }: Core, deviceId: string, onChange: (ringing: Ringing) => void): Cancel {
-  let setLevel: ((level: number) => Promise<void>) | undefined;
-  let cancelTimeout: Cancel | undefined;
-  let isOver = false;
+/** "Ring it": one sound at a time, by whichever way the target has. */
+export interface Ringer {
+  ringBy(options: RingOptions): SearchState['ringBy'];
+  start(options: RingOptions, side: ChirpSide): void;
+  stop(): void;
+  /** Whether it holds a connection to the target. */
+  isConnecting(): boolean;
+}
 
-  function finish(result: Ringing = { state: 'idle' }): void {
-    if (isOver) return;
-    isOver = true;
-    cancelTimeout?.();
-    onChange(result);
-    if (!setLevel) return link.close();
-    clock.after(SILENCE_WITHIN_MS, link.close);
-    setLevel(ALERT_LEVEL.off).then(link.close, link.close);
+export function createRinger(core: Core, onChange: (ringing: Ringing) => void): Ringer {
+  let cancel: Cancel | undefined;
+  let using: SearchState['ringBy'] = null;
+  let hasNoCommand = false;
+
+  function ringBy({ commandId, routeName }: RingOptions): SearchState['ringBy'] {
+    if (using) return using;
+    if (routeName !== null) return 'chirp';
+    return commandId === null || hasNoCommand ? null : 'command';
   }
 
-  onChange({ state: 'connecting' });
-  const link = links.open(deviceId, { timeoutMs: CONNECT_TIMEOUT_MS, onDisconnect: () => finish() });
-  link.ready
-    .then(async (connection) => {
-      if (isOver) return;
-      setLevel = alertWriter(connection);
-      await setLevel(ALERT_LEVEL.high);
-      if (isOver) return;
-      cancelTimeout = clock.after(RING_FOR_MS, finish);
-      onChange({ state: 'ringing' });
-    })
-    .catch((error: unknown) => finish({ state: 'failed', problem: messageOf(error) }));
-  return () => finish();
+  function report(ringing: Ringing): void {
+    if (ringing.state === 'failed') {
+      hasNoCommand ||= using === 'command' && ringing.isFinal;
+      cancel = core.clock.after(SHOW_FAILURE_MS, () => onChange({ state: 'idle' }));
+    }
+    if (ringing.state === 'failed' || ringing.state === 'idle') using = null;
+    onChange(ringing);
+  }
+
+  const stop = (): void => cancel?.();
+
+  return {
+    ringBy,
+    stop,
+    isConnecting: () => using === 'command',
+    start(options, side) {
+      stop();
+      const { commandId, routeName } = options;
+      using = ringBy(options);
+      if (routeName !== null) cancel = playChirp(core, { side, routeName }, report);
+      else if (using && commandId !== null) cancel = ringDevice(core, commandId, report);
+    },
+  };
 }

@@ -1,139 +1,155 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { PairedDevice } from '@/lib/ble/paired';
+import type { Follower } from '@/lib/identity/follower';
+import { isGuess } from '@/lib/identity/match';
+import { needToHear } from '@/lib/identity/scanFilters';
 import { ROUTES } from '@/lib/routes';
-import type { ActiveSearch, Ringing, SearchSignal, SearchState } from '@/lib/stores/search';
-import { headlineOf } from '@/lib/wording/signal';
-import type { Cancel } from '@/types/common';
+import type { SearchState } from '@/lib/stores/search';
+import { stickyStatus } from '@/lib/wording/search';
 import { MINUTE_MS, SECOND_MS } from '@/utils/time';
 
 import type { Core } from '../core';
+import { mayRing } from '../ringing/canRing';
+import type { ChirpSide } from '../ringing/chirp';
+import type { SearchAlerts } from './alerts';
 import { createAnnouncer } from './announcer';
+import { createCuePicker } from './cues';
+import { createDisplay } from './display';
 import { type Feedback, createFeedback } from './feedback';
-import { type Matcher, createMatcher } from './matcher';
-import { CANNOT_RING, ring } from './ringer';
-import { startTracking } from './tracking';
+import { openReceiver } from './receiver';
+import { type RingOptions, createRinger } from './ringer';
 
 export const SEARCH_LIMIT_MS = 30 * MINUTE_MS;
-export const TRAIL_SECONDS = 60;
 const TICK_MS = 250;
-const SHOW_RING_FAILURE_MS = 10 * SECOND_MS;
+const CHECK_ROUTE_EVERY_MS = 3 * SECOND_MS;
 const CHECKPOINT_EVERY_MS = 10 * SECOND_MS;
 
 /** Everything that one search holds while it runs. */
 export interface Run {
-  matcher: Matcher;
   feedback: Feedback;
   /** Brings the store up to date. */
   tick(): void;
-  toggleRinging(): void;
+  ring(side: ChirpSide): void;
+  stopRinging(): void;
   release(): void;
 }
 
 interface Owner {
   store: StoreApi<SearchState>;
-  ruledOut: Set<string>;
-  title: string;
+  alerts: SearchAlerts;
+  endsAt: number;
+  title(): string;
   checkpoint(): void;
   stop(): void;
   timeOut(): void;
 }
 
-const sameJson = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);
-
-export function startRun(core: Core, { target, startedAt }: ActiveSearch, owner: Owner): Run {
-  const { clock, phone, keepAlive } = core;
-  const { store } = owner;
-  const endsAt = startedAt + SEARCH_LIMIT_MS;
-  const matcher = createMatcher(target, owner.ruledOut);
+export function startRun(core: Core, follower: Follower, owner: Owner): Run {
+  const { clock, phone, keepAlive, identity, nearby, paired } = core;
+  const { store, endsAt } = owner;
+  const display = createDisplay(store, clock.now());
   const feedback = createFeedback(core);
+  const pickCue = createCuePicker(clock.now());
   const announce = createAnnouncer(phone.announce);
-  const tracking = startTracking(core, target, matcher, {
-    onReading: () => show(clock.now()),
-    onNewSource: () => store.setState({ bestBar: null, trail: [] }),
+  const receiver = openReceiver(core, follower, () => show(clock.now()));
+  const ringer = createRinger(core, (ringing) => {
+    feedback.setMuted(ringing.state === 'ringing');
+    display.set({ ringing });
   });
-  let stopRinging: Cancel | null = null;
-  let ringingChangedAt = 0;
+  let isRunning = true;
 
-  function show(now: number): SearchSignal {
-    const signal = tracking.signal(now);
-    const before = store.getState();
-    feedback.follow(signal.state === 'live' ? signal : null);
-    if (sameJson(signal, before.signal)) return signal;
-    const bestBar = signal.state === 'live' ? Math.max(before.bestBar ?? 0, signal.bar) : before.bestBar;
-    store.setState({ signal, bestBar });
-    if ((signal.state === 'silent') !== (before.signal.state === 'silent')) owner.checkpoint();
-    return signal;
+  const pairedTarget = (): PairedDevice | undefined =>
+    identity.pairedAs(follower.confirmed(), paired.current());
+
+  /** Null while a look-alike is followed, which is never connected to. */
+  const followedConnectableId = (): string | null =>
+    isGuess(follower.match()) ? null : receiver.connectableId();
+
+  function pausesWhenLocked(): boolean {
+    if (keepAlive.store.getState().screenMustStayOn) return true;
+    const canScan = phone.system.os === 'android' && needToHear(follower.confirmed()).filters.length > 0;
+    return !canScan && followedConnectableId() === null;
   }
 
-  function extendTrail(signal: SearchSignal, now: number): void {
+  function ringOptions(): RingOptions {
+    const { deviceId, serviceUuids } = follower.confirmed();
+    const id = followedConnectableId();
+    const tracker = nearby.get(deviceId)?.tracker ?? null;
+    return {
+      commandId: mayRing({ connectable: id !== null, serviceUuids, tracker }) ? id : null,
+      routeName: pairedTarget()?.link === 'audio' ? store.getState().audioRoute : null,
+    };
+  }
+
+  function show(now: number): void {
     const before = store.getState();
-    const seconds = Math.floor((now - before.now) / SECOND_MS);
-    if (seconds < 1) return;
-    const missed = Array<null>(Math.min(seconds - 1, TRAIL_SECONDS)).fill(null);
-    const trail = [...before.trail, ...missed, signal.state === 'live' ? signal.smoothed : null];
-    store.setState({ now: before.now + seconds * SECOND_MS, trail: trail.slice(-TRAIL_SECONDS) });
+    const match = follower.match();
+    if (match.track !== before.match.track) display.set({ match, bestBar: null, trail: [] });
+    const signal = receiver.read(now);
+    display.showSignal(signal, now);
+    const cue = pickCue(store.getState(), now);
+    if (cue) feedback.cue(cue);
+    feedback.follow(signal.state === 'live' ? signal : null);
+    if ((signal.state === 'silent') !== (before.signal.state === 'silent')) owner.checkpoint();
   }
 
   function tick(): void {
     const now = clock.now();
     if (now >= endsAt) return owner.timeOut();
-    const match = matcher.review(now);
-    if (!sameJson(match, store.getState().match)) store.setState({ match });
-    const signal = show(now);
-    tracking.steer(now);
-    extendTrail(signal, now);
-    announce(signal, now);
-    if (store.getState().ringing.state === 'failed' && now - ringingChangedAt > SHOW_RING_FAILURE_MS) {
-      showRinging({ state: 'idle' });
-    }
+    const pairedAs = pairedTarget();
+    follower.review(now);
+    receiver.update(now, { isRinging: ringer.isConnecting(), paired: pairedAs });
+    show(now);
+    display.set({
+      match: follower.match(),
+      product: follower.followed().product,
+      ringBy: ringer.ringBy(ringOptions()),
+      phoneLink: pairedAs ? (pairedAs.link ?? 'none') : null,
+      pausesWhenLocked: pausesWhenLocked(),
+    });
+    display.advance(now);
+    announce(store.getState(), now);
+    owner.alerts.follow(store.getState().signal, owner.title());
     keepAlive.refresh();
   }
 
-  function showRinging(ringing: Ringing): void {
-    if (ringing.state === 'idle' || ringing.state === 'failed') stopRinging = null;
-    ringingChangedAt = clock.now();
-    tracking.setConnected(ringing.state === 'ringing');
-    store.setState({ ringing });
+  async function checkAudioRoute(): Promise<void> {
+    const route = await phone.audioRoute();
+    if (isRunning) display.set({ audioRoute: route?.name ?? null });
   }
 
-  function toggleRinging(): void {
-    if (stopRinging) stopRinging();
-    else if (target.connectable)
-      stopRinging = ring(core, matcher.followedId() ?? target.deviceId, showRinging);
-    else showRinging({ state: 'failed', problem: CANNOT_RING });
-  }
-
-  function status(): string {
-    const { signal } = store.getState();
-    return signal.state === 'live' ? 'Follow the beeps and vibration.' : `${headlineOf(signal)}.`;
-  }
-
-  phone.background.guardScreen(true);
+  void checkAudioRoute();
   const held = [
     keepAlive.hold({
-      title: `Searching for ${owner.title}`,
-      status,
+      title: () => `Searching for ${owner.title()}`,
+      status: () => stickyStatus(store.getState()),
       route: ROUTES.radar,
       endsAt,
       showCountdown: false,
       stop: owner.stop,
+      stopLabel: 'Stop search',
+      guardsScreen: () => true,
     }),
+    paired.watch(() => undefined),
     clock.every(TICK_MS, tick),
+    clock.every(CHECK_ROUTE_EVERY_MS, checkAudioRoute),
     clock.every(CHECKPOINT_EVERY_MS, owner.checkpoint),
-    // An iPhone may be suspended before the next tick, so its connection is asked for as the screen locks.
+    // An iPhone may be suspended before the next tick, so its connection is asked for at once.
     phone.screen.onChange(tick),
+    core.access.onChange(tick),
   ];
 
   return {
-    matcher,
     feedback,
     tick,
-    toggleRinging,
+    ring: (side) => ringer.start(ringOptions(), side),
+    stopRinging: ringer.stop,
     release() {
+      isRunning = false;
       feedback.stop();
-      stopRinging?.();
-      tracking.stop();
-      phone.background.guardScreen(false);
+      ringer.stop();
+      receiver.stop();
       held.forEach((cancel) => cancel());
     },
   };

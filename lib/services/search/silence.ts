@@ -3,28 +3,46 @@ import { SECOND_MS } from '@/utils/time';
 
 /** Nearly anything that advertises does so within this time. */
 const ENOUGH_LISTENING_MS = 3 * SECOND_MS;
-/** Below this, one more wall or a turned back is enough to take a signal out of hearing. */
-const FADING_BELOW_DBM = -80;
+/** Fewer readings than this cannot show whether a device is slow, fading or gone. */
+const ENOUGH_READINGS = 3;
+/**
+ * At the edge of range only the lucky packets arrive, so the level need not seem to fall. A walker reaches
+ * that edge from higher up, with one more wall or a turned back.
+ */
+const FAINT_BAR = { atRest: 15, walking: 30 };
 
 export interface SilenceEvidence {
-  /** The target's last smoothed signal, or null if it was never heard. */
-  lastRssi: number | null;
+  /** This phone's system keeps such a device's advertisements from apps. */
+  isHidden: boolean;
+  readingCount: number;
+  /** Whether the phone has listened without a break since the last reading. */
+  hasListenedSince: boolean;
+  isSlow: boolean;
+  hadFallen: boolean;
+  lastBar: number;
+  /** At the last reading; null if unknown. */
+  wasMoving: boolean | null;
   /** How long the scan has been letting every device through; 0 while it is filtered. */
   wideForMs: number;
   othersHeardLately: boolean;
-  othersHeardEver: boolean;
+  /** Whether other devices were around when this one was last heard, or when the search began. */
+  hadCompany: boolean;
 }
 
-export const hasFaded = (lastRssi: number): boolean => lastRssi < FADING_BELOW_DBM;
-
 export function explainSilence(evidence: SilenceEvidence): SilenceCause {
-  const { lastRssi, wideForMs, othersHeardLately, othersHeardEver } = evidence;
+  const { readingCount, wideForMs, othersHeardLately, hadCompany } = evidence;
   const isAllQuiet = wideForMs >= ENOUGH_LISTENING_MS && !othersHeardLately;
-  if (lastRssi === null) {
+  if (readingCount === 0) {
+    if (evidence.isHidden) return 'hiddenOnIphone';
     if (isAllQuiet) return 'nothingHeard';
     return othersHeardLately ? 'othersOnly' : 'neverHeard';
   }
-  if (hasFaded(lastRssi)) return 'faded';
+  if (!evidence.hasListenedSince) return 'notSinceResuming';
+  if (evidence.isSlow) return 'slow';
+  if (readingCount < ENOUGH_READINGS) return 'heardBriefly';
+  if (evidence.hadFallen) return 'faded';
+  if (evidence.lastBar < (evidence.wasMoving === false ? FAINT_BAR.atRest : FAINT_BAR.walking))
+    return 'wasFaint';
   // A device does not take its neighbours with it when it switches off.
-  return isAllQuiet && othersHeardEver ? 'nothingHeard' : 'stoppedStrong';
+  return isAllQuiet && hadCompany ? 'everythingStopped' : 'stopped';
 }

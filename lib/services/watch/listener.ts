@@ -1,66 +1,100 @@
-import { filtersFor } from '@/lib/ble/fingerprint';
-import { type ScanNeed, screenOffFilters } from '@/lib/ble/scanPolicy';
+import { isFailure } from '@/lib/ble/failure';
+import type { ScanClaim } from '@/lib/ble/scanOwner';
+import { createLookAlikes, isPresent, onePerPair } from '@/lib/identity/lookAlikes';
+import { wantedTest } from '@/lib/identity/wanted';
+import type { ScreenOffReach } from '@/lib/stores/watch';
 import type { Cancel } from '@/types/common';
-import type { Deafness } from '@/types/listening';
-import type { Phone } from '@/types/phone';
-import type { Fingerprint } from '@/types/records';
+import type { NearbyDevice } from '@/types/listening';
+import type { Fingerprint, Wanted } from '@/types/records';
 
 import type { Core } from '../core';
-import { createMatcher } from '../search/matcher';
-
-const needFor = (device: Fingerprint): ScanNeed => ({ kind: 'sighting', filters: filtersFor(device) });
-
-/** An iPhone completes a pending connection even while it is locked and the app is suspended. */
-const canRelyOnConnection = ({ system }: Phone, device: Fingerprint): boolean =>
-  system.os === 'ios' && device.connectable;
-
-export function canWatchWithScreenOff(phone: Phone, device: Fingerprint): boolean {
-  return canRelyOnConnection(phone, device) || screenOffFilters(needFor(device), phone.system.os).length > 0;
-}
+import { needFor, screenOffReach } from './target';
 
 export interface WatchListener {
-  deafness(): Deafness | null;
-  /** Called as time passes, since a look-alike counts only once the saved address has had its chance. */
-  review(now: number): void;
+  claim: ScanClaim;
+  reach(): ScreenOffReach;
+  /** The devices in range that may be the right one, by an id that outlasts their changes of address. */
+  possibles(now: number): Map<string, NearbyDevice>;
   stop(): void;
 }
 
-/** `onSighting` is given the look-alikes that were heard, or none if it was the saved address itself. */
-export function listenFor(
-  { scans, links, phone, access }: Core,
-  device: Fingerprint,
-  ruledOut: Set<string>,
-  onSighting: (lookAlikeIds: string[]) => void,
-): WatchListener {
-  const matcher = createMatcher(device, ruledOut);
-  const claim = scans.claim(needFor(device), (heard) => {
-    if (matcher.hear(heard)) onSighting([]);
+/** `onHeard` is for the device's own address only. */
+export function listenForSaved(core: Core, device: Fingerprint, onHeard: () => void): WatchListener {
+  const { scans, links, access, identity, nearby, paired } = core;
+  const follower = identity.follow(device);
+  const claim = scans.claim(needFor(core, device), (heard) => {
+    if (follower.hear(heard) && follower.match().by === 'address') onHeard();
   });
   let stopConnecting: Cancel | null = null;
+  let mayConnect = true;
 
   function steerConnection(): void {
     // A device that connects to this phone as it wakes may never advertise, but it does answer.
     if (device.connectable && !access.blocker()) {
-      stopConnecting ??= links.keep(device.deviceId, { isPatient: true, onConnect: () => onSighting([]) });
+      stopConnecting ??= links.reach(device.deviceId, {
+        isSpeculative: true,
+        onLink: onHeard,
+        onFailure: (error) => (mayConnect &&= !isFailure(error, 'unknownDevice')),
+      });
     } else {
       stopConnecting?.();
       stopConnecting = null;
     }
   }
   steerConnection();
-  const stopFollowingAccess = access.onChange(steerConnection);
+  const held = [
+    access.onChange(steerConnection),
+    paired.watch((devices) => identity.pairedAs(device, devices)?.link && onHeard()),
+  ];
 
   return {
-    deafness: () => (stopConnecting && canRelyOnConnection(phone, device) ? null : claim.deafness()),
-    review(now) {
-      const { deviceId, candidates } = matcher.review(now);
-      const ids = deviceId ? [deviceId] : candidates.map((candidate) => candidate.deviceId);
-      if (ids.length > 0) onSighting(ids);
+    claim,
+    reach: () => screenOffReach(core, device, mayConnect),
+    possibles(now) {
+      follower.review(now);
+      const pairs = follower.possibles(now).flatMap(({ deviceId, originId }) => {
+        const heard = nearby.get(deviceId);
+        return heard ? [[originId, heard] as const] : [];
+      });
+      return new Map(pairs);
     },
     stop() {
-      stopFollowingAccess();
+      held.forEach((cancel) => cancel());
       stopConnecting?.();
       claim.release();
     },
+  };
+}
+
+/** Whatever fits and is first heard by `hereUntil` was already here, also under its later addresses. */
+export function listenForWanted(core: Core, wanted: Wanted, hereUntil: number): WatchListener {
+  const { scans, nearby, clock } = core;
+  const fits = wantedTest(wanted);
+  const fitting = createLookAlikes();
+  const judged = new WeakMap<NearbyDevice, number>();
+  const here = new Set<string>();
+
+  function hear(device: NearbyDevice): void {
+    if (judged.get(device) === device.factsVersion) return;
+    judged.set(device, device.factsVersion);
+    if (!fits(device)) return;
+    if (device.firstSeenAt <= hereUntil) here.add(device.deviceId);
+    fitting.add(device, 'family');
+  }
+  nearby.all(clock.now()).forEach(hear);
+  const claim = scans.claim(needFor(core, wanted), hear);
+
+  return {
+    claim,
+    reach: () => screenOffReach(core, wanted),
+    possibles(now) {
+      for (const { lookAlike, earlier } of fitting.trace(now, () => false)) {
+        if (earlier.some(({ device }) => here.has(device.deviceId))) here.add(lookAlike.device.deviceId);
+      }
+      const present = fitting.all().filter((one) => one.originId !== null && isPresent(one, now));
+      const arrivals = onePerPair(present).filter(({ device }) => !here.has(device.deviceId));
+      return new Map(arrivals.map(({ originId, device }) => [originId ?? device.deviceId, device]));
+    },
+    stop: () => claim.release(),
   };
 }

@@ -1,200 +1,200 @@
-import type { StoreApi } from 'zustand/vanilla';
-
-import { runningWatchJob, putWatchJob } from '@/lib/db/watchJobs';
+import { currentWatchJob, putWatchJob } from '@/lib/db/watchJobs';
 import { ROUTES } from '@/lib/routes';
-import { NO_WATCH, type WatchState, createWatchStore } from '@/lib/stores/watch';
-import { DEAFNESS } from '@/lib/wording/signal';
-import { detectedResult, expiredResult, unattendedResult } from '@/lib/wording/watch';
-import type { Cancel } from '@/types/common';
-import type { SavedDevice, WatchJob } from '@/types/records';
-import { createQueue } from '@/utils/queue';
-import { MINUTE_MS, SECOND_MS } from '@/utils/time';
+import type { ReadonlyStore } from '@/lib/stores/readonly';
+import { NO_WATCH, type ScreenOffReach, type WatchState, createWatchStore } from '@/lib/stores/watch';
+import { detectedResult, expiredResult, wantedName } from '@/lib/wording/watch';
+import type { Fingerprint, Wanted, WatchJob } from '@/types/records';
+import { sameJson } from '@/utils/json';
+import { SECOND_MS } from '@/utils/time';
 
 import type { Core } from '../core';
-import type { SavedDevicesService } from '../savedDevices';
-import { type WatchListener, canWatchWithScreenOff, listenFor } from './listener';
+import type { PermissionsService } from '../permissions';
+import { createWatchAlerts } from './alerts';
+import { listenForSaved, listenForWanted } from './listener';
+import { checklistRouteOf } from './routes';
+import { BACKUP_DELAY_MS, WATCH_MS, type WatchRun, startWatchRun } from './run';
+import { type WatchTarget, isWanted, screenOffReach } from './target';
 
-const WATCH_MS = 30 * MINUTE_MS;
-const NOTE_ID = 'watch';
-const CHECKPOINT_EVERY_MS = 5 * SECOND_MS;
-/** The system's copy of the result waits this long for the app's own, better informed one. */
-const BACKUP_DELAY_MS = 5 * SECOND_MS;
-/** On Android a tick this late means that the app was frozen. A suspended iPhone app is woken by a sighting. */
-const FROZEN_AFTER_MS = 10 * SECOND_MS;
+/** After a relaunch nothing is known of what was already here, so this much listening establishes it. */
+const RELEARN_FOR_MS = 10 * SECOND_MS;
+
+type Subject = Pick<WatchJob, 'savedDeviceId' | 'wanted'>;
+
+const subjectFor = (target: WatchTarget): Subject =>
+  isWanted(target) ? { savedDeviceId: null, wanted: target } : { savedDeviceId: target.id, wanted: null };
+
+export interface WatchWarning {
+  /** What is being listened for now, if anything. */
+  replaces: string | null;
+  reach: ScreenOffReach;
+}
 
 /** "Notify me when it shows up": one watch at a time. */
 export interface WatchService {
-  store: StoreApi<WatchState>;
+  store: ReadonlyStore<WatchState>;
+  /** Asks for notifications, then starts unless it is running already or the user should be warned first. */
+  request(target: WatchTarget): Promise<WatchWarning | null>;
   /** Replaces any running watch. */
-  start(device: SavedDevice): void;
+  start(target: WatchTarget): void;
   cancel(): void;
-  /** Takes a finished watch's result off the screen. */
+  /** Ends a running watch without an alert, because the user is with the device. */
+  settle(): void;
+  /** Takes a finished watch's result off the screen and out of the tray. */
   dismiss(): void;
-  /** Rules out the look-alikes that ended the last watch, and watches again. */
-  keepWatching(device: SavedDevice): void;
-  worksWithScreenOff(device: SavedDevice): boolean;
-  /** Takes up a watch that was running when the app last closed. */
-  restore(): Promise<void>;
+  /** The user has opened the latest alert about a device that may be the right one. */
+  withdrawPossible(): void;
+  nameOf(subject: Subject): string;
+  /** Takes up a watch that was running, or had an unseen result, when the app last closed. Resolves to whether it was running. */
+  restore(): Promise<boolean>;
 }
 
-export function createWatchService(core: Core, saved: SavedDevicesService): WatchService {
-  const { clock, db, phone, problems, keepAlive, access } = core;
-  const { notifications } = phone;
+export function createWatchService(core: Core, permissions: PermissionsService): WatchService {
+  const { clock, db, phone, problems, saved, wipe } = core;
   const store = createWatchStore();
-  const inTurn = createQueue();
-  let run: { device: SavedDevice; listener: WatchListener; countedTo: number; held: Cancel[] } | null = null;
+  const alerts = createWatchAlerts(core);
+  let run: WatchRun | null = null;
 
-  const put = (job: WatchJob): void =>
-    void problems.attempt('The watch was not saved.', putWatchJob(db, job));
+  const subjectOf = ({ savedDeviceId, wanted }: Subject): Fingerprint | Wanted | undefined =>
+    wanted ?? saved.byId(savedDeviceId);
+  const nameOf = ({ savedDeviceId, wanted }: Subject): string =>
+    wanted ? wantedName(wanted) : (saved.byId(savedDeviceId)?.nickname ?? '');
 
-  function notify(work: () => Promise<void>): void {
-    void problems.attempt('The watch’s notification failed.', inTurn(work));
+  function reachOf(target: Subject): ScreenOffReach {
+    const subject = subjectOf(target);
+    return subject ? screenOffReach(core, subject) : 'none';
   }
 
-  function scheduleBackup(
-    { id, nickname }: SavedDevice,
-    { expiresAt }: WatchJob,
-    isListening: boolean,
-  ): void {
-    const note = { id: NOTE_ID, ...unattendedResult(nickname, isListening), route: ROUTES.checklistFor(id) };
-    if (!access.mayNotify()) return;
-    notify(() => notifications.schedule(note, expiresAt - clock.now() + BACKUP_DELAY_MS));
+  function put(job: WatchJob | null): void {
+    if (job && subjectOf(job)) void problems.attempt('“Notify me” was not saved.', putWatchJob(db, job));
   }
 
-  /** Puts the result, if there is one, in the place of the scheduled note. */
-  async function postResult(device: SavedDevice, job: WatchJob, isLookAlike: boolean): Promise<void> {
-    await notifications.cancel(NOTE_ID);
-    if (job.state === 'cancelled' || !access.mayNotify()) return;
-    const result =
-      job.state === 'detected'
-        ? { ...detectedResult(device.nickname, isLookAlike), route: ROUTES.radarFor(device.id) }
-        : { ...expiredResult(device.nickname, job), route: ROUTES.checklistFor(device.id) };
-    await notifications.show({ id: NOTE_ID, ...result });
-  }
-
-  function finish(state: WatchJob['state'], lookAlikeIds: string[] = []): void {
-    const running = store.getState().job;
+  /** `announce` resolves once the result is out. The wake lock goes last, so that the phone cannot sleep first. */
+  function finish(state: WatchJob['state'], announce: ((job: WatchJob) => Promise<unknown>) | null): void {
+    const { job: running, reach, possibles } = store.getState();
     if (!run || !running) return;
-    const { device, listener, held } = run;
-    const job = { ...running, state };
+    const { stopListening, release } = run;
     run = null;
-    listener.stop();
-    store.setState({ ...NO_WATCH, job, lookAlikeIds });
-    if (saved.byId(device.id)) put(job);
-    if (state === 'detected') phone.vibrator.buzz('alert');
-    // The wake lock goes last, so that the phone cannot sleep before the result is out.
-    const release = (): void => held.forEach((cancel) => cancel());
-    notify(() => postResult(device, job, lookAlikeIds.length > 0).finally(release));
-  }
-
-  function tick(): void {
-    const before = store.getState();
-    if (!run || !before.job) return;
-    const now = clock.now();
-    const until = Math.min(now, before.job.expiresAt);
-    const wasFrozen = phone.system.os === 'android' && now - run.countedTo > FROZEN_AFTER_MS;
-    const listenedMs = before.deafness || wasFrozen ? 0 : Math.max(0, until - run.countedTo);
-    const job = { ...before.job, listenedMs: before.job.listenedMs + listenedMs };
-    const deafness = run.listener.deafness();
-    run.countedTo = until;
-    store.setState({ job, deafness, remainingMs: job.expiresAt - until });
-    if (until === job.expiresAt) return finish('expired');
-    if (deafness && deafness !== 'starting' && deafness !== before.deafness) {
-      scheduleBackup(run.device, job, false);
-    }
-    keepAlive.refresh();
-    run.listener.review(now);
-  }
-
-  function onSighting(lookAlikeIds: string[]): void {
-    const { job } = store.getState();
-    if (job && clock.now() >= job.expiresAt) tick();
-    else finish('detected', lookAlikeIds);
-  }
-
-  function begin(device: SavedDevice, job: WatchJob): void {
-    const listener = listenFor(core, device, saved.ruledOutFor(device.deviceId), onSighting);
-    store.setState({ ...NO_WATCH, job });
-    const status = (): string => {
-      const { deafness } = store.getState();
-      return deafness ? `${DEAFNESS[deafness].title}.` : 'You will be told when it is in range.';
-    };
-    const checkpoint = (): void => {
-      const current = store.getState().job;
-      if (current?.id === job.id) put(current);
-    };
-    const title = `Watching for ${device.nickname}`;
-    const held = [
-      keepAlive.hold({
-        title,
-        status,
-        route: ROUTES.watch,
-        endsAt: job.expiresAt,
-        showCountdown: true,
-        stop: cancel,
-      }),
-      clock.every(SECOND_MS, tick),
-      clock.every(CHECKPOINT_EVERY_MS, checkpoint),
-      phone.screen.onChange(tick),
-      access.onChange(tick),
-    ];
-    run = { device, listener, countedTo: clock.now(), held };
-    scheduleBackup(device, job, true);
-    tick();
-  }
-
-  function start(device: SavedDevice): void {
-    cancel();
-    const startedAt = clock.now();
-    const times = { startedAt, expiresAt: startedAt + WATCH_MS, listenedMs: 0 };
-    const job: WatchJob = { id: core.newId(), savedDeviceId: device.id, state: 'running', ...times };
+    stopListening();
+    const job = { ...running, state, dismissed: announce === null };
+    store.setState(job.dismissed ? NO_WATCH : { ...NO_WATCH, job, reach, possibles });
     put(job);
-    begin(device, job);
+    if (announce) return void announce(job).finally(release);
+    alerts.clear();
+    release();
   }
 
-  function cancel(): void {
-    finish('cancelled');
+  const cancel = (): void => finish('cancelled', null);
+
+  function detect(): void {
+    // A device that is heard after the deadline ends the watch as expired.
+    run?.tick();
+    finish('detected', (job) => {
+      phone.vibrator.buzz('alert');
+      return alerts.showResult({
+        ...detectedResult(nameOf(job)),
+        route: ROUTES.radarFor(job.savedDeviceId ?? ''),
+      });
+    });
+  }
+
+  /** Once the system has shown its own copy, another would repeat it. On screen, the app shows the result itself. */
+  async function announceExpiry(job: WatchJob, lateMs: number): Promise<unknown> {
+    if (lateMs >= BACKUP_DELAY_MS) return phone.screen.isVisible() && alerts.clear();
+    const result = expiredResult(nameOf(job), job, store.getState().reach);
+    return alerts.showResult({ ...result, route: checklistRouteOf(job) });
+  }
+
+  function begin(job: WatchJob, hereUntil: number): void {
+    const subject = subjectOf(job);
+    if (!subject) return;
+    store.setState({ ...NO_WATCH, job });
+    const listener = isWanted(subject)
+      ? listenForWanted(core, subject, hereUntil)
+      : listenForSaved(core, subject, detect);
+    run = startWatchRun(core, job, listener, {
+      store,
+      alerts,
+      name: () => nameOf(job),
+      checkpoint: () => put(store.getState().job),
+      cancel,
+      expire: (lateMs) => finish('expired', (expired) => announceExpiry(expired, lateMs)),
+    });
+    run.tick();
+  }
+
+  function start(target: WatchTarget): void {
+    if (wipe.isUnderWay()) return;
+    cancel();
+    alerts.clear();
+    const startedAt = clock.wall();
+    const times = { startedAt, expiresAt: startedAt + WATCH_MS, listenedMs: 0 };
+    const job: WatchJob = {
+      id: core.newId(),
+      ...subjectFor(target),
+      ...times,
+      state: 'running',
+      lookAlikeCount: 0,
+      dismissed: false,
+    };
+    put(job);
+    begin(job, clock.now());
+  }
+
+  async function request(target: WatchTarget): Promise<WatchWarning | null> {
+    const running = run && store.getState().job;
+    const subject = subjectFor(target);
+    if (running?.savedDeviceId === subject.savedDeviceId && sameJson(running.wanted, subject.wanted))
+      return null;
+    const mayNotify = core.access.mayNotify() || (await permissions.askForNotifications());
+    const warning = { replaces: running && nameOf(running), reach: reachOf(subject) };
+    if (!mayNotify || running || warning.reach === 'none') return warning;
+    start(target);
+    return null;
+  }
+
+  function dismiss(): void {
+    const { job } = store.getState();
+    if (run || !job) return;
+    store.setState(NO_WATCH);
+    put({ ...job, dismissed: true });
+    alerts.clear();
+  }
+
+  async function restore(): Promise<boolean> {
+    const job = await currentWatchJob(db);
+    if (!job) return false;
+    const leftMs = job.expiresAt - clock.wall();
+    if (job.state === 'running' && leftMs > 0) {
+      // If the clock was set back meanwhile, the watch still lasts no longer than its 30 minutes.
+      const expiresAt = clock.wall() + Math.min(leftMs, WATCH_MS - job.listenedMs);
+      begin({ ...job, expiresAt }, clock.now() + RELEARN_FOR_MS);
+      return true;
+    }
+    const result: WatchJob = job.state === 'running' ? { ...job, state: 'expired' } : job;
+    store.setState({ job: result, reach: reachOf(job) });
+    if (job.state !== 'running') return false;
+    put(result);
+    void announceExpiry(result, -leftMs);
+    return true;
   }
 
   saved.store.subscribe(() => {
-    if (run && !saved.byId(run.device.id)) cancel();
+    const { job } = store.getState();
+    if (!job || subjectOf(job)) return;
+    cancel();
+    dismiss();
   });
+  wipe.register({ stop: cancel, reset: () => store.setState(NO_WATCH) });
 
   return {
     store,
+    request,
     start,
     cancel,
-    dismiss() {
-      if (!run) store.setState(NO_WATCH);
-    },
-    keepWatching(device) {
-      store.getState().lookAlikeIds.forEach((id) => saved.ruledOutFor(device.deviceId).add(id));
-      start(device);
-    },
-    worksWithScreenOff: (device) =>
-      canWatchWithScreenOff(phone, device) &&
-      (phone.system.os === 'ios' || !keepAlive.store.getState().screenMustStayOn),
-    async restore() {
-      const job = await runningWatchJob(db);
-      const device = job && saved.byId(job.savedDeviceId);
-      if (!job || !device) return;
-      const now = clock.now();
-      if (now < job.expiresAt) {
-        // If the clock was set back meanwhile, the watch still lasts no longer than its 30 minutes.
-        const setBackMs = Math.max(0, job.startedAt + job.listenedMs - now);
-        return begin(device, {
-          ...job,
-          startedAt: job.startedAt - setBackMs,
-          expiresAt: job.expiresAt - setBackMs,
-        });
-      }
-      const expired: WatchJob = { ...job, state: 'expired' };
-      put(expired);
-      store.setState({ job: expired });
-      // On screen the app shows the result itself, and the scheduled note must not come late on top of it.
-      notify(() =>
-        phone.screen.isVisible() ? notifications.cancel(NOTE_ID) : postResult(device, expired, false),
-      );
-    },
+    settle: () => finish('detected', null),
+    dismiss,
+    withdrawPossible: alerts.withdrawPossible,
+    nameOf,
+    restore,
   };
 }

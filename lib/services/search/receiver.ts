@@ -1,0 +1,174 @@
+import type { PairedDevice } from '@/lib/ble/paired';
+import { addressesOf } from '@/lib/identity/fingerprint';
+import type { Follower } from '@/lib/identity/follower';
+import { traitsOf } from '@/lib/protocols/catalogue/families';
+import { LOST_AFTER_MS } from '@/lib/radar/formulas';
+import { createRadar } from '@/lib/radar/radar';
+import type { SearchSignal, Silence } from '@/lib/stores/search';
+import type { Radar, RadarReading } from '@/types/radar';
+import { SECOND_MS } from '@/utils/time';
+
+import type { Core } from '../core';
+import { explainSilence } from './silence';
+import { chooseSource, wantsConnection } from './sourcePolicy';
+import { type OnReading, type SourceName, openAdvertSource, openConnectionSource } from './sources';
+
+/** Early enough that, when the silence has to be explained, other devices have had time to be heard. */
+const LOOK_AROUND_AFTER_MS = 5 * SECOND_MS;
+/** Enough of what a list heard for the radar to know a slow device's interval from the start. */
+const EARLIER_READINGS = 8;
+/** The phone's list of connections includes the app's own, and goes on doing so until it is read again. */
+const OWN_CONNECTION_LISTED_MS = 5 * SECOND_MS;
+
+export interface Circumstances {
+  isRinging: boolean;
+  paired: PairedDevice | undefined;
+}
+
+/** Feeds the radar from the chosen source, and says what is heard or why nothing is. */
+export interface Receiver {
+  /** Changes nothing. */
+  read(now: number): SearchSignal;
+  /** Adjusts the radar, the scan and the connection to how things stand. Called as time passes. */
+  update(now: number, circumstances: Circumstances): void;
+  /** The address that the target may take a connection on, if any. */
+  connectableId(): string | null;
+  stop(): void;
+}
+
+/** All that has been read of one device. */
+interface Track {
+  number: number;
+  since: number;
+  radar: Radar;
+  source: SourceName | null;
+  readingCount: number;
+  last: Silence['last'];
+  wasMoving: boolean | null;
+}
+
+export function openReceiver(core: Core, follower: Follower, onReading: () => void): Receiver {
+  const { clock, access, nearby, phone } = core;
+  let track = newTrack();
+  let paired: PairedDevice | undefined;
+  let connectionReadAt = -Infinity;
+  /** Since when the target has been free to advertise, and has not been heard to. */
+  let unheardSince = clock.now();
+  let isSilent = false;
+  let isConnectedToPhone = false;
+  let connectedAt = -Infinity;
+  const hadCompany = nearby
+    .all(clock.now())
+    .some((other) => other.deviceId !== follower.confirmed().deviceId);
+
+  function newTrack(): Track {
+    const { track: number, deviceId } = follower.match();
+    const radar = createRadar();
+    const { times = [], rssis = [] } = nearby.get(deviceId ?? '')?.history ?? {};
+    const earlier = rssis.slice(-EARLIER_READINGS, -1);
+    times.slice(-EARLIER_READINGS, -1).forEach((at, index) => radar.hear(at, earlier[index] ?? NaN));
+    radar.interrupt();
+    return { number, since: clock.now(), radar, source: null, readingCount: 0, last: null, wasMoving: null };
+  }
+
+  function keepUpWithFollower(): void {
+    if (follower.match().track !== track.number) track = newTrack();
+  }
+
+  const sourceAt = (now: number): SourceName =>
+    chooseSource(connection.isConnected(), now - connectionReadAt);
+
+  const take: OnReading = (source, at, rssi) => {
+    keepUpWithFollower();
+    if (source === 'connection') connectionReadAt = at;
+    else if (follower.match().by === 'address') [unheardSince, isSilent] = [at, false];
+    if (source !== sourceAt(at)) return;
+    if (track.source !== source) track.radar.interrupt();
+    track.source = source;
+    track.readingCount += 1;
+    track.radar.hear(at, rssi);
+    const reading = track.radar.read(at);
+    if (reading.state === 'live') {
+      track.last = { at, bar: reading.bar };
+      track.wasMoving = reading.isMoving;
+    }
+    onReading();
+  };
+
+  const connection = openConnectionSource(core, follower, take);
+  const adverts = openAdvertSource(core, follower, take);
+  const stopSensing = phone.motion.watch((acceleration) => track.radar.move(clock.now(), acceleration));
+
+  const quietSince = (now: number): number =>
+    Math.max(track.last?.at ?? track.since, adverts.listeningSince() ?? now);
+
+  function silenceOf(reading: RadarReading, now: number): Silence {
+    const lost = reading.state === 'lost' ? reading : null;
+    const [wideSince, otherHeardAt] = [adverts.wideSince(), adverts.otherHeardAt()];
+    const cause = explainSilence({
+      isHidden: phone.system.os === 'ios' && traitsOf(follower.confirmed().product.family).hiddenOnIphone,
+      readingCount: track.readingCount,
+      hasListenedSince: quietSince(now) === track.last?.at,
+      isSlow: Boolean(lost?.slow),
+      hadFallen: lost?.hadFallen ?? false,
+      lastBar: track.last?.bar ?? 0,
+      wasMoving: track.wasMoving,
+      wideForMs: wideSince === null ? 0 : now - wideSince,
+      othersHeardLately: otherHeardAt !== null && now - otherHeardAt < LOST_AFTER_MS,
+      hadCompany: hadCompany || otherHeardAt !== null,
+    });
+    return { state: 'silent', cause, last: track.last, slow: lost?.slow ?? null };
+  }
+
+  function read(now: number): SearchSignal {
+    const reason = sourceAt(now) === 'connection' ? null : adverts.deafness();
+    const reading = track.radar.read(now);
+    if (!reason && reading.state === 'live') return reading;
+    if (paired?.link === 'audio') return { state: 'audioOnly' };
+    if (reason) return { state: 'deaf', reason };
+    return now - quietSince(now) > LOST_AFTER_MS ? silenceOf(reading, now) : { state: 'waiting' };
+  }
+
+  function connectableId(): string | null {
+    const target = follower.confirmed();
+    if (paired?.isLowEnergy && addressesOf(target).includes(paired.deviceId)) return paired.deviceId;
+    return target.connectable ? target.deviceId : null;
+  }
+
+  function update(now: number, circumstances: Circumstances): void {
+    paired = circumstances.paired;
+    keepUpWithFollower();
+    const listeningSince = adverts.listeningSince() ?? now;
+    const hasBreak = sourceAt(now) === 'adverts' && listeningSince > (track.last?.at ?? Infinity);
+    if (hasBreak) track.radar.interrupt();
+
+    unheardSince = connection.isConnected() ? now : Math.max(unheardSince, listeningSince);
+    const reading = track.radar.read(now);
+    const hasFaded = follower.match().by === 'address' && reading.state === 'lost' && reading.hadFallen;
+    // A watch or earbuds that are connected to this phone do not advertise, but they do answer.
+    isSilent ||= now - unheardSince > LOST_AFTER_MS && !hasFaded;
+    if (connection.isConnected() || circumstances.isRinging) connectedAt = now;
+    const isListed = paired?.link === 'le' && paired.deviceId === connectableId();
+    isConnectedToPhone = isListed && (isConnectedToPhone || now - connectedAt > OWN_CONNECTION_LISTED_MS);
+    const isWanted = wantsConnection({
+      mayConnect: access.blocker() === null,
+      isRinging: circumstances.isRinging,
+      isScanPaused: adverts.deafness() === 'paused',
+      isConnectedToPhone,
+      isSilent,
+    });
+    connection.aimAt(isWanted ? connectableId() : null);
+    adverts.lookAround(sourceAt(now) === 'adverts' && now - quietSince(now) > LOOK_AROUND_AFTER_MS);
+  }
+
+  return {
+    read,
+    update,
+    connectableId,
+    stop() {
+      stopSensing();
+      connection.aimAt(null);
+      adverts.stop();
+    },
+  };
+}

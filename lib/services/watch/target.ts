@@ -1,0 +1,27 @@
+import { type ScanNeed, screenOffFilters } from '@/lib/ble/scanPolicy';
+import { needToHear } from '@/lib/identity/scanFilters';
+import { filtersForWanted } from '@/lib/identity/wanted';
+import type { ScreenOffReach } from '@/lib/stores/watch';
+import type { Fingerprint, SavedDevice, Wanted } from '@/types/records';
+
+import type { Core } from '../core';
+
+/** A saved device, or a description of one that has never been heard. */
+export type WatchTarget = Pick<SavedDevice, 'id'> | Wanted;
+
+export const isWanted = (subject: WatchTarget | Fingerprint): subject is Wanted => 'kinds' in subject;
+
+export function needFor({ phone }: Core, subject: Fingerprint | Wanted): ScanNeed {
+  // Someone walking past a slow device gets only a few packets, so Android listens all the time.
+  const kind = phone.system.os === 'android' ? 'stream' : 'sighting';
+  if (!isWanted(subject)) return { kind, ...needToHear(subject) };
+  return { kind, filters: filtersForWanted(subject), lookAround: true };
+}
+
+export function screenOffReach(core: Core, subject: Fingerprint | Wanted, mayConnect = true): ScreenOffReach {
+  const { os } = core.phone.system;
+  if (os === 'android' && core.keepAlive.store.getState().screenMustStayOn) return 'none';
+  if (screenOffFilters(needFor(core, subject), os).length > 0)
+    return isWanted(subject) ? 'knownMakes' : 'full';
+  return !isWanted(subject) && subject.connectable && mayConnect ? 'lastAddress' : 'none';
+}

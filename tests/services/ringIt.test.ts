@@ -1,0 +1,91 @@
+import { MINUTE, SECOND, startRig } from '../support/rig';
+
+const stateOf = (rig) => rig.app.search.store.getState();
+const beeps = (rig, ms) => rig.recent('cue', ms).filter(({ cue }) => cue.kind === 'beep');
+
+test('Immediate Alert rings with the beeps paused and the radar live, and "Found it!" silences it', async () => {
+  const rig = await startRig();
+  const { watch } = rig.household;
+  await rig.search(watch);
+  rig.app.search.ring();
+  await rig.pass(15 * SECOND);
+  expect([watch.ringing, rig.signal().state, beeps(rig, 12 * SECOND)]).toEqual([true, 'live', []]);
+  await rig.app.search.found();
+  await rig.pass(SECOND);
+  expect([watch.ringing, rig.held()]).toEqual([false, []]);
+});
+
+test.each(['android14', 'ios'])(
+  'on %s ringing keeps the trail and Best, and gives the connection back',
+  async (phone) => {
+    const rig = await startRig({ phone });
+    const { watch } = rig.household;
+    rig.world.standAt(watch.position);
+    await rig.search(watch);
+    await rig.pass(10 * SECOND);
+    rig.world.standAt({ x: 3, y: 3 });
+    await rig.pass(5 * SECOND);
+    const { bestBar, trail } = stateOf(rig);
+    rig.app.search.ring();
+    await rig.pass(30 * SECOND);
+    expect(stateOf(rig).bestBar).toBe(bestBar);
+    expect(stateOf(rig).trail.slice(0, trail.length)).toEqual(trail);
+    expect([rig.state().connections, rig.signal().state, beeps(rig, 5 * SECOND).length > 0]).toEqual([
+      0,
+      'live',
+      true,
+    ]);
+    await rig.pass(MINUTE);
+    expect(rig.state().connections).toBe(0);
+  },
+);
+
+test('an AirTag rings from the Radar as it does from Trackers', async () => {
+  const rig = await startRig();
+  await rig.search(rig.household.airTag);
+  rig.app.search.ring();
+  await rig.pass(3 * SECOND);
+  expect([rig.household.airTag.ringing, stateOf(rig).ringing.state]).toEqual([true, 'ringing']);
+});
+
+test('it is not offered for a device that takes no connections, nor again once it is known not to work', async () => {
+  const rig = await startRig();
+  await rig.search(rig.household.band);
+  expect(stateOf(rig).ringBy).toBeNull();
+  await rig.search(rig.household.earbuds);
+  expect(stateOf(rig).ringBy).toBe('command');
+  rig.app.search.ring();
+  await rig.pass(3 * SECOND);
+  expect(stateOf(rig).ringing.problem).toMatch(/cannot ring/);
+  expect([stateOf(rig).ringBy, rig.state().connections]).toEqual([null, 0]);
+});
+
+test.each(['android14', 'ios'])(
+  'on %s earbuds that are connected for audio are within range, and chirp',
+  async (phone) => {
+    const rig = await startRig({ phone });
+    const { earbuds } = rig.household;
+    const device = await rig.save(earbuds);
+    const pairing = {
+      name: 'Pocket Buds',
+      classicAddress: '11:22:33:44:55:66',
+      category: 'headphones',
+      link: 'audio',
+    };
+    Object.assign(earbuds, { advertising: false, services: null, pairing });
+    await rig.pass(15 * SECOND);
+    rig.app.search.start(device, 'Pocket Buds');
+    await rig.pass(SECOND);
+    expect(stateOf(rig)).toMatchObject({
+      signal: { state: 'audioOnly' },
+      ringBy: 'chirp',
+      audioRoute: 'Pocket Buds',
+    });
+    rig.app.search.ring('left');
+    await rig.pass(5 * SECOND);
+    expect(rig.recent('cue', 5 * SECOND)[0].cue).toEqual({ kind: 'chirp', side: 'left' });
+    await rig.app.search.stop();
+    await rig.pass(SECOND);
+    expect(rig.held()).toEqual([]);
+  },
+);
