@@ -6,10 +6,12 @@ import { STEADY_DIGITS, Text } from '@/components/ui/Text';
 import type { HrSession } from '@/types/records';
 import { formatTimer } from '@/utils/time';
 
-function FigureRow({ figures }: { figures: Record<string, string | number | null> }): ReactNode {
+export function Figures({ session }: { session: HrSession }): ReactNode {
+  const { recordedMs, pausedMs, avg, max, min } = session;
+  const times = { Recorded: formatTimer(recordedMs), Paused: formatTimer(pausedMs) };
   return (
-    <View className="flex-row flex-wrap justify-around">
-      {Object.entries(figures).map(([label, value]) => (
+    <Card className="flex-row flex-wrap justify-around gap-2 p-3">
+      {Object.entries({ ...times, Avg: avg, Max: max, Min: min }).map(([label, value]) => (
         <View
           key={label}
           role="group"
@@ -23,16 +25,6 @@ function FigureRow({ figures }: { figures: Record<string, string | number | null
           </Text>
         </View>
       ))}
-    </View>
-  );
-}
-
-export function Figures({ session }: { session: HrSession }): ReactNode {
-  const { recordedMs, pausedMs, avg, max, min } = session;
-  return (
-    <Card className="gap-2 p-3">
-      <FigureRow figures={{ Recorded: formatTimer(recordedMs), Paused: formatTimer(pausedMs) }} />
-      <FigureRow figures={{ Avg: avg, Max: max, Min: min }} />
     </Card>
   );
 }
