@@ -1,6 +1,9 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, render, screen } from 'expo-router/testing-library';
 
-import { SECOND } from '../support/rig';
+import { WaitingSessionNotice } from '@/components/heart/WaitingSessionNotice';
+import { AppContext } from '@/lib/hooks/useApp';
+
+import { SECOND, startRig } from '../support/rig';
 import { openApp } from './harness';
 
 test('Details on an iPhone says that its structures are rebuilt', async () => {
@@ -202,4 +205,21 @@ test('"Beacons only" with no match says that this phone hides some', async () =>
   expect(screen.getByText('No device matches')).toBeOnTheScreen();
   expect(screen.getByText(/^Android hides iBeacon/)).toBeOnTheScreen();
   expect(screen.queryByText(/^Loosen/)).toBeNull();
+});
+
+test('a session that died with the app is said to be waiting, until it is saved', async () => {
+  jest.useRealTimers();
+  const rig = await startRig();
+  rig.app.heart.connect({ deviceId: rig.household.strap.address, name: null });
+  rig.app.heart.start();
+  await rig.pass(10 * SECOND);
+  await rig.relaunch();
+  render(
+    <AppContext value={rig.app}>
+      <WaitingSessionNotice />
+    </AppContext>,
+  );
+  expect(screen.getByText('A heart session is waiting')).toBeOnTheScreen();
+  await act(() => rig.app.heart.save(rig.app.heart.store.getState().past[0].id));
+  expect(screen.queryByText('A heart session is waiting')).toBeNull();
 });
