@@ -98,6 +98,16 @@ test('samples that could not be stored are reported, kept and stored by "Save se
   expect(rig.app.problems.store.getState().message).toBeNull();
 });
 
+test('a disk that falls behind gets one larger write, not a queue of them', async () => {
+  const { rig } = await recording();
+  const prepare = jest.spyOn(rig.sql, 'prepare');
+  // In one step no promise settles, so the first write stays under way.
+  await rig.pass(MINUTE, MINUTE);
+  await rig.app.heart.stop();
+  const writes = prepare.mock.calls.filter(([sql]) => /INSERT INTO hr_sessions/.test(sql));
+  expect([writes.length, storedSamples(rig)]).toEqual([2, 60]);
+});
+
 test('a chart has a gap where the strap was away', async () => {
   const { rig, state } = await recording({}, [
     ...Array(10).fill(beat(100)),
@@ -143,7 +153,8 @@ test.each([
   const { rig, strap, state } = await recording();
   await rig.pass(46 * SECOND);
   strap.on = false;
-  await rig.pass(3 * HOUR - SECOND / 2, MINUTE);
+  await rig.pass(3 * HOUR - 10 * SECOND, MINUTE);
+  await rig.pass(9.5 * SECOND);
   await end(rig);
   const [session] = state().past;
   const { recorded, paused } = secondsOf(session);

@@ -33,6 +33,17 @@ export function createHeartService(core: Core): HeartService {
 
   const flush = (recording: Recording): Promise<boolean> => problems.attempt(NOT_STORED, recording.flush());
 
+  /** Skips a turn while a write is under way, so that a slow disk builds up no queue. */
+  function keepFlushing(recording: Recording): Cancel {
+    let isFlushing = false;
+    return clock.every(FLUSH_EVERY_MS, async () => {
+      if (isFlushing) return;
+      isFlushing = true;
+      await flush(recording);
+      isFlushing = false;
+    });
+  }
+
   const publish = (changes: Partial<HeartState>): void =>
     store.setState({ ...changes, session: run?.recording.session() ?? null });
 
@@ -91,7 +102,7 @@ export function createHeartService(core: Core): HeartService {
       stopLabel: 'Stop heart session',
       stop,
     };
-    run = { recording, held: [keepAlive.hold(job), clock.every(FLUSH_EVERY_MS, () => flush(recording))] };
+    run = { recording, held: [keepAlive.hold(job), keepFlushing(recording)] };
     onPulse(pulse);
     void flush(recording);
   }
