@@ -9,7 +9,7 @@ const ENOUGH_READINGS = 3;
  * At the edge of range only the lucky packets arrive, so the level need not seem to fall. A walker reaches
  * that edge from higher up, with one more wall or a turned back.
  */
-const FAINT_BAR = { atRest: 15, walking: 30 };
+const FAINT_BAR = { atRest: 15, unknown: 30, walking: 40 };
 
 export interface SilenceEvidence {
   /** This phone's system keeps such a device's advertisements from apps. */
@@ -41,8 +41,8 @@ export function explainSilence(evidence: SilenceEvidence): SilenceCause {
   if (evidence.isSlow) return 'slow';
   if (readingCount < ENOUGH_READINGS) return 'heardBriefly';
   if (evidence.hadFallen) return 'faded';
-  if (evidence.lastBar < (evidence.wasMoving === false ? FAINT_BAR.atRest : FAINT_BAR.walking))
-    return 'wasFaint';
+  const motion = evidence.wasMoving === null ? 'unknown' : evidence.wasMoving ? 'walking' : 'atRest';
+  if (evidence.lastBar < FAINT_BAR[motion]) return 'wasFaint';
   // A device does not take its neighbours with it when it switches off.
   return isAllQuiet && hadCompany ? 'everythingStopped' : 'stopped';
 }
