@@ -10,6 +10,7 @@ import { describeBeacon } from '@/lib/protocols/beaconText';
 import { toHex, toSpacedHex } from '@/lib/protocols/bytes';
 import { attributeName, companyLabel } from '@/lib/protocols/names';
 import { shortUuid } from '@/lib/protocols/uuid';
+import type { Advert } from '@/types/advert';
 import type { NearbyDevice } from '@/types/listening';
 
 function FactsCard({
@@ -26,11 +27,35 @@ function FactsCard({
   );
 }
 
-export const AdvertCards = memo(function AdvertCards(
-  props: Pick<NearbyDevice, 'advert' | 'beacons' | 'serviceUuids'>,
-): ReactNode {
-  const { advert, beacons, serviceUuids } = props;
+function StructuresCard({ title, advert }: { title: string; advert: Advert }): ReactNode {
   const isRebuilt = useApp().permissions.system.os === 'ios';
+  return (
+    <Card title={title}>
+      {isRebuilt && (
+        <Text variant="muted">Rebuilt from its fields, as an iPhone does not give apps the raw bytes.</Text>
+      )}
+      {advert.structures.map((structure, index) => {
+        const { name, explanation } = explainStructure(structure);
+        return (
+          <View key={index} className="gap-0.5">
+            <Text variant="label">{`0x${toHex(Uint8Array.of(structure.type))} ${name}`}</Text>
+            <Text variant="code" selectable>
+              {toSpacedHex(structure.data)}
+            </Text>
+            <Text variant="muted">{explanation}</Text>
+          </View>
+        );
+      })}
+    </Card>
+  );
+}
+
+/** Every frame that the device still sends, so that nothing moves as it takes turns between them. */
+export const AdvertCards = memo(function AdvertCards(
+  props: Pick<NearbyDevice, 'frames' | 'beacons' | 'serviceUuids'>,
+): ReactNode {
+  const { frames, beacons, serviceUuids } = props;
+  const adverts = frames.map(({ advert }) => advert);
   return (
     <>
       {beacons.map(describeBeacon).map(({ title, fields }) => (
@@ -45,30 +70,20 @@ export const AdvertCards = memo(function AdvertCards(
       />
       <FactsCard
         title="Manufacturer data"
-        facts={advert.manufacturerData.map(({ companyId, data }) => ({
-          label: companyLabel(companyId),
-          value: toSpacedHex(data) || 'Empty',
-        }))}
+        facts={adverts
+          .flatMap(({ manufacturerData }) => manufacturerData)
+          .map(({ companyId, data }) => ({
+            label: companyLabel(companyId),
+            value: toSpacedHex(data) || 'Empty',
+          }))}
       />
-      <Card title="Advertising structures">
-        <Text variant="muted">
-          {isRebuilt
-            ? 'Rebuilt from the latest packet’s fields, as an iPhone does not give apps the raw bytes.'
-            : 'From the latest packet.'}
-        </Text>
-        {advert.structures.map((structure, index) => {
-          const { name, explanation } = explainStructure(structure);
-          return (
-            <View key={index} className="gap-0.5">
-              <Text variant="label">{`0x${toHex(Uint8Array.of(structure.type))} ${name}`}</Text>
-              <Text variant="code" selectable>
-                {toSpacedHex(structure.data)}
-              </Text>
-              <Text variant="muted">{explanation}</Text>
-            </View>
-          );
-        })}
-      </Card>
+      {adverts.map((advert, index) => (
+        <StructuresCard
+          key={index}
+          title={`Advertising structures${adverts.length > 1 ? `, frame ${index + 1} of ${adverts.length}` : ''}`}
+          advert={advert}
+        />
+      ))}
     </>
   );
 });

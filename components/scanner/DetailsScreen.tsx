@@ -98,7 +98,7 @@ export function DetailsScreen(): ReactNode {
     >
       <DeafnessNotice reason={deafness} />
       <SignalCard {...row} />
-      <AdvertCards advert={device.advert} beacons={device.beacons} serviceUuids={device.serviceUuids} />
+      <AdvertCards frames={device.frames} beacons={device.beacons} serviceUuids={device.serviceUuids} />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { encodeHeartRate } from '@/lib/protocols/heartRate';
+import { createGadget } from '@/lib/simulator/gadget';
 
-import { HOUR, MINUTE, PHONES, SECOND, startRig } from '../support/rig';
+import { EVERYTHING, HOUR, MINUTE, PHONES, SECOND, startRig } from '../support/rig';
 
 const beat = (bpm, contact = true) => encodeHeartRate({ bpm, contact, energyKj: 7, rrMs: [500] });
 const storedSamples = (rig) => rig.rows('SELECT COUNT(*) AS n FROM hr_samples')[0].n;
@@ -261,4 +262,52 @@ test('Notify in the inspector, on and off again, leaves the session recording', 
   await rig.pass(10 * SECOND);
   await rig.app.heart.stop();
   expect([storedSamples(rig), secondsOf(state().past[0]).recorded]).toEqual([22, 21]);
+});
+
+describe('a strap under a new address', () => {
+  const strapId = (state) => [state().strap.deviceId, state().session.strapDeviceId];
+
+  test.each(PHONES)('is followed when its old address hands over to it: %s', async (phone) => {
+    const { rig, strap, state } = await recording({ phone });
+    await rig.pass(10 * SECOND);
+    // It drops the connection and, for a while, advertises without taking another.
+    const { services } = strap;
+    strap.on = false;
+    await rig.pass(SECOND);
+    Object.assign(strap, { on: true, services: null });
+    await rig.pass(20 * SECOND);
+    rig.world.rotateAddress(strap);
+    strap.services = services;
+    await rig.pass(15 * SECOND);
+    expect([state().session.state, ...strapId(state)]).toEqual(['running', rig.idOf(strap), rig.idOf(strap)]);
+    expect(rig.held()).not.toContain('scanning');
+  });
+
+  test.each([
+    ['as this one connected and fell silent', 0],
+    ['after this one was gone', MINUTE],
+  ])('is not taken from a look-alike that appeared %s', async (_, appearsAfterMs) => {
+    const rig = await startRig();
+    const { strap } = rig.household;
+    const { heart } = rig.app;
+    const lookAlike = createGadget({ ...strap, address: 'C1:00:00:00:00:07', on: false });
+    rig.world.add(lookAlike);
+    rig.only(strap);
+    rig.app.createList(EVERYTHING).listen();
+    await rig.pass(5 * SECOND);
+    heart.connect({ deviceId: strap.address, name: 'Chest Strap' });
+    heart.start();
+    rig.timeline.after(500 + appearsAfterMs, () => (lookAlike.on = true));
+    await rig.pass(10 * SECOND);
+    strap.on = false;
+    await rig.pass(3 * MINUTE, 250);
+    expect([lookAlike.connected, ...strapId(heart.store.getState)]).toEqual([
+      false,
+      strap.address,
+      strap.address,
+    ]);
+    strap.on = true;
+    await rig.pass(30 * SECOND);
+    expect(heart.store.getState().session.state).toBe('running');
+  });
 });

@@ -54,3 +54,12 @@ test('the chart has a dot for each reading of a slow device, and only a line for
     expect(dots).toEqual(hasDots ? rssis : []);
   }
 });
+
+test('a maker and connectability that are no longer advertised leave the row', async () => {
+  const adverts = [{ name: 'Board', manufacturerData: [{ companyId: 0x59, data: Uint8Array.of(1) }] }];
+  const { rig, gadgets, rows } = await scanning(['Board'], {}, { adverts, services: [] });
+  expect(rows()[0].device).toMatchObject({ manufacturerId: 0x59, connectable: true });
+  Object.assign(gadgets[0], { adverts: [{ name: 'Board' }], services: null });
+  await rig.pass(MINUTE);
+  expect(rows()[0].device).toMatchObject({ manufacturerId: null, connectable: false });
+});

@@ -80,7 +80,11 @@ export function createHeartService(core: Core): HeartService {
     run?.recording.change({ strapDeviceId: strap.deviceId, strapName: strap.name });
     publish({ ...(run ? {} : NO_STRAP), strap, now: clock.now() });
     onPulse({ state: 'connecting' });
-    strapHeld = [followStrap(core, strap.deviceId, { onPulse, onSample }), clock.every(SECOND_MS, tick)];
+    const onHandover = (deviceId: string): void => connect({ ...strap, deviceId });
+    strapHeld = [
+      followStrap(core, strap.deviceId, { onPulse, onSample, onHandover }),
+      clock.every(SECOND_MS, tick),
+    ];
   }
 
   function disconnect(): void {
