@@ -7,6 +7,7 @@ import { openDatabase } from '@/lib/db/database';
 import { closeInterruptedSearches, hasUnfinishedSearch } from '@/lib/db/searchSessions';
 import { createLocalAds } from '@/lib/phone/ads';
 import { type Clock, createClock } from '@/lib/phone/clock';
+import type { LostKind } from '@/lib/stores/picker';
 import type { BleClient } from '@/types/ble';
 import type { Phone } from '@/types/phone';
 import type { Storage } from '@/types/storage';
@@ -20,6 +21,7 @@ import { type Interruptions, createInterruptions } from './interruptions';
 import { applyJobRules } from './jobRules';
 import { createKeepAlive } from './keepAlive';
 import { type PermissionsService, createPermissionsService } from './permissions';
+import { type Picker, createPicker } from './picker/service';
 import { createProblems } from './problems';
 import { type RewardsService, createRewardsService } from './rewards';
 import { type SavedDevicesService, createSavedDevicesService } from './savedDevices';
@@ -49,6 +51,7 @@ export interface App extends Pick<Core, 'settings' | 'problems' | 'keepAlive' | 
   rewards: RewardsService;
   interruptions: Interruptions;
   createList(view: ListView): DeviceList;
+  createPicker(lost: LostKind): Picker;
   onNotificationTap: Phone['notifications']['onTap'];
   deleteAllData(): Promise<void>;
 }
@@ -128,6 +131,7 @@ export async function startApp(hardware: Hardware): Promise<App> {
     interruptions,
     identity: core.identity,
     createList: (view) => createDeviceList(core, view),
+    createPicker: (lost) => createPicker(core, search, lost),
     onNotificationTap: phone.notifications.onTap,
     deleteAllData: wipe.run,
   };

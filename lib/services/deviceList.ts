@@ -30,6 +30,7 @@ export interface DeviceList {
   setView(view: ListView): void;
   /** While a finger is on the list, no row moves or leaves. */
   setTouched(touched: boolean): void;
+  isStill(): boolean;
 }
 
 export function createDeviceList({ clock, scans, nearby }: Core, initialView: ListView): DeviceList {
@@ -52,7 +53,7 @@ export function createDeviceList({ clock, scans, nearby }: Core, initialView: Li
     };
   }
 
-  function publish(): void {
+  function publish(changes?: Partial<DeviceListState>): void {
     const now = clock.now();
     const isStill = now < stillUntil;
     const fresh = new Map(nearby.all(now).map((device) => [device.deviceId, rowOf(device, now)]));
@@ -69,24 +70,16 @@ export function createDeviceList({ clock, scans, nearby }: Core, initialView: Li
       rows.sort(view.compare);
       reorderAt = now + REORDER_EVERY_MS;
     }
-    store.setState({ rows, heardCount });
+    store.setState({ ...changes, rows, heardCount, wideSince });
   }
 
   return {
     store,
     listen() {
       const claim = scans.claim({ kind: 'stream', filters: [] });
-      const openedAt = clock.now();
       const tick = (): void => {
         wideSince = claim.wideSince();
-        const deafness = claim.deafness();
-        const listenedLong =
-          wideSince !== null && clock.now() - Math.max(wideSince, openedAt) >= LONG_LISTEN_MS;
-        const before = store.getState();
-        if (deafness !== before.deafness || listenedLong !== before.listenedLong) {
-          store.setState({ deafness, listenedLong });
-        }
-        publish();
+        publish({ deafness: claim.deafness(), listenedLong: claim.listenedMs() >= LONG_LISTEN_MS });
       };
       const stopTicking = clock.every(PUBLISH_EVERY_MS, tick);
       stillUntil = 0;
@@ -101,6 +94,7 @@ export function createDeviceList({ clock, scans, nearby }: Core, initialView: Li
       reorderAt = stillUntil = 0;
       publish();
     },
+    isStill: () => clock.now() < stillUntil,
     setTouched(touched) {
       stillUntil = touched ? Infinity : clock.now() + SETTLE_AFTER_TOUCH_MS;
     },

@@ -73,6 +73,8 @@ export function scannerView(options: ScannerOptions): ListView {
   };
 }
 
+export const everythingView: ListView = { includes: () => true, compare: SORTS.rssi };
+
 export const strapView: ListView = {
   includes: ({ device }) => device.serviceUuids.includes(SERVICE.heartRate),
   compare: SORTS.rssi,

@@ -20,9 +20,17 @@ export interface DeviceListState {
   /** How many devices there are before filtering. */
   heardCount: number;
   deafness: Deafness | null;
+  /** Since when every device would have been heard, or null if that is not so now. */
+  wideSince: number | null;
   /** Whether the phone has listened long enough for a missing device to mean something. */
   listenedLong: boolean;
 }
 
 export const createDeviceListStore = (): StoreApi<DeviceListState> =>
-  createStore<DeviceListState>(() => ({ rows: [], heardCount: 0, deafness: null, listenedLong: false }));
+  createStore<DeviceListState>(() => ({
+    rows: [],
+    heardCount: 0,
+    deafness: null,
+    wideSince: null,
+    listenedLong: false,
+  }));

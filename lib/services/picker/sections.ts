@@ -1,0 +1,76 @@
+import { KINDS_OF, type LostKind, type PickRow, type PickSection, type SectionId } from '@/lib/stores/picker';
+import { LOST_LABELS, MAYBE_TITLES, morePaired, otherDevices } from '@/lib/wording/pick';
+
+import type { Rows } from './rows';
+
+/** Years of old pairings must not push what is heard off the screen. */
+const PAIRED_SHOWN = 3;
+
+export interface Arrangement {
+  lost: LostKind;
+  /** Whoever types asks for all that matches, so nothing is folded away. */
+  isFiltered: boolean;
+  opened: ReadonlySet<SectionId>;
+}
+
+type Fit = 'match' | 'maybe' | 'clutter';
+
+function fitOf({ kind }: PickRow, lost: LostKind): Fit {
+  if (kind === null) return 'maybe';
+  return (lost === 'anything' ? kind !== 'other' : KINDS_OF[lost].includes(kind)) ? 'match' : 'clutter';
+}
+
+const isPresent = ({ isConnected, signal }: PickRow): boolean => isConnected || signal !== null;
+
+function splitPaired(rows: PickRow[], lost: LostKind): [shown: PickRow[], folded: PickRow[]] {
+  const rank = (row: PickRow): number => Number(fitOf(row, lost) !== 'match') * 2 + Number(!isPresent(row));
+  const sorted = [...rows].sort((a, b) => rank(a) - rank(b) || a.title.localeCompare(b.title));
+  const shown = sorted
+    .filter((row) => fitOf(row, lost) !== 'clutter')
+    .filter((row, index) => index < PAIRED_SHOWN || isPresent(row));
+  return [shown, sorted.filter((row) => !shown.includes(row))];
+}
+
+export function arrange({ paired, heard }: Rows, { lost, isFiltered, opened }: Arrangement): PickSection[] {
+  function section(
+    id: SectionId,
+    title: string | null,
+    rows: PickRow[],
+    folded: PickRow[] = [],
+  ): PickSection {
+    if (isFiltered || folded.length === 0) return { id, title, rows: [...rows, ...folded], fold: null };
+    const label = (id === 'phone' ? morePaired : otherDevices)(folded.length);
+    const isOpen = opened.has(id);
+    return { id, title, rows, fold: { label, isOpen, rows: isOpen ? folded : [] } };
+  }
+
+  const groups: Record<Fit | 'new', PickRow[]> = { new: [], match: [], maybe: [], clutter: [] };
+  for (const row of heard) {
+    const fit = lost === 'anything' ? 'match' : fitOf(row, lost);
+    groups[row.isNew && fit !== 'clutter' ? 'new' : fit].push(row);
+  }
+  const rest =
+    lost === 'anything'
+      ? [section('nearby', 'Nearby, strongest first', groups.match)]
+      : [
+          section('matches', `${LOST_LABELS[lost]} nearby`, groups.match),
+          section('maybe', MAYBE_TITLES[lost], groups.maybe),
+          section('clutter', isFiltered ? 'Other devices' : null, [], groups.clutter),
+        ];
+  return [
+    section('phone', 'On this phone', ...splitPaired(paired, lost)),
+    section('new', 'Just appeared', groups.new),
+    ...rest,
+  ].filter(({ rows, fold }) => rows.length > 0 || fold !== null);
+}
+
+/** The same rows in the same places, with their latest readings. */
+export function refresh(sections: PickSection[], { paired, heard }: Rows): PickSection[] {
+  const latest = new Map([...paired, ...heard].map((row) => [row.key, row]));
+  const renew = (rows: PickRow[]): PickRow[] => rows.map((row) => latest.get(row.key) ?? row);
+  return sections.map(({ rows, fold, ...rest }) => ({
+    ...rest,
+    rows: renew(rows),
+    fold: fold && { ...fold, rows: renew(fold.rows) },
+  }));
+}

@@ -1,0 +1,115 @@
+import type { PairedDevice } from '@/lib/ble/paired';
+import {
+  type LostKind,
+  type PickRow,
+  type PickerState,
+  type SectionId,
+  createPickerStore,
+} from '@/lib/stores/picker';
+import type { ReadonlyStore } from '@/lib/stores/readonly';
+import { KIND_WORDS } from '@/lib/wording/pick';
+import type { Cancel } from '@/types/common';
+import type { NearbyDevice } from '@/types/listening';
+import { matchesTyped } from '@/utils/typedFilter';
+
+import type { Core } from '../core';
+import { createDeviceList } from '../deviceList';
+import { everythingView } from '../listViews';
+import type { SearchService } from '../search/service';
+import { createNewcomers } from './newcomers';
+import { createRowMaker } from './rows';
+import { arrange, refresh } from './sections';
+
+/** Pick device: all that is heard or paired, arranged by what the user has lost. */
+export interface Picker {
+  store: ReadonlyStore<PickerState>;
+  /** Scans and publishes until cancelled. */
+  listen(): Cancel;
+  choose(lost: LostKind): void;
+  type(text: string): void;
+  toggleFold(id: SectionId): void;
+  hide(row: PickRow): void;
+  showHidden(): void;
+  /** Starts the search. */
+  pick(row: PickRow): void;
+  /** While a finger is on the list, no row moves, comes or leaves. */
+  setTouched(touched: boolean): void;
+}
+
+function wordsOf(
+  { title, details, kind, device, isNew, isSaved }: PickRow,
+  isPro: boolean,
+): (string | null)[] {
+  const { advertisedName, deviceId, pairing, product } = device;
+  const shown = [title, details, kind && KIND_WORDS[kind], isNew ? 'New' : null, isSaved ? 'Saved' : null];
+  return [...shown, advertisedName, pairing?.name ?? null, product.maker, isPro ? deviceId : null];
+}
+
+export function createPicker(core: Core, search: SearchService, initial: LostKind): Picker {
+  const store = createPickerStore(initial);
+  const list = createDeviceList(core, everythingView);
+  const maker = createRowMaker(core);
+  const findNewcomers = createNewcomers();
+  const hidden = new Set<string>();
+  const opened = new Set<SectionId>();
+  let paired: PairedDevice[] = [];
+  let newcomers = new Set<NearbyDevice>();
+
+  /** With `changes`, the user has asked for another arrangement, and gets it even under a finger. */
+  function publish(changes?: Partial<PickerState>): void {
+    const { lost, text, sections: before } = { ...store.getState(), ...changes };
+    const { rows: devices, deafness, listenedLong } = list.store.getState();
+    const all = maker.make(devices, paired, newcomers);
+    const isFiltered = text.trim() !== '';
+    const matches = matchesTyped(text);
+    const { proMode } = core.settings.store.getState();
+    const isListed = (row: PickRow): boolean =>
+      !hidden.has(row.key) && (!isFiltered || matches(wordsOf(row, proMode)));
+    const listed = { paired: all.paired.filter(isListed), heard: all.heard.filter(isListed) };
+    const isHeld = !changes && list.isStill() && before.length > 0;
+    const sections = isHeld ? refresh(before, all) : arrange(listed, { lost, isFiltered, opened });
+    store.setState({ ...changes, sections, deafness, listenedLong });
+  }
+
+  function onHeard(): void {
+    const { rows, wideSince } = list.store.getState();
+    const devices = rows.map(({ device }) => device);
+    newcomers = findNewcomers(devices, wideSince, core.clock.now());
+    publish();
+  }
+
+  function describeAgain(): void {
+    maker.forget();
+    publish();
+  }
+
+  return {
+    store,
+    listen() {
+      maker.forget();
+      const stops = [
+        list.store.subscribe(onHeard),
+        core.saved.store.subscribe(describeAgain),
+        core.paired.watch((devices) => {
+          paired = devices;
+          describeAgain();
+        }),
+        list.listen(),
+      ];
+      return () => stops.forEach((stop) => stop());
+    },
+    choose: (lost) => publish({ lost }),
+    type: (text) => publish({ text }),
+    toggleFold(id) {
+      if (!opened.delete(id)) opened.add(id);
+      publish({});
+    },
+    hide: ({ key }) => publish({ hiddenCount: hidden.add(key).size }),
+    showHidden() {
+      hidden.clear();
+      publish({ hiddenCount: 0 });
+    },
+    pick: ({ device, title }) => search.start(device, title),
+    setTouched: list.setTouched,
+  };
+}

@@ -1,0 +1,58 @@
+import type { PairedDevice } from '@/lib/ble/paired';
+import { plainName } from '@/lib/protocols/catalogue/pairedName';
+import type { LostKind } from '@/lib/stores/picker';
+import type { Battery, DeviceKind, Product } from '@/types/records';
+import { matchesTyped } from '@/utils/typedFilter';
+
+import { UNNAMED } from './devices';
+
+export const LOST_LABELS: Record<LostKind, string> = {
+  earbuds: 'Earbuds',
+  wearable: 'Watch or band',
+  anything: 'Anything',
+};
+
+/** What people type for each kind. */
+export const KIND_WORDS: Record<DeviceKind, string> = {
+  earbuds: 'earbuds/earphones/headphones/headset',
+  watch: 'smartwatch',
+  band: 'wristband/fitness tracker',
+  other: 'other',
+};
+
+export const sentence = (parts: (string | null | false | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');
+
+function batteryWords({ left, right, case: inCase }: Battery): string {
+  const buds = [...new Set([left, right])].filter((level) => level !== null);
+  return buds.length > 0 ? `Battery ${buds.join('/')}%` : `Case ${inCase}%`;
+}
+
+const capitalised = (words: string): string => words.charAt(0).toUpperCase() + words.slice(1);
+
+/** What a device is, where its title does not say so, and what tells it from others of its model. */
+export function productWords(title: string, { description, maker, colour, battery }: Product): string {
+  const isInTitle = (words: string): boolean => matchesTyped(words)([title]);
+  const says = description !== null && !isInTitle(description.replace(maker ?? '', '')) ? description : maker;
+  const what = title !== description && says !== null && !isInTitle(says) && says;
+  return sentence([what, colour && capitalised(colour), battery && batteryWords(battery)]);
+}
+
+export const titleOf = (name: string | null, { description }: Product): string =>
+  name === null ? (description ?? UNNAMED) : plainName(name);
+
+const LINK_WORDS = { le: 'Connected', audio: 'Connected for audio, so within range' };
+
+/** `guessCount` is how many devices are signalling under its name. */
+export function pairedWords({ link }: PairedDevice, guessCount: number): string {
+  const guesses = guessCount === 1 ? 'One nearby may be yours' : `${guessCount} nearby may be yours`;
+  return link ? LINK_WORDS[link] : sentence(['Not connected', guessCount > 0 && guesses]);
+}
+
+export const MAYBE_TITLES: Record<Exclude<LostKind, 'anything'>, string> = {
+  earbuds: 'Might be earbuds',
+  wearable: 'Might be a watch or band',
+};
+
+export const morePaired = (count: number): string => `${count} more on this phone`;
+export const otherDevices = (count: number): string => `${count} other ${count === 1 ? 'device' : 'devices'}`;
