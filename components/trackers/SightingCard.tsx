@@ -32,7 +32,7 @@ export const SightingCard = memo(function SightingCard(finding: Finding): ReactN
   const name = `${label} ${idEnd(deviceId)}`;
 
   function find(): void {
-    startSearch(trackers.fingerprintOf(sighting), name);
+    startSearch(trackers.fingerprintOf(sighting), name, { purpose: 'tracker' });
     trackers.setAdviceDue(true);
   }
 

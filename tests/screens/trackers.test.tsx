@@ -55,6 +55,7 @@ test('the advice opens once the search for a tag is over', async () => {
   const { rig, pass, press } = await openApp({ url: '/trackers', arrange });
   await press('Find it');
   await pass(5 * SECOND);
+  expect(rig.app.search.store.getState().active.purpose).toBe('tracker');
   await press('Back');
   expect(screen.queryByRole('button', { name: 'Back to the list' })).toBeNull();
   await act(() => rig.app.search.stop());
