@@ -1,3 +1,4 @@
+import { fingerprintOf } from '@/lib/identity/fingerprint';
 import type { ReadonlyStore } from '@/lib/stores/readonly';
 import type { Ringing } from '@/lib/stores/ringing';
 import { type TrackersState, createTrackersStore } from '@/lib/stores/trackers';
@@ -64,14 +65,7 @@ export function createTrackersService(core: Core): TrackersService {
       soundStoppers.set(deviceId, stopSound);
     },
     fingerprintOf: ({ deviceId, canSound }) =>
-      nearby.get(deviceId) ?? {
-        deviceId,
-        advertisedName: null,
-        manufacturerId: null,
-        serviceUuids: [],
-        serviceDataUuids: [],
-        connectable: canSound,
-      },
+      fingerprintOf(nearby.get(deviceId) ?? { deviceId, connectable: canSound }),
     setAdviceDue: (isAdviceDue) => store.setState({ isAdviceDue }),
     reload: sightings.load,
   };
