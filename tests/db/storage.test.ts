@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 
 import { DEFAULT_SETTINGS, loadSettings } from '@/lib/db/settings';
-import { UNKNOWN_PRODUCT } from '@/lib/protocols/catalogue/product';
+import { EVIDENCE, UNKNOWN_PRODUCT } from '@/lib/protocols/catalogue/product';
 
 import { SECOND, createRig, startRig } from '../support/rig';
 
@@ -67,6 +67,44 @@ test('the first released database and settings open whole', async () => {
     extendedOnly: false,
     product: { maker: 'Sony', kind: 'earbuds' },
   });
+});
+
+test('storage version 2 opens whole', async () => {
+  const rig = await createRig();
+  rig.sql.exec(readFileSync(`${__dirname}/version2.sql`, 'utf8'));
+  await rig.start();
+  const { saved, watch, heart, trackers } = rig.app;
+  expect(saved.store.getState().devices).toMatchObject([
+    {
+      nickname: 'Gym buds 🎧',
+      deviceId: 'D4:3A:2C:71:9E:05',
+      sentName: 'Pocket Buds',
+      manufacturerIds: [301],
+      extendedOnly: false,
+      product: { family: 'sony', kind: 'earbuds', description: 'Sony earbuds', evidence: EVIDENCE.word },
+      pairing: { deviceId: '11:22:33:44:55:66', name: 'Sam’s buds' },
+      neighbourIds: ['D4:3A:2C:18:44:B9'],
+      lastFoundAt: 1799236810500,
+    },
+  ]);
+  expect(watch.store.getState().job).toMatchObject({
+    state: 'expired',
+    wanted: { kinds: ['watch', 'band'], text: 'Garmin' },
+  });
+  expect(heart.store.getState().past).toMatchObject([{ avg: 102, recordedMs: 2350, pausedMs: 10650 }]);
+  expect(trackers.store.getState().sightings).toMatchObject([{ type: 'tile_like', count: 1 }]);
+});
+
+test('a watch that was running under version 1 carries on', async () => {
+  const rig = await createRig();
+  rig.sql.exec(readFileSync(`${__dirname}/version1.sql`, 'utf8'));
+  const now = rig.timeline.now();
+  rig.sql.exec(
+    `INSERT INTO watch_jobs VALUES ('w2', 'd1', ${now - 600_000}, ${now + 1_200_000}, 'running', 0)`,
+  );
+  rig.only();
+  await rig.start();
+  expect(rig.app.watch.store.getState()).toMatchObject({ job: { id: 'w2' }, remainingMs: 1_200_000 });
 });
 
 test('a damaged database is reported, and not replaced by an empty one', async () => {
