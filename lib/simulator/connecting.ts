@@ -53,6 +53,8 @@ export function connectTo(
   onSettled: () => void,
 ): ConnectAttempt<Link> {
   const { handset, app, world, timeline } = parts;
+  // A killed app's promises can still run here, but nothing of them reaches the radio.
+  if (!app.isAlive()) return { ready: new Promise(() => undefined), close: () => undefined };
   const { system } = handset.profile;
   const hasId = (gadget: Gadget): boolean => deviceIdOn(system, gadget.address) === deviceId;
   // Here iOS forgets an identifier as soon as its device takes a new address. An earlier attempt waits on.
