@@ -135,16 +135,6 @@ export interface TrackerSighting {
   ignored: boolean;
 }
 
-export interface GattLogEntry {
-  id: number;
-  deviceId: string;
-  charUuid: Uuid;
-  kind: 'read' | 'write' | 'notify' | 'indicate';
-  at: number;
-  /** In hex. */
-  bytes: string;
-}
-
 export interface Settings {
   onboarded: boolean;
   proMode: boolean;

@@ -73,10 +73,10 @@ function WatchBar(): ReactNode {
 }
 
 function HeartBar(): ReactNode {
-  const { session, pulse, now } = useStore(useApp().heart.store);
+  const { session, pulse } = useStore(useApp().heart.store);
   const isOnScreen = usePathname() === ROUTES.heart;
   if (!session || isOnScreen) return null;
-  const status = `${pulse.state === 'beating' ? `${pulse.bpm} BPM` : 'No reading'} · ${formatTimer(now - session.startedAt)}`;
+  const status = `${pulse.state === 'beating' ? `${pulse.bpm} BPM` : 'No reading'} · ${formatTimer(session.recordedMs)}`;
   return <JobBar icon={HeartPulse} title="Heart session" status={status} route={ROUTES.heart} />;
 }
 

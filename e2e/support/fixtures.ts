@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 
-import { drive } from '../../scripts/demo/driver';
+import { chooseScene, drive } from '../../scripts/demo/driver';
 import { paceClicks } from './taps';
 
 export const NEAR_EARBUDS = { x: 10, y: 1.8 };
@@ -20,6 +20,7 @@ export const test = base.extend({
       },
     );
     await paceClicks(page);
+    await chooseScene(page, 'quiet');
     await page.goto(url);
     const driver = drive(page);
     await provide({

@@ -1,4 +1,4 @@
-import { playsThrough, shownName } from '@/lib/phone/audioRoute';
+import { playsThrough, shownName } from '@/utils/audioRoute';
 import type { Clock } from '@/lib/phone/clock';
 import type { BleClient, ConnectedDevice } from '@/types/ble';
 import type { Cancel } from '@/types/common';

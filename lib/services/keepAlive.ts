@@ -14,14 +14,14 @@ const CALL_LIMIT_MS = 5 * SECOND_MS;
 const RETRY_AFTER_MS = 10 * SECOND_MS;
 
 interface BackgroundJob {
-  title: string | (() => string);
+  title(): string;
   status(): string;
   route: string;
   endsAt: number;
   showCountdown: boolean;
   stop(): void;
   /** Says what it stops, such as "Stop search": the notification has a button for each job. */
-  stopLabel?: string;
+  stopLabel: string;
   /** Whether an iPhone must not lock by itself. */
   guardsScreen?(): boolean;
 }
@@ -34,22 +34,20 @@ export interface KeepAlive {
   refresh(): void;
 }
 
-const titleOf = ({ title }: BackgroundJob): string => (typeof title === 'string' ? title : title());
-
 /** `jobs` are keyed by the id of their Stop. */
 function noticeFor(jobs: Map<string, BackgroundJob>, now: number): BackgroundNotice | null {
   const all = [...jobs.values()];
   const [first] = all;
   if (!first) return null;
   const wakeForMs = Math.max(now, ...all.map(({ endsAt }) => endsAt)) - now + WAKE_MARGIN_MS;
-  const stops = [...jobs].map(([id, job]) => ({ id, label: job.stopLabel ?? 'Stop' }));
+  const stops = [...jobs].map(([id, job]) => ({ id, label: job.stopLabel }));
   if (all.length > 1) {
     const title = `${all.length} jobs are running`;
-    const body = all.map((job) => `${titleOf(job)}: ${job.status()}`).join('\n');
+    const body = all.map((job) => `${job.title()}: ${job.status()}`).join('\n');
     return { title, body, route: ROUTES.home, countdownMs: null, wakeForMs, stops };
   }
   const countdownMs = first.showCountdown ? first.endsAt - now : null;
-  return { title: titleOf(first), body: first.status(), route: first.route, countdownMs, wakeForMs, stops };
+  return { title: first.title(), body: first.status(), route: first.route, countdownMs, wakeForMs, stops };
 }
 
 export function createKeepAlive({ background, screen }: Phone, clock: Clock): KeepAlive {
@@ -65,7 +63,7 @@ export function createKeepAlive({ background, screen }: Phone, clock: Clock): Ke
 
   function stateOfJobs(): string {
     return JSON.stringify(
-      [...jobs].map(([id, job]) => [id, titleOf(job), job.status(), job.route, job.endsAt]),
+      [...jobs].map(([id, job]) => [id, job.title(), job.status(), job.route, job.endsAt]),
     );
   }
 

@@ -61,8 +61,8 @@ export interface Handset {
   taps: Listeners<void>;
   /** The route of the tap that last launched the app. Android replays it at each later launch, as from Recents. */
   launchIntent: string | null;
-  /** Emit the id of one of the notice's `stops`, or nothing to press them all. */
-  stopPresses: Listeners<string | void>;
+  /** Takes the id of one of the notice's `stops`. */
+  stopPresses: Listeners<string>;
   /** Replaces a shown note with the same id, and leaves a scheduled one. */
   post(note: Note): void;
   withdraw(id: string): void;

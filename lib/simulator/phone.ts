@@ -1,8 +1,8 @@
-import { audioRouteIn } from '@/lib/phone/audioRoute';
+import { audioRouteIn } from '@/utils/audioRoute';
 import { createNotifications } from '@/lib/phone/notifications';
 import { shareSound } from '@/lib/phone/sharedSound';
 import { scanNeedsLocation } from '@/lib/phone/system';
-import type { Background, BackgroundNotice, Motion, Permissions, Phone } from '@/types/phone';
+import type { Background, Motion, Permissions, Phone } from '@/types/phone';
 
 import { simulatedDeviceLists } from './deviceLists';
 import type { Handset } from './handset';
@@ -57,13 +57,11 @@ function simulatedBackground(
   timeline: Timeline,
 ): Background {
   const { hasPocketModule, system } = profile;
-  let stops: BackgroundNotice['stops'] = [];
   const neverAnswers = (): boolean =>
     system.os === 'android' && store.getState().serviceFault === 'neverAnswers';
   return {
     worksInPocket: hasPocketModule,
     async hold(notice) {
-      stops = notice.stops;
       if (system.os === 'ios') return;
       if (neverAnswers()) return NO_ANSWER;
       const { locked, notice: running } = store.getState();
@@ -75,10 +73,7 @@ function simulatedBackground(
       if (neverAnswers()) return NO_ANSWER;
       app.set({ notice: null });
     },
-    onStopPressed: (listener) =>
-      app.own(
-        stopPresses.add((pressed) => (pressed ? listener(pressed) : stops.forEach(({ id }) => listener(id)))),
-      ),
+    onStopPressed: (listener) => app.own(stopPresses.add(listener)),
     guardScreen: (on) => app.set({ screenGuarded: on && hasPocketModule && system.os === 'ios' }),
   };
 }

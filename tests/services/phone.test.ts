@@ -14,7 +14,7 @@ async function barePhone(options) {
   const keepAlive = createKeepAlive(phone, clock);
   function hold(name, changes = {}) {
     const release = keepAlive.hold({
-      title: name,
+      title: () => name,
       status: () => 'Listening.',
       route: `/${name}`,
       endsAt: clock.now() + 30 * MINUTE,

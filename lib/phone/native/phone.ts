@@ -1,6 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 
-import { audioRouteIn } from '@/lib/phone/audioRoute';
+import { audioRouteIn } from '@/utils/audioRoute';
 import { createNotifications } from '@/lib/phone/notifications';
 import { createSound } from '@/lib/phone/sound';
 import { loadPocket } from '@/modules/pocket';

@@ -1,7 +1,5 @@
 import type { Battery, DeviceKind, Product } from '@/types/records';
 
-export type { Battery };
-
 /**
  * What a conclusion rests on, weakest first. Every sign of earbuds, a watch or a band outranks
  * every sign of clutter except a model's name, so that the lost thing is not filed away.

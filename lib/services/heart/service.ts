@@ -98,7 +98,7 @@ export function createHeartService(core: Core): HeartService {
     if (run || !strap || wipe.isUnderWay()) return;
     const recording = startRecording(core, strap);
     const job = {
-      title: 'Heart session',
+      title: () => 'Heart session',
       status: () => recordingStatusOf(store.getState().pulse),
       route: ROUTES.heart,
       endsAt: clock.now() + SESSION_LIMIT_MS,

@@ -1,3 +1,4 @@
+import { isFailure } from '@/lib/ble/failure';
 import { CONNECT_TIMEOUT_MS } from '@/lib/ble/links';
 import { IMMEDIATE_ALERT, type SoundCommand, findSoundCommand } from '@/lib/protocols/soundCommands';
 import { TRACKER_SOUNDS } from '@/lib/protocols/trackers';
@@ -83,7 +84,7 @@ export function ringDevice(
   }
 
   function onFailure(error: unknown): void {
-    if (isDisconnection(error)) onDisconnect();
+    if (isFailure(error, 'disconnected')) onDisconnect();
     else finish(failed(messageOf(error)));
   }
 
@@ -124,8 +125,4 @@ function write(
   value: Uint8Array,
 ): Promise<void> {
   return connection.write(key, value, properties.includes('write') ? 'write' : 'writeWithoutResponse');
-}
-
-function isDisconnection(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === 'disconnected';
 }

@@ -1,5 +1,5 @@
 import type { AdvertFields } from '@/lib/protocols/advert';
-import type { Battery } from '@/lib/protocols/catalogue/product';
+import type { Battery } from '@/types/records';
 import { MINUTE_MS } from '@/utils/time';
 
 import { START } from '../flat';
