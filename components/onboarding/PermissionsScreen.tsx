@@ -42,7 +42,7 @@ export function PermissionsScreen(): ReactNode {
           <Point
             icon={MapPinOff}
             title="Location"
-            text="This phone allows Bluetooth scans only with the location permission. The app never reads or stores where you are."
+            text="This phone asks for it before any app may listen for Bluetooth devices. The app never reads or stores where you are."
           />
         )}
         <Point

@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { ROUTES } from '@/lib/routes';
 import { FINDING_RULE } from '@/lib/wording/signal';
 
+import { HotAndCold } from './HotAndCold';
 import { Point } from './Point';
 
 export function WelcomeScreen(): ReactNode {
@@ -23,25 +24,22 @@ export function WelcomeScreen(): ReactNode {
         <Button label="Continue" icon={ArrowRight} onPress={() => router.navigate(ROUTES.permissions)} />
       }
     >
-      <View className="grow justify-center gap-4">
-        <Text role="heading" variant="display">
+      <View className="grow justify-center gap-2">
+        <HotAndCold />
+        <Text role="heading" variant="display" className="text-2xl">
           Play hot and cold with what you lost
         </Text>
         <Point
           icon={Footprints}
           title="Walk, and follow the signal"
-          text="The bar rises and the beeps speed up as you get closer. There is no map and no exact distance."
+          text="The beeps speed up as you get closer. There is no map or exact distance."
         />
         <Point
           icon={BatteryMedium}
           title="It has to be on and near"
-          text={`${FINDING_RULE} Earbuds in a closed case are usually silent.`}
+          text={`${FINDING_RULE} A shut case usually silences earbuds.`}
         />
-        <Point
-          icon={Lock}
-          title="It all stays on this phone"
-          text="No account, and your location is never read."
-        />
+        <Point icon={Lock} title="It all stays on this phone" text="No account, and no use of location." />
       </View>
     </Screen>
   );

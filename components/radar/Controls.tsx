@@ -5,15 +5,19 @@ import Vibrate from 'lucide-react-native/icons/vibrate';
 import VibrateOff from 'lucide-react-native/icons/vibrate-off';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
-import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
+import { Sheet } from '@/components/sheets/Sheet';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
+import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { useApp } from '@/lib/hooks/useApp';
 import { useSearch } from '@/lib/hooks/useSearch';
-import type { ActiveSearch } from '@/lib/stores/search';
+import type { Switches } from '@/lib/stores/search';
+
+import { ChirpChoices, isSounding } from './Chirp';
 
 const RING_LABELS = {
   idle: 'Ring it',
@@ -36,7 +40,7 @@ function Tile({ role, label, icon, isOn, onPress }: TileProps): ReactNode {
       role={role}
       aria-checked={role === 'switch' ? isOn : undefined}
       onPress={onPress}
-      className={`min-h-14 flex-1 items-center justify-center gap-0.5 rounded-lg border py-1 active:opacity-70 ${
+      className={`min-h-12 flex-1 items-center justify-center rounded-lg border py-1 active:opacity-70 ${
         isOn ? 'border-accent/40 bg-accent-surface' : 'border-border bg-card'
       }`}
     >
@@ -44,7 +48,7 @@ function Tile({ role, label, icon, isOn, onPress }: TileProps): ReactNode {
       <Text
         variant="label"
         maxFontSizeMultiplier={1.3}
-        className={`text-xs ${isOn ? 'text-accent' : 'text-muted-foreground'}`}
+        className={`text-center text-xs ${isOn ? 'text-accent' : 'text-muted-foreground'}`}
       >
         {label}
       </Text>
@@ -52,9 +56,45 @@ function Tile({ role, label, icon, isOn, onPress }: TileProps): ReactNode {
   );
 }
 
-export function Controls({ soundOn, vibrationOn }: ActiveSearch): ReactNode {
+function RingTile(): ReactNode {
   const { search } = useApp();
-  const ringing = useSearch((state) => state.ringing.state);
+  // Where there is only audio, the sound is the screen's main action instead.
+  const ringBy = useSearch((state) => (state.signal.state === 'audioOnly' ? null : state.ringBy));
+  const state = useSearch(({ ringing }) => ringing.state);
+  const isPlaying = useSearch(isSounding);
+  const [isWarning, setWarning] = useState(false);
+  if (!ringBy) return null;
+
+  function press(): void {
+    if (isPlaying) search.stopRinging();
+    else if (ringBy === 'chirp') setWarning(true);
+    else search.ring();
+  }
+
+  return (
+    <>
+      <Tile role="button" label={RING_LABELS[state]} icon={BellRing} isOn={isPlaying} onPress={press} />
+      {isWarning && (
+        <Sheet title="Ring it" onClose={() => setWarning(false)}>
+          <ChirpChoices
+            onPlay={(side) => {
+              setWarning(false);
+              search.ring(side);
+            }}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+/** "Found it!" keeps its place in every state, and is the main button once there is a reading to follow. */
+export function Controls({
+  soundOn,
+  vibrationOn,
+  hasReading,
+}: Switches & { hasReading: boolean }): ReactNode {
+  const { search } = useApp();
   return (
     <>
       <View className="flex-row gap-2">
@@ -72,15 +112,15 @@ export function Controls({ soundOn, vibrationOn }: ActiveSearch): ReactNode {
           isOn={vibrationOn}
           onPress={() => search.setSwitches({ vibrationOn: !vibrationOn })}
         />
-        <Tile
-          role="button"
-          label={RING_LABELS[ringing]}
-          icon={BellRing}
-          isOn={ringing === 'ringing'}
-          onPress={() => (ringing === 'idle' || ringing === 'failed' ? search.ring() : search.stopRinging())}
-        />
+        <RingTile />
       </View>
-      <Button label="Found it!" icon={Check} size="large" onPress={search.found} />
+      <Button
+        label="Found it!"
+        icon={Check}
+        size="large"
+        variant={hasReading ? 'primary' : 'outline'}
+        onPress={search.found}
+      />
     </>
   );
 }

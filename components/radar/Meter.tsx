@@ -4,47 +4,58 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { STEADY_DIGITS, Text } from '@/components/ui/Text';
 import { useSearch } from '@/lib/hooks/useSearch';
-import type { Zone } from '@/types/radar';
+import { slowLines } from '@/lib/wording/radar';
 
-import { Direction } from './Direction';
+import { Dial } from './Dial';
 import { HeatBar } from './HeatBar';
+import { Reason } from './Reason';
 import { Trail } from './Trail';
+import { useHeat } from './useHeat';
 
-const ZONE_INKS: Record<Zone, string> = {
-  'Very close': 'text-hot',
-  Near: 'text-warm',
-  'In the room': 'text-cool',
-  Far: 'text-cold',
-};
-
-function Strength(): ReactNode {
-  const bar = useSearch(({ signal }) => (signal.state === 'live' ? Math.round(signal.bar) : null));
+function ZoneName(): ReactNode {
+  const zone = useSearch(({ signal }) => (signal.state === 'live' ? signal.heldZone : 'Listening…'));
+  const { color } = useHeat();
   return (
-    <View className="w-20 gap-3">
-      <Text variant="display" aria-hidden style={STEADY_DIGITS} className="text-center">
-        {bar ?? '–'}
+    <Text variant="display" numberOfLines={1} adjustsFontSizeToFit className="text-center" style={{ color }}>
+      {zone}
+    </Text>
+  );
+}
+
+function NextReading({ className }: { className: string }): ReactNode {
+  const [due, lastStep] = useSearch(({ signal, now }) =>
+    'slow' in signal && signal.slow ? slowLines(signal.slow, now) : [],
+  );
+  if (due === undefined) return null;
+  return (
+    <View className={className}>
+      <Text variant="label" style={STEADY_DIGITS}>
+        {due}
       </Text>
-      <HeatBar bar={bar ?? 0} />
+      <Text variant="muted">{lastStep ?? '\u00a0'}</Text>
     </View>
   );
 }
 
-export function Meter(): ReactNode {
-  const zone = useSearch(({ signal }) => (signal.state === 'live' ? signal.heldZone : null));
+/** The instrument. When the signal is lost the reason takes the dial's place, and the rest stays for retracing. */
+export function Meter({ isLost }: { isLost: boolean }): ReactNode {
   return (
-    <Card className="grow flex-row gap-4 pr-2">
-      <Strength />
-      <View className="flex-1">
-        <Text
-          variant="display"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          className={`text-center ${zone ? ZONE_INKS[zone] : 'text-muted-foreground'}`}
-        >
-          {zone ?? 'Listening…'}
-        </Text>
-        <Direction />
-        <Trail />
+    <Card className="grow flex-row p-3">
+      <HeatBar isOld={isLost} />
+      <View className="flex-1 gap-1">
+        {isLost ? (
+          <View className="grow gap-2">
+            <Reason />
+            <NextReading className="items-start" />
+          </View>
+        ) : (
+          <>
+            <ZoneName />
+            <Dial />
+            <NextReading className="items-center" />
+          </>
+        )}
+        <Trail isLost={isLost} />
       </View>
     </Card>
   );

@@ -1,11 +1,12 @@
+import { useFocusEffect } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Radar from 'lucide-react-native/icons/radar';
 import TimerOff from 'lucide-react-native/icons/timer-off';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
+import { View } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
-import { goHome } from '@/components/layout/navigation';
+import { goHome, goToTrackers } from '@/components/layout/navigation';
 import { SaveDeviceSheet } from '@/components/sheets/SaveDeviceSheet';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -14,46 +15,86 @@ import { Text } from '@/components/ui/Text';
 import { useApp } from '@/lib/hooks/useApp';
 import { useSearchedDevice } from '@/lib/hooks/useSavedDevice';
 import type { EndedSearch } from '@/lib/stores/search';
-import { formatSpan } from '@/utils/time';
+import { titleOf } from '@/lib/wording/radar';
 
-/** Its buttons keep clear of where "Found it!" was, so that a double tap does not press one. */
-export function SearchResult({ ended }: { ended: EndedSearch }): ReactNode {
+import { Found } from './Found';
+
+const AFTERWORDS = {
+  tracker: 'Keep the tag until you have read what to do next.',
+  unsaved: 'Save it, and the next search is one tap.',
+  saved: 'It is on the Find tab, one tap from the next search.',
+  learned: 'The app will take the one it followed for yours.',
+  unlearned: 'The find is kept, and the saved device is as it was.',
+};
+
+interface Props {
+  ended: EndedSearch;
+  title: string;
+}
+
+function Stopped({ ended, title }: Props): ReactNode {
   const { search } = useApp();
-  const { target, outcome, startedAt, endedAt, timedOut, storeProblem } = ended;
-  const saved = useSearchedDevice(ended);
-  const [isSaving, setSaving] = useState(false);
-  const name = saved?.nickname ?? ended.name;
-
-  if (outcome !== 'found') {
-    const text = timedOut
-      ? 'A search stops after 30 minutes, to save battery.'
-      : 'The phone is no longer listening for it.';
-    return (
-      <Screen title={name}>
-        <EmptyState icon={TimerOff} title="Search stopped" text={text}>
-          <Button label="Search again" icon={Radar} onPress={search.startAgain} />
-          <Button label="Done" variant="outline" onPress={goHome} />
-        </EmptyState>
-      </Screen>
-    );
-  }
+  const text = ended.timedOut
+    ? 'A search stops after 30 minutes, to save battery.'
+    : 'The phone is no longer listening for it.';
+  const footer = (
+    <>
+      <Button label="Search again" icon={Radar} onPress={search.startAgain} />
+      <Button label="Done" variant="outline" onPress={ended.purpose === 'tracker' ? goToTrackers : goHome} />
+    </>
+  );
   return (
-    <Screen title={name}>
-      <EmptyState icon={CircleCheck} title="Found!" text={`It took ${formatSpan(endedAt - startedAt)}.`}>
-        {storeProblem !== null && (
-          <Notice title="This find was not recorded" text={storeProblem}>
-            <Button label="Try again" variant="outline" size="small" onPress={search.storeOutcome} />
-          </Notice>
-        )}
-        <Text variant="muted" className="text-center">
-          {saved
-            ? 'It is on the Find tab, one tap from the next search.'
-            : 'Save it, and the next search is one tap.'}
+    <Screen title={title} footer={footer}>
+      <EmptyState icon={TimerOff} title="Search stopped" text={text} />
+    </Screen>
+  );
+}
+
+function Success({ ended, title, isSaved }: Props & { isSaved: boolean }): ReactNode {
+  const { search } = useApp();
+  const { target, purpose, startedAt, endedAt, hasLearned, storeProblem } = ended;
+  const [isSaving, setSaving] = useState(false);
+  const [hadLearned] = useState(hasLearned);
+  const whenSaved = hasLearned ? 'learned' : hadLearned ? 'unlearned' : 'saved';
+  const afterword = purpose === 'tracker' ? 'tracker' : isSaved ? whenSaved : 'unsaved';
+  const canSave = afterword === 'unsaved';
+  const footer = (
+    <>
+      <Button label="Not it, keep searching" variant="ghost" onPress={search.resume} />
+      {canSave && <Button label="Save this device" icon={Bookmark} onPress={() => setSaving(true)} />}
+      {purpose === 'tracker' ? (
+        <Button label="What to do next" onPress={goToTrackers} />
+      ) : (
+        <Button label="Done" variant={canSave ? 'outline' : 'primary'} onPress={goHome} />
+      )}
+    </>
+  );
+  return (
+    <Screen title={title} footer={footer}>
+      {storeProblem !== null && (
+        <Notice title="This find was not recorded" text={storeProblem}>
+          <Button label="Try again" variant="outline" size="small" onPress={search.storeOutcome} />
+        </Notice>
+      )}
+      <Found tookMs={endedAt - startedAt} />
+      <View className={`items-center ${hasLearned ? 'rounded-lg bg-muted px-3 pt-3' : ''}`}>
+        <Text variant="muted" aria-live="polite" className="text-center">
+          {AFTERWORDS[afterword]}
         </Text>
-        {!saved && <Button label="Save this device" icon={Bookmark} onPress={() => setSaving(true)} />}
-        <Button label="Done" variant={saved ? 'primary' : 'outline'} className="mb-10" onPress={goHome} />
-      </EmptyState>
+        {hasLearned && (
+          <Button label="I found mine elsewhere" variant="ghost" size="small" onPress={search.unlearn} />
+        )}
+      </View>
       {isSaving && <SaveDeviceSheet device={target} onClose={() => setSaving(false)} />}
     </Screen>
   );
+}
+
+export function SearchResult({ ended }: { ended: EndedSearch }): ReactNode {
+  const { search } = useApp();
+  const saved = useSearchedDevice(ended);
+  const title = saved?.nickname ?? titleOf(ended, ended.target.product);
+  useFocusEffect(useCallback(() => search.markSeen(), [search]));
+  if (ended.outcome !== 'found') return <Stopped ended={ended} title={title} />;
+  return <Success ended={ended} title={title} isSaved={saved !== undefined} />;
 }

@@ -1,5 +1,5 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { type ReactNode, memo } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -8,9 +8,10 @@ import { Text } from '@/components/ui/Text';
 import { useApp } from '@/lib/hooks/useApp';
 import { useSearch } from '@/lib/hooks/useSearch';
 import { TRAIL_SECONDS } from '@/lib/stores/search';
-import { useTheme } from '@/lib/theme/colors';
 
-const BOX = { width: 180, height: 40, margin: 3 };
+import { useHeat } from './useHeat';
+
+const BOX = { width: 180, height: 28, margin: 3 };
 /** The trail scales to its own range, but never so far that mere noise looks like a climb. */
 const MIN_RANGE_DB = 20;
 
@@ -30,17 +31,18 @@ function pathOf(trail: (number | null)[]): string {
     .join('');
 }
 
-export const Trail = memo(function Trail(): ReactNode {
-  const { colors } = useTheme();
+export function Trail({ isLost }: { isLost: boolean }): ReactNode {
   const { search } = useApp();
+  const { color } = useHeat();
   const trail = useSearch((state) => state.trail);
+  const caption = isLost ? 'Before it was lost' : 'Last minute';
   return (
-    <View className="flex-row items-end">
-      <View className="flex-1 gap-0.5">
+    <View className="flex-row items-center border-t border-border pt-1">
+      <View className="flex-1">
         <Text variant="muted" className="text-xs">
-          Last minute
+          {caption}
         </Text>
-        <View role="img" aria-label="The signal over the last minute" className="h-11 rounded-md bg-muted">
+        <View role="img" aria-label={`Signal chart: ${caption}`} className="h-7">
           <Svg
             width="100%"
             height="100%"
@@ -50,7 +52,7 @@ export const Trail = memo(function Trail(): ReactNode {
             <Path
               d={pathOf(trail)}
               fill="none"
-              stroke={colors.accent}
+              stroke={color}
               strokeWidth={2.5}
               strokeLinecap="round"
               strokeLinejoin="round"
@@ -58,12 +60,14 @@ export const Trail = memo(function Trail(): ReactNode {
           </Svg>
         </View>
       </View>
-      <IconButton
-        label="Reset the best mark"
-        icon={RotateCcw}
-        color="muted-foreground"
-        onPress={search.resetBest}
-      />
+      {!isLost && (
+        <IconButton
+          label="Reset the best mark"
+          icon={RotateCcw}
+          color="muted-foreground"
+          onPress={search.resetBest}
+        />
+      )}
     </View>
   );
-});
+}

@@ -1,22 +1,114 @@
-import type { SearchState } from '@/lib/stores/search';
-import { SECOND_MS } from '@/utils/time';
+import type { SearchNews, SearchState } from '@/lib/stores/search';
+import type { Spot, Zone } from '@/types/radar';
+import { SECOND_MS, formatSpan } from '@/utils/time';
 
 import { FINDING_RULE } from './signal';
 
-const EACH_FOR_MS = 12 * SECOND_MS;
-const WALKING_HINTS = [
-  'Walk slowly, and give the arrow a few steps to settle.',
-  'Keep the phone the same way round. Turning it changes the signal.',
-  'Your body blocks the signal. If it drops as you turn, the device is behind you.',
-  'A muffled device may never read Very close. Look where the bar is at its best.',
-  'No beeps? They play through any earbuds connected to this phone.',
+export interface Hint {
+  text: string;
+  /** A `notice` is about the phone or an event, a `finding` about this place, and a `tip` is general advice. */
+  tone: 'notice' | 'finding' | 'tip';
+}
+
+export interface HintFacts extends SearchState {
+  /** An iPhone blanks its screen in a pocket without locking. */
+  isIphone: boolean;
+}
+
+const TURN_MS = 15 * SECOND_MS;
+/** What stays true of the phone is said at the start, and again after this many turns. */
+const TURNS_IN_ROUND = 8;
+
+const WALK = 'Walk slowly, and give the arrow a few steps to settle.';
+const HOLD = 'Keep the phone the same way round. Turning it changes the signal.';
+const BODY = 'Your body blocks the signal. If it drops as you turn, the device is behind you.';
+const STOP = 'Stand still for a few seconds in each room, and the app compares them.';
+const MUFFLED = 'A muffled device may never read Very close. Look where the bar is at its best.';
+const TIPS: Record<Zone, string[]> = {
+  Far: [WALK, STOP, HOLD, BODY],
+  'In the room': [WALK, 'It may still be a wall or two away. Try the next rooms too.', STOP, BODY],
+  Near: [WALK, MUFFLED, HOLD, BODY],
+  'Very close': ['Sweep the phone slowly over cushions and bags. The ring fills where it is strongest.'],
+};
+
+const RINGING = {
+  command: 'It has been asked to ring. Listen for it.',
+  chirp: 'The sound starts quietly and grows. Listen for it.',
+};
+
+const VERSUS_LAST = {
+  stronger: 'Stronger here than at your last stop',
+  same: 'About the same here as at your last stop',
+  weaker: 'Weaker here than at your last stop',
+};
+
+const turnOf = ({ active, now }: SearchState): number =>
+  Math.floor((now - (active?.startedAt ?? now)) / TURN_MS);
+
+function ringingText({ ringing, ringBy }: SearchState): string | null {
+  if (ringing.state === 'failed') return ringing.problem;
+  return ringing.state === 'ringing' && ringBy ? RINGING[ringBy] : null;
+}
+
+function newsText(news: SearchNews): string {
+  return news.kind === 'replaced'
+    ? `The search for ${news.name} has stopped.`
+    : `The search was paused for ${formatSpan(news.pausedMs)} while the app was off screen.`;
+}
+
+function phoneText(facts: HintFacts): string | undefined {
+  const { active, signal, pausesWhenLocked, audioRoute, isIphone } = facts;
+  if (signal.state === 'audioOnly' || signal.state === 'deaf') return undefined;
+  const lock = isIphone
+    ? 'Pocket the phone unlocked. Locking it pauses this search.'
+    : 'Keep the screen on: this phone cannot search with it off.';
+  const texts = [
+    pausesWhenLocked && lock,
+    active?.soundOn && audioRoute !== null && `The beeps are going to ${audioRoute}.`,
+  ];
+  return texts.filter((text) => typeof text === 'string')[turnOf(facts) % TURNS_IN_ROUND];
+}
+
+function spotText({ versusLast, versusBest }: Spot): string | null {
+  if (versusBest === 'best') return 'This is the strongest spot so far.';
+  if (versusLast === null) return null;
+  if (versusLast === 'weaker' || versusBest !== 'weaker') return `${VERSUS_LAST[versusLast]}.`;
+  return `${VERSUS_LAST[versusLast]}, but an earlier spot was stronger.`;
+}
+
+function tipText(facts: SearchState): string | null | undefined {
+  const { signal, match } = facts;
+  if (signal.state === 'live') {
+    if (signal.slow) {
+      const seconds = Math.round(signal.slow.everyMs / SECOND_MS);
+      return `It signals about every ${seconds} s. Take a few steps, then wait.`;
+    }
+    const tips = TIPS[signal.heldZone];
+    return tips[turnOf(facts) % tips.length];
+  }
+  // Every other state gives its own advice, and a question needs the room.
+  const isUnheard = signal.state === 'waiting' || (signal.state === 'silent' && !signal.last);
+  return isUnheard && match.candidates.length === 0 ? FINDING_RULE : null;
+}
+
+/** Most pressing first. */
+const HINTS: [Hint['tone'], (facts: HintFacts) => string | false | null | undefined][] = [
+  ['notice', ringingText],
+  ['notice', ({ news }) => news && newsText(news)],
+  ['notice', phoneText],
+  // Within arm's reach the fine meter says more than a comparison of stops.
+  [
+    'finding',
+    ({ signal }) => signal.state === 'live' && signal.fine === null && signal.spot && spotText(signal.spot),
+  ],
+  ['tip', tipText],
 ];
 
-/** The one line under the meter. */
-export function hintFor({ active, signal, now, ringing }: SearchState): string {
-  if (ringing.state === 'failed') return ringing.problem;
-  if (ringing.state === 'ringing') return 'It has been asked to ring. Listen for it.';
-  if (signal.state !== 'live' || !active) return FINDING_RULE;
-  if (signal.heldZone === 'Very close') return 'Sweep the phone slowly over cushions, bags and coat pockets.';
-  return WALKING_HINTS[Math.floor((now - active.startedAt) / EACH_FOR_MS) % WALKING_HINTS.length] ?? '';
+/** The one line under the instrument. */
+export function hintFor(facts: HintFacts): Hint | null {
+  for (const [tone, textOf] of HINTS) {
+    const text = textOf(facts);
+    if (text) return { tone, text };
+  }
+  return null;
 }

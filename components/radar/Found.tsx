@@ -1,0 +1,39 @@
+import Check from 'lucide-react-native/icons/check';
+import { type ReactNode, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useTheme } from '@/lib/theme/colors';
+import { formatSpan } from '@/utils/time';
+
+import { Halo } from './Halo';
+
+const SIZE_PX = 168;
+const START_SCALE = 0.4;
+const BOUNCE = { duration: 700, dampingRatio: 0.5 };
+
+/** The dial's last appearance: it springs up with a tick in it. */
+export function Found({ tookMs }: { tookMs: number }): ReactNode {
+  const { colors } = useTheme();
+  const scale = useSharedValue(START_SCALE);
+  useEffect(() => scale.set(withSpring(1, BOUNCE)), [scale]);
+  const springing = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  return (
+    <View className="grow items-center justify-center gap-1">
+      <Animated.View aria-hidden style={[styles.mark, springing]}>
+        <Halo color={colors.success} core="solid" />
+        <Icon of={Check} color="card" size={60} strokeWidth={3.25} />
+      </Animated.View>
+      <Text role="heading" variant="display" className="mt-3 text-4xl">
+        Found!
+      </Text>
+      <Text className="text-muted-foreground">{`It took ${formatSpan(tookMs)}.`}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  mark: { width: SIZE_PX, height: SIZE_PX, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,35 @@
+import Info from 'lucide-react-native/icons/info';
+import Footprints from 'lucide-react-native/icons/footprints';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useApp } from '@/lib/hooks/useApp';
+import { useSearch } from '@/lib/hooks/useSearch';
+import { hintFor } from '@/lib/wording/hints';
+
+const LOOKS = {
+  notice: { icon: Info, variant: 'label' },
+  finding: { icon: Footprints, variant: 'label' },
+  tip: { icon: null, variant: 'muted' },
+} as const;
+
+export function HintLine(): ReactNode {
+  const isIphone = useApp().permissions.system.os === 'ios';
+  const hint = useSearch((state) => hintFor({ ...state, isIphone }));
+  if (!hint) return null;
+  const { icon, variant } = LOOKS[hint.tone];
+  return (
+    <View className="min-h-10 flex-row items-center justify-center gap-2">
+      {icon && <Icon of={icon} color="accent" />}
+      <Text
+        variant={variant}
+        aria-live={icon ? 'polite' : 'off'}
+        className={`shrink ${icon ? '' : 'text-center'}`}
+      >
+        {hint.text}
+      </Text>
+    </View>
+  );
+}

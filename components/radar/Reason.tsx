@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { useSearch } from '@/lib/hooks/useSearch';
+import { ROUTES } from '@/lib/routes';
+import type { SearchState } from '@/lib/stores/search';
+import { DEAFNESS, type Explanation, explainCause } from '@/lib/wording/signal';
+
+const LISTENING: Explanation = {
+  title: 'Listening…',
+  why: 'Nothing that is surely yours has been heard yet.',
+  nextStep: 'Try one below, and see where it leads.',
+};
+
+function explain({ signal, now, product }: SearchState): Explanation {
+  if (signal.state === 'deaf') return DEAFNESS[signal.reason];
+  return signal.state === 'silent' ? explainCause(signal, now, product) : LISTENING;
+}
+
+/** Why there is no reading, and what to do about it. */
+export function Reason(): ReactNode {
+  const { title, why, nextStep } = useSearch(explain);
+  return (
+    <>
+      <Text role="heading" variant="display" className="text-2xl">
+        {title}
+      </Text>
+      <Text variant="muted">{why}</Text>
+      <Text variant="strong">{nextStep}</Text>
+    </>
+  );
+}
+
+export function ChecklistButton({ isMain }: { isMain: boolean }): ReactNode {
+  return (
+    <Button
+      label="Open the Checklist"
+      icon={ListChecks}
+      variant={isMain ? 'primary' : 'outline'}
+      size={isMain ? 'large' : 'small'}
+      onPress={() => router.navigate(ROUTES.checklist)}
+    />
+  );
+}

@@ -1,0 +1,98 @@
+import { useNavigation } from 'expo-router';
+import BatteryMedium from 'lucide-react-native/icons/battery-medium';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Screen } from '@/components/layout/Screen';
+import { leaveStoppedSearch } from '@/components/layout/navigation';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { STEADY_DIGITS, Text } from '@/components/ui/Text';
+import { useApp } from '@/lib/hooks/useApp';
+import { useSearchedDevice } from '@/lib/hooks/useSavedDevice';
+import { useSearch } from '@/lib/hooks/useSearch';
+import type { ActiveSearch, SearchState } from '@/lib/stores/search';
+import { titleOf } from '@/lib/wording/radar';
+import { lowestBattery } from '@/lib/wording/signal';
+import { formatTimer } from '@/utils/time';
+
+import { AudioOnlyCard } from './Chirp';
+import { Controls } from './Controls';
+import { HintLine } from './HintLine';
+import { Meter } from './Meter';
+import { Questions } from './Questions';
+import { ChecklistButton } from './Reason';
+import { SilenceCard } from './SilenceCard';
+
+type Face = 'waiting' | 'live' | 'lost' | 'asking' | 'unheard' | 'audioOnly';
+
+function faceOf({ signal, match }: SearchState): Face {
+  if (signal.state === 'live' || signal.state === 'audioOnly') return signal.state;
+  if (signal.state === 'deaf') return 'unheard';
+  if (signal.state === 'silent' && signal.last) return 'lost';
+  if (match.candidates.length > 0) return 'asking';
+  return signal.state === 'waiting' ? 'waiting' : 'unheard';
+}
+
+function Subtitle({ startedAt }: { startedAt: number }): ReactNode {
+  const elapsed = useSearch(({ now }) => formatTimer(now - startedAt));
+  // Until a device is heard, the level is the one from the day that it was saved.
+  const battery = useSearch(({ signal, product }) =>
+    signal.state === 'live' ? lowestBattery(product) : null,
+  );
+  return (
+    <View className="-mt-1 flex-row items-center gap-3">
+      <Text role="timer" variant="muted" style={STEADY_DIGITS}>
+        {elapsed}
+      </Text>
+      {battery !== null && (
+        <View
+          role="img"
+          accessible
+          aria-label={`Battery ${battery}%`}
+          className="flex-row items-center gap-1"
+        >
+          <Icon of={BatteryMedium} color="muted-foreground" size={16} />
+          <Text variant="muted">{`${battery}%`}</Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+function Reading({ face }: { face: Face }): ReactNode {
+  if (face === 'audioOnly') return <AudioOnlyCard />;
+  if (face === 'asking' || face === 'unheard') return <SilenceCard isBesideQuestion={face === 'asking'} />;
+  return <Meter isLost={face === 'lost'} />;
+}
+
+export function RunningSearch({ active }: { active: ActiveSearch }): ReactNode {
+  const { search } = useApp();
+  const navigation = useNavigation();
+  const saved = useSearchedDevice(active);
+  const title = useSearch(({ product }) => titleOf(active, product));
+  const face = useSearch(faceOf);
+
+  function stop(): void {
+    leaveStoppedSearch(navigation.getState()?.routes.at(-2)?.name);
+    void search.stop();
+  }
+
+  return (
+    <Screen
+      title={saved?.nickname ?? title}
+      subtitle={<Subtitle startedAt={active.startedAt} />}
+      action={<Button label="Stop" variant="ghost" size="small" onPress={stop} />}
+      footer={<Controls {...active} hasReading={face === 'live' || face === 'lost'} />}
+      scrolls={false}
+    >
+      {/* The usual states fit a small phone. It scrolls for large text, or when much applies at once. */}
+      <ScrollView tabIndex={0} bounces={false} contentContainerClassName="grow gap-2 px-4 pt-3">
+        <Reading face={face} />
+        {face === 'lost' && <ChecklistButton isMain={false} />}
+        <Questions hasRoom={face === 'asking'} />
+        <HintLine />
+      </ScrollView>
+    </Screen>
+  );
+}

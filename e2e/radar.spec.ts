@@ -1,0 +1,147 @@
+// Every state of the Radar on a small phone, in the demo's situations.
+import { startAudit } from './support/audit';
+import { expect, test } from './support/fixtures';
+
+const SETUPS = [
+  { setup: 'small-light', colorScheme: 'light', textScale: 1 },
+  { setup: 'small-dark', colorScheme: 'dark', textScale: 1 },
+  { setup: 'small-light-big-text', colorScheme: 'light', textScale: 1.4 },
+];
+
+async function searchFor({ app, button }, name) {
+  await button('Search a new device').click();
+  await app.getByText(name).first().click();
+  await button('Found it!').waitFor();
+}
+
+async function saveAndLose(phone, name) {
+  await searchFor(phone, name);
+  await phone.button('Found it!').click();
+  await phone.button('Save this device').click();
+  await phone.button('Save').click();
+  await phone.text(/on the Find tab/).waitFor();
+  await phone.loseOvernight();
+}
+
+async function enter(phone, situation) {
+  await phone.switchScene(situation);
+  await phone.onboard();
+}
+
+const lostPlace = ({ page }) => page.evaluate(() => demo.simulation.situation.lost[0].position);
+
+for (const { colorScheme, ...options } of SETUPS) {
+  test.describe(`radar, ${options.setup}`, () => {
+    test.use({ colorScheme, viewport: { width: 360, height: 640 } });
+
+    /** A relaunch needs a new one. */
+    async function auditor(phone) {
+      const look = await startAudit(phone, options);
+      return (screen, landmark) => look(`radar-${screen}`, landmark, { mustFit: options.textScale === 1 });
+    }
+
+    test('from Welcome to a find', async ({ phone }) => {
+      const { app, button, text, page } = phone;
+      await phone.switchScene('quiet');
+      const look = await auditor(phone);
+      await look('welcome', button('Continue'));
+      await phone.onboard();
+      await searchFor(phone, 'Pocket Buds');
+      await phone.skip(20);
+      await look('steady', text('Steady'));
+      const place = await page.evaluate(() => demo.simulation.household.earbuds.position);
+      await page.evaluate((to) => demo.simulation.world.walkTo(to), place);
+      await look('warm', text('Warmer'));
+      await phone.skip(20);
+      await look('fine', app.getByRole('progressbar', { name: 'Fine meter' }));
+      await page.evaluate(() => demo.simulation.world.walkTo({ x: 5, y: 4 }));
+      await look('cold', text('Colder'));
+      await phone.skip(20);
+      await look('spot', text(/than at your last stop/));
+      await page.evaluate(() => (demo.simulation.household.earbuds.on = false));
+      await phone.skip(12);
+      await look('old-reading', text('Signal lost'));
+      await phone.toggle('Bluetooth', false);
+      await look('bluetooth-off', text('Bluetooth is off'));
+      await button('Found it!').click();
+      await look('found', text('Found!'));
+    });
+
+    test('saved AirPods under a new address', async ({ phone }) => {
+      const { button, text, page } = phone;
+      await enter(phone, 3);
+      await saveAndLose(phone, 'AirPods Pro 2');
+      const look = await auditor(phone);
+      await page.evaluate(() => {
+        const { situation, world } = demo.simulation;
+        for (const twin of situation.twins) twin.position = { ...world.position(), y: 0 };
+      });
+      await button(/^Search for/).click();
+      await phone.skip(12);
+      await look('guess', button(/^(Yes, mine|Try .*number 1)$/));
+      await phone.standAt(await lostPlace(phone));
+      await phone.skip(5);
+      if (await button(/^Try .*number 1$/).isVisible()) await button(/^Try .*number 1$/).click();
+      await phone.skip(3);
+      await look('may-be-yours', text('May be yours'));
+      await button('Found it!').click();
+      await look('found-learned', button('I found mine elsewhere'));
+    });
+
+    test('a neighbour’s pair while yours is off', async ({ phone }) => {
+      const { button, text, page } = phone;
+      await enter(phone, 10);
+      await saveAndLose(phone, 'WF-1000XM5');
+      const look = await auditor(phone);
+      await button(/^Search for/).click();
+      await phone.skip(12);
+      await look('neighbour', button(/^Not mine/));
+      await button(/^Not mine/).click();
+      await phone.skip(12);
+      await look('ruled-out', text('Not heard yet'));
+      await page.evaluate(() => demo.simulation.situation.twins.forEach((twin) => (twin.on = false)));
+      await button('Take back').click();
+      await look('not-heard', button('Open the Checklist'));
+    });
+
+    test('a slow band', async ({ phone }) => {
+      await enter(phone, 7);
+      await saveAndLose(phone, /Band 8/);
+      const look = await auditor(phone);
+      await phone.button(/^Search for/).click();
+      await look('listening', phone.text('Listening…'));
+      await phone.skip(60);
+      await look('slow', phone.text(/Take a few steps, then wait/));
+    });
+
+    test('earbuds connected for audio', async ({ phone }) => {
+      await enter(phone, 6);
+      const look = await auditor(phone);
+      await searchFor(phone, /Bose/);
+      await look('audio-only', phone.text('Take them out of your ears'));
+      await phone.button('Ring both').click();
+      await look('chirping', phone.text(/starts quietly/));
+    });
+  });
+}
+
+for (const [reducedMotion, isShown] of [
+  ['no-preference', true],
+  ['reduce', false],
+]) {
+  test(`packets pulse: ${isShown}, with motion set to ${reducedMotion}`, async ({ phone }) => {
+    await phone.page.emulateMedia({ reducedMotion });
+    await enter(phone, 'quiet');
+    await searchFor(phone, 'Pocket Buds');
+    await phone.text('Steady').waitFor();
+    const hasShown = await phone.page.evaluate(async () => {
+      const rings = [...document.querySelectorAll('[data-testid=pulse]')];
+      for (let frame = 0; frame < 180; frame += 1) {
+        await new Promise(requestAnimationFrame);
+        if (rings.some((ring) => Number(getComputedStyle(ring).opacity) > 0)) return true;
+      }
+      return false;
+    });
+    expect(hasShown).toBe(isShown);
+  });
+}

@@ -1,0 +1,11 @@
+import type { Zone } from '@/types/radar';
+
+import type { ColorName } from './colors';
+
+/** Each zone's colour, coldest first. */
+export const HEAT = {
+  Far: 'cold',
+  'In the room': 'cool',
+  Near: 'warm',
+  'Very close': 'hot',
+} as const satisfies Record<Zone, ColorName>;
