@@ -23,8 +23,14 @@ async function saveAndLose(phone, name) {
   await phone.loseOvernight();
 }
 
+async function stage(phone, scene) {
+  // A relaunch while the database is first being created would leave it locked.
+  await phone.button('Continue').waitFor();
+  await phone.switchScene(scene);
+}
+
 async function enter(phone, situation) {
-  await phone.switchScene(situation);
+  await stage(phone, situation);
   await phone.onboard();
 }
 
@@ -42,7 +48,7 @@ for (const { colorScheme, ...options } of SETUPS) {
 
     test('from Welcome to a find', async ({ phone }) => {
       const { app, button, text, page } = phone;
-      await phone.switchScene('quiet');
+      await stage(phone, 'quiet');
       const look = await auditor(phone);
       await look('welcome', button('Continue'));
       await phone.onboard();
@@ -51,6 +57,7 @@ for (const { colorScheme, ...options } of SETUPS) {
       await look('steady', text('Steady'));
       const place = await page.evaluate(() => demo.simulation.household.earbuds.position);
       await page.evaluate((to) => demo.simulation.world.walkTo(to), place);
+      await text('Near').waitFor();
       await look('warm', text('Warmer'));
       await phone.skip(20);
       await look('fine', app.getByRole('progressbar', { name: 'Fine meter' }));
@@ -58,8 +65,15 @@ for (const { colorScheme, ...options } of SETUPS) {
       await look('cold', text('Colder'));
       await phone.skip(20);
       await look('spot', text(/than at your last stop/));
+      await page.evaluate(() => demo.simulation.world.rotateAddress(demo.simulation.household.earbuds));
+      await look('handover', button('Undo'));
+      await page.evaluate(() => (demo.simulation.household.neighboursBuds.on = true));
+      await phone.skip(10);
       await page.evaluate(() => (demo.simulation.household.earbuds.on = false));
       await phone.skip(12);
+      await look('old-reading-and-question', button('Choose'));
+      await page.evaluate(() => (demo.simulation.household.neighboursBuds.on = false));
+      await phone.skip(30);
       await look('old-reading', text('Signal lost'));
       await phone.toggle('Bluetooth', false);
       await look('bluetooth-off', text('Bluetooth is off'));
@@ -79,6 +93,9 @@ for (const { colorScheme, ...options } of SETUPS) {
       await button(/^Search for/).click();
       await phone.skip(12);
       await look('guess', button(/^(Yes, mine|Try .*number 1)$/));
+      await button(/^All \d+$/).click();
+      await look('all-candidates', text(/leads you astray/));
+      await button('Close').click();
       await phone.standAt(await lostPlace(phone));
       await phone.skip(5);
       if (await button(/^Try .*number 1$/).isVisible()) await button(/^Try .*number 1$/).click();
@@ -110,15 +127,30 @@ for (const { colorScheme, ...options } of SETUPS) {
       const look = await auditor(phone);
       await phone.button(/^Search for/).click();
       await look('listening', phone.text('Listening…'));
+      // It must not answer a connection, which would give a reading twice a second.
+      await phone.page.evaluate(() => (demo.simulation.situation.lost[0].services = null));
       await phone.skip(60);
       await look('slow', phone.text(/Take a few steps, then wait/));
     });
 
     test('earbuds connected for audio', async ({ phone }) => {
-      await enter(phone, 6);
+      await enter(phone, 'quiet');
       const look = await auditor(phone);
-      await searchFor(phone, /Bose/);
-      await look('audio-only', phone.text('Take them out of your ears'));
+      await searchFor(phone, 'Pocket Buds');
+      await phone.page.evaluate(() => {
+        const pairing = { name: 'Pocket Buds', classicAddress: '11:22:33:44:55:66', category: 'headphones' };
+        Object.assign(demo.simulation.household.earbuds, {
+          services: null,
+          pairing: { ...pairing, link: 'audio' },
+        });
+      });
+      await look('audio-route', phone.text('The beeps are going to Pocket Buds.'));
+      await phone.button('Ring it').click();
+      await look('ring-sheet', phone.text('Take them out of your ears'));
+      await phone.button('Close').click();
+      await phone.page.evaluate(() => (demo.simulation.household.earbuds.advertising = false));
+      await phone.skip(11);
+      await look('audio-only', phone.text('Within range'));
       await phone.button('Ring both').click();
       await look('chirping', phone.text(/starts quietly/));
     });

@@ -9,14 +9,14 @@ import { useTheme } from '@/lib/theme/colors';
 import { HEAT } from '@/lib/theme/heat';
 
 const BOX = { width: 328, height: 132 };
-const LOST_THING = { cx: 268, cy: 60 };
-const WALKER = { cx: 40, cy: 60 };
+const LOST_THING = { cx: 260, cy: 62 };
+const WALKER = { cx: 38, cy: 62 };
 /** One for each zone, coldest first. */
-const RADII = [300, 188, 120, 56];
-const ROUTE = 'M68 66C100 92 124 84 150 60S204 34 234 52';
+const RADII = [300, 182, 118, 57];
+const ROUTE = 'M70 72C100 92 124 84 146 62S198 34 230 52';
 const BADGE_RADIUS = 24;
 const ICON_PX = 28;
-const LABEL = { y: 106, fontFamily: 'Heavy', fontSize: 15, textAnchor: 'middle' } as const;
+const LABEL = { y: 105, fontFamily: 'Heavy', fontSize: 15, textAnchor: 'middle' } as const;
 
 /** A phone on its way through the four zones to a pair of headphones. */
 export function HotAndCold(): ReactNode {

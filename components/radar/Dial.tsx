@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Dot from 'lucide-react-native/icons/dot';
 import Ear from 'lucide-react-native/icons/ear';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -17,7 +16,7 @@ import { Pulses } from './Pulses';
 import { useHeat } from './useHeat';
 
 interface Look {
-  icon: LucideIcon;
+  icon: LucideIcon | null;
   strokeWidth: number;
   core: Core;
   label: string;
@@ -31,7 +30,7 @@ const FAINT = { strokeWidth: 1, hasWord: false, core: 'tinted' } as const;
 const LOOKS = {
   warmer: { ...FIRM, icon: ArrowUp, core: 'solid', label: 'Warmer' },
   colder: { ...FIRM, icon: ArrowDown, core: 'hollow', label: 'Colder' },
-  steady: { ...FIRM, icon: Dot, strokeWidth: 11, core: 'tinted', label: 'Steady' },
+  steady: { ...FIRM, icon: null, core: 'dot', label: 'Steady' },
   faintwarmer: { ...FAINT, icon: ArrowUp, label: 'Possibly warmer' },
   faintcolder: { ...FAINT, icon: ArrowDown, label: 'Possibly colder' },
   listening: { ...FAINT, icon: Ear, label: 'Listening' },
@@ -64,12 +63,14 @@ export function Dial(): ReactNode {
             <Pulses color={color} from={CORE_SHARE} />
             <View role="img" accessible aria-label={label} className="flex-1 items-center justify-center">
               <Halo color={color} core={core} />
-              <Icon
-                of={icon}
-                size={size * ICON_SHARE}
-                color={core === 'solid' ? 'card' : name}
-                strokeWidth={strokeWidth}
-              />
+              {icon && (
+                <Icon
+                  of={icon}
+                  size={size * ICON_SHARE}
+                  color={core === 'solid' ? 'card' : name}
+                  strokeWidth={strokeWidth}
+                />
+              )}
             </View>
             <FineRing color={color} />
           </View>

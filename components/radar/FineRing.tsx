@@ -5,7 +5,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { useSearch } from '@/lib/hooks/useSearch';
 
 const STEP_PERCENT = 4;
-const STROKE = 6;
+const STROKE = 4.5;
 const RADIUS = 50 - STROKE / 2;
 const LENGTH = 2 * Math.PI * RADIUS;
 

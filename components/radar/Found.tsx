@@ -15,7 +15,7 @@ const START_SCALE = 0.4;
 const BOUNCE = { duration: 700, dampingRatio: 0.5 };
 
 /** The dial's last appearance: it springs up with a tick in it. */
-export function Found({ tookMs }: { tookMs: number }): ReactNode {
+export function Found({ tookMs, children }: { tookMs: number; children: ReactNode }): ReactNode {
   const { colors } = useTheme();
   const scale = useSharedValue(START_SCALE);
   useEffect(() => scale.set(withSpring(1, BOUNCE)), [scale]);
@@ -30,6 +30,7 @@ export function Found({ tookMs }: { tookMs: number }): ReactNode {
         Found!
       </Text>
       <Text className="text-muted-foreground">{`It took ${formatSpan(tookMs)}.`}</Text>
+      {children}
     </View>
   );
 }

@@ -23,7 +23,7 @@ const AFTERWORDS = {
   tracker: 'Keep the tag until you have read what to do next.',
   unsaved: 'Save it, and the next search is one tap.',
   saved: 'It is on the Find tab, one tap from the next search.',
-  learned: 'The app will take the one it followed for yours.',
+  learned: 'The one that you followed is now saved as yours.',
   unlearned: 'The find is kept, and the saved device is as it was.',
 };
 
@@ -60,7 +60,6 @@ function Success({ ended, title, isSaved }: Props & { isSaved: boolean }): React
   const canSave = afterword === 'unsaved';
   const footer = (
     <>
-      <Button label="Not it, keep searching" variant="ghost" onPress={search.resume} />
       {canSave && <Button label="Save this device" icon={Bookmark} onPress={() => setSaving(true)} />}
       {purpose === 'tracker' ? (
         <Button label="What to do next" onPress={goToTrackers} />
@@ -76,7 +75,9 @@ function Success({ ended, title, isSaved }: Props & { isSaved: boolean }): React
           <Button label="Try again" variant="outline" size="small" onPress={search.storeOutcome} />
         </Notice>
       )}
-      <Found tookMs={endedAt - startedAt} />
+      <Found tookMs={endedAt - startedAt}>
+        <Button label="Not it, keep searching" variant="ghost" onPress={search.resume} />
+      </Found>
       <View className={`items-center ${hasLearned ? 'rounded-lg bg-muted px-3 pt-3' : ''}`}>
         <Text variant="muted" aria-live="polite" className="text-center">
           {AFTERWORDS[afterword]}

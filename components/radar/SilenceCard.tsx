@@ -15,9 +15,9 @@ export function SilenceCard({ isBesideQuestion }: { isBesideQuestion: boolean })
   const deafness = useSearch(({ signal }) => (signal.state === 'deaf' ? signal.reason : null));
   const isSilent = useSearch(({ signal }) => signal.state === 'silent');
   return (
-    <Card className={`grow justify-center ${isBesideQuestion ? 'gap-2 p-3' : 'gap-4'}`}>
+    <Card className={`grow justify-center ${isBesideQuestion ? 'p-3' : 'gap-4'}`}>
       {!isBesideQuestion && <IconTile of={deafness ? BluetoothOff : EarOff} />}
-      <View className={isBesideQuestion ? '' : 'gap-2'}>
+      <View className={isBesideQuestion ? 'gap-1' : 'gap-2'}>
         <Reason />
       </View>
       {deafness && <DeafnessFix reason={deafness} />}

@@ -37,7 +37,7 @@ export function describeCandidate({ name, product }: Candidate): { title: string
   const battery = lowestBattery(product);
   const clues = [
     product.description?.includes(title) ? null : product.description,
-    product.colour,
+    product.colour?.replace(/^./, (letter) => letter.toUpperCase()) ?? null,
     battery === null ? null : `Battery ${battery}%`,
   ];
   return { title, clues: clues.filter((clue) => clue !== null) };
