@@ -17,7 +17,7 @@ const MAY_BE = { text: 'May be yours', no: 'Not mine', surface: 'bg-warning-surf
 const GUESSES = {
   likeness: MAY_BE,
   choice: MAY_BE,
-  handover: { text: 'Following its new signal', no: 'Undo', surface: 'bg-muted' },
+  handover: { text: 'Followed to a new signal', no: 'Undo', surface: 'bg-muted' },
 };
 
 interface StripProps {
@@ -44,7 +44,10 @@ const Answer = (props: { label: string; onPress(): void }): ReactNode => (
 function Guess(): ReactNode {
   const { search } = useApp();
   const { by, deviceId } = useSearch(({ match }) => ({ by: match.by, deviceId: match.deviceId }));
-  if (by === null || by === 'address' || deviceId === null) return null;
+  const isShown = useSearch(
+    ({ signal }) => signal.state === 'live' || (signal.state === 'silent' && signal.last !== null),
+  );
+  if (!isShown || by === null || by === 'address' || deviceId === null) return null;
   const { text, no, surface } = GUESSES[by];
   return (
     <Strip text={text} surface={surface}>
@@ -81,7 +84,7 @@ export function Questions({ hasRoom }: { hasRoom: boolean }): ReactNode {
     <>
       <Guess />
       {count > 0 && hasRoom && (
-        <Card className="gap-1.5 border-accent/40 py-2 pl-3 pr-0">
+        <Card className="gap-2 border-accent/40 py-2 pl-3 pr-0">
           <View className="flex-row items-center">
             <Text role="heading" variant="strong" className="flex-1">
               {question}
@@ -101,7 +104,7 @@ export function Questions({ hasRoom }: { hasRoom: boolean }): ReactNode {
       {(count === 0 || hasRoom) && <Rulings />}
       {isChoosing && (
         <Sheet title={question} onClose={close}>
-          <Text variant="muted">Try one, and come back here if it leads you astray.</Text>
+          <Text variant="muted">Try one. If it leads you astray, press “Not mine”.</Text>
           <CandidateList onChosen={close} />
           <Rulings />
         </Sheet>

@@ -35,6 +35,7 @@ export function Trail({ isLost }: { isLost: boolean }): ReactNode {
   const { search } = useApp();
   const { color } = useHeat();
   const trail = useSearch((state) => state.trail);
+  const isLive = useSearch(({ signal }) => signal.state === 'live');
   const caption = isLost ? 'Before it was lost' : 'Last minute';
   return (
     <View className="flex-row items-center border-t border-border pt-1">
@@ -60,7 +61,7 @@ export function Trail({ isLost }: { isLost: boolean }): ReactNode {
           </Svg>
         </View>
       </View>
-      {!isLost && (
+      {isLive && (
         <IconButton
           label="Reset the best mark"
           icon={RotateCcw}

@@ -24,6 +24,7 @@ const HOLD = 'Keep the phone the same way round. Turning it changes the signal.'
 const BODY = 'Your body blocks the signal. If it drops as you turn, the device is behind you.';
 const STOP = 'Stand still for a few seconds in each room, and the app compares them.';
 const MUFFLED = 'A muffled device may never read Very close. Look where the bar is at its best.';
+const LOOK_ALIKE = 'It only looks like yours. If it leads to an outside wall, it may be a neighbour’s.';
 const TIPS: Record<Zone, string[]> = {
   Far: [WALK, STOP, HOLD, BODY],
   'In the room': [WALK, 'It may still be a wall or two away. Try the next rooms too.', STOP, BODY],
@@ -33,7 +34,7 @@ const TIPS: Record<Zone, string[]> = {
 
 const RINGING = {
   command: 'It has been asked to ring. Listen for it.',
-  chirp: 'The sound starts quietly and grows. Listen for it.',
+  chirp: 'It starts quietly and grows. Listen.',
 };
 
 const VERSUS_LAST = {
@@ -83,7 +84,8 @@ function tipText(facts: SearchState): string | null | undefined {
       const seconds = Math.round(signal.slow.everyMs / SECOND_MS);
       return `It signals about every ${seconds} s. Take a few steps, then wait.`;
     }
-    const tips = TIPS[signal.heldZone];
+    const isLookAlike = match.by === 'likeness' || match.by === 'choice';
+    const tips = isLookAlike ? [LOOK_ALIKE, ...TIPS[signal.heldZone]] : TIPS[signal.heldZone];
     return tips[turnOf(facts) % tips.length];
   }
   // Every other state gives its own advice, and a question needs the room.

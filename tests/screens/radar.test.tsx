@@ -69,7 +69,7 @@ describe('the instrument', () => {
         return rig.search(rig.household.earbuds);
       },
     });
-    await pass(32 * SECOND);
+    await pass(23 * SECOND);
     see('It signals about every 8 s. Take a few steps, then wait.');
     see(/^Next reading in [3-6] s$/);
   });
@@ -85,6 +85,7 @@ describe('which device it is', () => {
   test('"Yes, mine" teaches the saved device, and only then may it be rung', async () => {
     const { rig, press } = await openOnLookAlike();
     see('May be yours');
+    see(/^It only looks like yours/);
     expect(button('Ring it')).toBeNull();
     await press('Yes, mine');
     expect(screen.queryByText('May be yours')).toBeNull();
@@ -102,12 +103,20 @@ describe('which device it is', () => {
     see('May be yours');
   });
 
+  test('a look-alike that gives no reading is not asked about', async () => {
+    const { rig, pass } = await openOnLookAlike();
+    await act(() => rig.set({ bluetoothOn: false }));
+    await pass(SECOND);
+    see('Bluetooth is off');
+    expect(screen.queryByText('May be yours')).toBeNull();
+  });
+
   test('a handover can be undone', async () => {
     const { rig, press, pass } = await openRadar();
     await pass(10 * SECOND);
     rig.world.rotateAddress(rig.household.earbuds);
     await pass(9 * SECOND);
-    see('Following its new signal');
+    see('Followed to a new signal');
     await press('Undo');
     expect(rig.app.search.store.getState().match).toMatchObject({ by: null, hasRulings: true });
   });
