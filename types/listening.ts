@@ -30,8 +30,6 @@ export interface NearbyDevice extends Fingerprint {
   factsVersion: number;
   firstSeenAt: number;
   firstRssi: number;
-  /** When it last came back after a silence. */
-  appearedAt: number;
   lastSeenAt: number;
   /** Raw readings of at least the last minute in which it was heard, as parallel lists. */
   history: { times: number[]; rssis: number[] };

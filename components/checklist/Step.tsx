@@ -1,39 +1,88 @@
 import Check from 'lucide-react-native/icons/check';
-import { type ReactNode, useState } from 'react';
-import { Pressable, View } from 'react-native';
+import Radar from 'lucide-react-native/icons/radar';
+import Settings from 'lucide-react-native/icons/settings';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
+import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
-import type { ChecklistStep } from '@/lib/wording/checklist';
+import { useApp } from '@/lib/hooks/useApp';
+import { useStartSearch } from '@/lib/hooks/useStartSearch';
+import type { ChecklistStep } from '@/lib/stores/checklist';
+import { connectedAction } from '@/lib/wording/checklist';
 
-export function Step({ step, isLikeliest }: { step: ChecklistStep; isLikeliest: boolean }): ReactNode {
-  const { title, text, verified } = step;
-  const [tick, setTick] = useState<boolean | null>(null);
-  const isTicked = tick ?? (verified === true && !isLikeliest);
+const LINK_ICONS = { le: Radar, audio: Volume2 };
+
+function Actions({ connected, offersBluetoothSettings }: ChecklistStep): ReactNode {
+  const { permissions } = useApp();
+  const startSearch = useStartSearch();
+  if (connected.length === 0 && !offersBluetoothSettings) return null;
   return (
-    <Pressable
-      role="checkbox"
-      aria-checked={isTicked}
-      onPress={() => setTick(!isTicked)}
-      className="flex-row gap-3 rounded-lg border border-border bg-card p-3 active:opacity-70"
-    >
-      <View
-        className={`h-6 w-6 items-center justify-center rounded border-2 ${isTicked ? 'border-primary bg-primary' : 'border-input'}`}
+    <View className="gap-2 px-3 pb-3">
+      {connected.map((one) => (
+        <Button
+          key={one.device.deviceId}
+          label={connectedAction(one)}
+          icon={LINK_ICONS[one.link]}
+          size="small"
+          onPress={() => startSearch(one.device, one.name)}
+        />
+      ))}
+      {offersBluetoothSettings && (
+        <Button
+          label="Open Bluetooth settings"
+          icon={Settings}
+          variant="outline"
+          size="small"
+          onPress={permissions.openBluetoothSettings}
+        />
+      )}
+    </View>
+  );
+}
+
+interface Props {
+  step: ChecklistStep;
+  isLikeliest: boolean;
+  onTick(isTicked: boolean): void;
+}
+
+export function Step({ step, isLikeliest, onTick }: Props): ReactNode {
+  const { title, text, verified, isTicked } = step;
+  return (
+    <View className={`rounded-lg border bg-card ${isLikeliest ? 'border-accent/60' : 'border-border'}`}>
+      <Pressable
+        role="checkbox"
+        aria-checked={isTicked}
+        onPress={() => onTick(!isTicked)}
+        className="flex-row gap-3 p-3 active:opacity-70"
       >
-        {isTicked && <Icon of={Check} color="on-primary" size={16} strokeWidth={3} />}
-      </View>
-      <View className="flex-1 gap-1">
-        <Text variant="strong">{title}</Text>
-        <Text variant="muted">{text}</Text>
-        {isLikeliest && <Badge label="Check this first" tone="accent" />}
-        {verified !== undefined && (
-          <Badge
-            label={`Checked by the app: ${verified ? 'yes' : 'no'}`}
-            tone={verified ? 'neutral' : 'warning'}
-          />
-        )}
-      </View>
-    </Pressable>
+        <View
+          className={`h-6 w-6 items-center justify-center rounded border-2 ${isTicked ? 'border-primary bg-primary' : 'border-input'}`}
+        >
+          {isTicked && <Icon of={Check} color="on-primary" size={16} strokeWidth={3} />}
+        </View>
+        <View className="flex-1 gap-1">
+          <Text variant="strong">{title}</Text>
+          <Text variant="muted">{text}</Text>
+          {(isLikeliest || verified !== undefined) && (
+            <View className="flex-row flex-wrap gap-1.5">
+              {isLikeliest && <Badge label="Check this first" tone="accent" />}
+              {verified !== undefined && (
+                <Badge
+                  label={`Checked by the app: ${verified ? 'yes' : 'no'}`}
+                  tone={verified ? 'neutral' : 'warning'}
+                />
+              )}
+            </View>
+          )}
+        </View>
+      </Pressable>
+      <Actions {...step} />
+    </View>
   );
 }

@@ -1,15 +1,18 @@
 import { router } from 'expo-router';
-import Headphones from 'lucide-react-native/icons/headphones';
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { BlockerNotice } from '@/components/access/DeafnessNotice';
 import { InterruptionNotice } from '@/components/access/InterruptionNotice';
+import { WaitingSessionNotice } from '@/components/heart/WaitingSessionNotice';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { Icon } from '@/components/ui/Icon';
 import { List } from '@/components/ui/List';
+import { Text } from '@/components/ui/Text';
 import { useApp } from '@/lib/hooks/useApp';
 import { useNow } from '@/lib/hooks/useNow';
 import { ROUTES } from '@/lib/routes';
@@ -18,13 +21,32 @@ import { MINUTE_MS } from '@/utils/time';
 
 import { EditDeviceSheets } from './EditDeviceSheets';
 import { SavedDeviceCard } from './SavedDeviceCard';
+import { WhatDidYouLose } from './WhatDidYouLose';
 
 function Notices(): ReactNode {
   return (
     <>
       <BlockerNotice />
       <InterruptionNotice />
+      <WaitingSessionNotice />
     </>
+  );
+}
+
+function NothingSaved(): ReactNode {
+  return (
+    <View className="grow gap-4">
+      <WhatDidYouLose isLarge />
+      <View className="grow items-center justify-center gap-1 rounded-lg border border-dashed border-border p-4">
+        <Icon of={Bookmark} color="muted-foreground" size={24} />
+        <Text role="heading" variant="strong" className="mt-1 text-center">
+          No saved devices yet
+        </Text>
+        <Text variant="muted" className="text-center">
+          Save a device while you have it, and a later search is one tap.
+        </Text>
+      </View>
+    </View>
   );
 }
 
@@ -41,7 +63,7 @@ export function FindScreen(): ReactNode {
         <Button
           label="Search a new device"
           icon={Plus}
-          variant={devices.length === 0 ? 'primary' : 'outline'}
+          variant="outline"
           onPress={() => router.navigate(ROUTES.pick)}
         />
       }
@@ -51,13 +73,8 @@ export function FindScreen(): ReactNode {
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <SavedDeviceCard device={item} now={now} onEdit={setEditing} />}
         ListHeaderComponent={Notices}
-        ListEmptyComponent={
-          <EmptyState
-            icon={Headphones}
-            title="No saved devices yet"
-            text="Lost something? Search for it now. Or save it while you have it, and a later search is one tap."
-          />
-        }
+        ListEmptyComponent={NothingSaved}
+        ListFooterComponent={devices.length > 0 ? <WhatDidYouLose isLarge={false} /> : null}
       />
       {editing && <EditDeviceSheets device={editing} onClose={() => setEditing(null)} />}
     </Screen>

@@ -1,31 +1,20 @@
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import Bluetooth from 'lucide-react-native/icons/bluetooth';
-import Headphones from 'lucide-react-native/icons/headphones';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Radar from 'lucide-react-native/icons/radar';
-import SquareActivity from 'lucide-react-native/icons/square-activity';
-import Watch from 'lucide-react-native/icons/watch';
 import { type ReactNode, memo } from 'react';
 import { View } from 'react-native';
 
+import { KIND_ICONS } from '@/components/pick/kindIcons';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { NotifyMeButton } from '@/components/watch/NotifyMeButton';
 import { useStartSearch } from '@/lib/hooks/useStartSearch';
-import { KIND_LABELS } from '@/lib/wording/devices';
+import { KIND_LABELS, timeAgo } from '@/lib/wording/devices';
 import type { SavedDevice } from '@/types/records';
-import { MINUTE_MS } from '@/utils/time';
 
-const KIND_ICONS = { earbuds: Headphones, watch: Watch, band: SquareActivity, other: Bluetooth };
-
-function lastFound({ lastFoundAt }: SavedDevice, now: number): string {
-  if (lastFoundAt === null) return 'No finds yet';
-  return now - lastFoundAt < MINUTE_MS
-    ? 'Found just now'
-    : `Found ${formatDistanceStrict(lastFoundAt, now)} ago`;
-}
+const lastFound = ({ lastFoundAt }: SavedDevice, now: number): string =>
+  lastFoundAt === null ? 'No finds yet' : `Found ${timeAgo(lastFoundAt, now)}`;
 
 interface Props {
   device: SavedDevice;

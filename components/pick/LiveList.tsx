@@ -7,6 +7,8 @@ import { LIST_GAP, List } from '@/components/ui/List';
 import type { DeviceList } from '@/lib/services/deviceList';
 import type { DeviceRow } from '@/lib/stores/deviceList';
 
+import { HeldStill } from './HeldStill';
+
 interface Props {
   list: DeviceList;
   /** At the usual text size. Rows of one known height spare the list from measuring them at each reorder. */
@@ -25,40 +27,34 @@ const Rows = memo(function Rows(props: Props & { rows: DeviceRow[] }): ReactNode
   const height = Math.round(props.rowHeight * Math.max(1, useWindowDimensions().fontScale));
   const [headerHeight, setHeaderHeight] = useState(0);
   const step = height + LIST_GAP;
-  const hold = (): void => list.setTouched(true);
-  const letGo = (): void => list.setTouched(false);
   return (
-    <View
-      className="flex-1"
-      onTouchStart={hold}
-      onTouchEnd={letGo}
-      onTouchCancel={letGo}
-      onPointerDown={hold}
-      onPointerUp={letGo}
-      onPointerLeave={letGo}
-    >
-      <List
-        data={rows}
-        keyExtractor={keyOf}
-        renderItem={({ item }) => (
-          <View className="web:[contain:strict]" style={{ height }}>
-            {renderRow(item)}
-          </View>
-        )}
-        getItemLayout={(_, index) => ({ index, length: step, offset: headerHeight + index * step })}
-        windowSize={2}
-        onScrollBeginDrag={hold}
-        onScrollEndDrag={letGo}
-        ListHeaderComponent={
-          <View className="gap-3" onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
-            <DeafnessNotice reason={deafness} />
-            {header}
-          </View>
-        }
-        ListFooterComponent={footer}
-        ListEmptyComponent={deafness ? null : empty}
-      />
-    </View>
+    <HeldStill onTouched={list.setTouched}>
+      {(scrollProps) => (
+        <List
+          data={rows}
+          keyExtractor={keyOf}
+          renderItem={({ item }) => (
+            <View className="web:[contain:strict]" style={{ height }}>
+              {renderRow(item)}
+            </View>
+          )}
+          getItemLayout={(_, index) => ({ index, length: step, offset: headerHeight + index * step })}
+          windowSize={2}
+          {...scrollProps}
+          ListHeaderComponent={
+            <View
+              className="gap-3"
+              onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
+            >
+              <DeafnessNotice reason={deafness} />
+              {header}
+            </View>
+          }
+          ListFooterComponent={footer}
+          ListEmptyComponent={deafness ? null : empty}
+        />
+      )}
+    </HeldStill>
   );
 });
 

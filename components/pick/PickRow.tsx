@@ -1,74 +1,128 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import { type ReactNode, memo } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
-import { IconButton } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Pressable } from '@/components/ui/Pressable';
+import { litBars } from '@/components/ui/SignalBars';
 import { Text } from '@/components/ui/Text';
-import type { NearbyDevice } from '@/types/listening';
+import type { PickRow as Row } from '@/lib/stores/picker';
+import { spokenRow } from '@/lib/wording/pick';
+import type { DeviceKind } from '@/types/records';
 
 import { RowSignal } from './RowSignal';
+import { KIND_ICONS } from './kindIcons';
 
-/** Plain values, so that a row is drawn again only when what it shows has changed. */
+export type RowAction = 'activate' | 'save' | 'hide';
+
 interface Props {
-  device: NearbyDevice;
-  title: string;
-  clues: string;
-  bars: number;
-  secondsAgo: number;
-  isSaved: boolean;
-  /** The nickname of a saved device with the same name and maker. */
-  resembles: string | undefined;
-  justAppeared: boolean;
-  onPick(device: NearbyDevice): void;
-  onSave(device: NearbyDevice): void;
-  onHide(device: NearbyDevice): void;
+  row: Row;
+  /** Takes the key, since a row that looks the same is not drawn again and so may hold older facts. */
+  onAction(action: RowAction, key: string): void;
 }
 
-export const PICK_ROW_HEIGHT = 68;
+const barsOf = ({ signal }: Row): number | null => signal && (signal.bar === null ? 0 : litBars(signal.bar));
 
-export const PickRow = memo(function PickRow(props: Props): ReactNode {
-  const { device, title, clues, isSaved, resembles, justAppeared } = props;
+const Tile = memo(function Tile({
+  kind,
+  isConnected,
+}: {
+  kind: DeviceKind;
+  isConnected: boolean;
+}): ReactNode {
+  const isPlain = kind === 'other';
   return (
     <View
-      className={`flex-1 flex-row items-center rounded-lg border bg-card pr-1 ${justAppeared ? 'border-accent' : 'border-border'}`}
+      className={`h-9 w-9 items-center justify-center rounded-lg ${isPlain ? 'bg-muted' : 'bg-accent-surface'}`}
     >
-      <Pressable
-        role="button"
-        className="flex-1 flex-row items-center gap-2.5 self-stretch pl-2.5 active:opacity-60"
-        onPress={() => props.onPick(device)}
-      >
-        <RowSignal bars={props.bars} secondsAgo={props.secondsAgo} />
-        <View className="flex-1">
-          <View className="flex-row items-center gap-1.5">
-            <Text variant="strong" numberOfLines={1} className="shrink">
-              {title}
-            </Text>
-            {(isSaved || justAppeared) && (
-              <View>
-                <Badge label={justAppeared ? 'New' : 'Saved'} tone="accent" />
-              </View>
-            )}
-          </View>
-          <Text variant="muted" numberOfLines={2} className="text-left text-xs">
-            {resembles === undefined ? clues : `Looks like ${resembles} · ${clues}`}
-          </Text>
-        </View>
-      </Pressable>
-      <IconButton
-        label={`Hide ${title}`}
-        icon={EyeOff}
-        color="muted-foreground"
-        onPress={() => props.onHide(device)}
-      />
-      <IconButton
-        label={`${isSaved ? 'Edit' : 'Save'} ${title}`}
-        icon={isSaved ? BookmarkCheck : Bookmark}
-        color="accent"
-        onPress={() => props.onSave(device)}
-      />
+      <Icon of={KIND_ICONS[kind]} color={isPlain ? 'muted-foreground' : 'accent'} />
+      {isConnected && (
+        <View className="absolute -bottom-1 -right-1 h-3.5 w-3.5 rounded-full border-2 border-card bg-success" />
+      )}
     </View>
   );
 });
+
+const Words = memo(function Words({
+  title,
+  details,
+  isNew,
+}: Pick<Row, 'title' | 'details' | 'isNew'>): ReactNode {
+  return (
+    <View className="flex-1">
+      <View className="flex-row items-center gap-1.5">
+        <Text variant="label" numberOfLines={1} className="shrink">
+          {title}
+        </Text>
+        {isNew && (
+          <View>
+            <Badge label="New" tone="accent" />
+          </View>
+        )}
+      </View>
+      {details !== '' && (
+        <Text variant="muted" numberOfLines={2} className="text-left text-xs">
+          {details}
+        </Text>
+      )}
+    </View>
+  );
+});
+
+interface SaveProps extends Pick<Props, 'onAction'> {
+  rowKey: string;
+  label: string;
+  isSaved: boolean;
+}
+
+/** For fingers only. A screen reader has the row's actions instead, so that a row is one stop. */
+const SaveButton = memo(function SaveButton({ rowKey, label, isSaved, onAction }: SaveProps): ReactNode {
+  return (
+    <Pressable
+      aria-hidden
+      aria-label={label}
+      tabIndex={-1}
+      className="w-11 items-center justify-center rounded-r-lg active:bg-muted"
+      onPress={() => onAction('save', rowKey)}
+    >
+      <Icon of={isSaved ? BookmarkCheck : Bookmark} color={isSaved ? 'accent' : 'muted-foreground'} />
+    </Pressable>
+  );
+});
+
+const looksOf = (row: Row): string => `${spokenRow(row, barsOf(row))}/${row.signal?.secondsAgo}/${row.kind}`;
+
+export const PickRow = memo(
+  function PickRow({ row, onAction }: Props): ReactNode {
+    const { key, title, details, kind, signal, isConnected, isNew, isSaved } = row;
+    const bars = barsOf(row);
+    const save = isSaved ? 'Edit' : 'Save';
+    return (
+      <View
+        className={`flex-1 flex-row rounded-lg border bg-card ${isNew ? 'border-accent' : 'border-border'}`}
+      >
+        <Pressable
+          role="button"
+          aria-label={spokenRow(row, bars)}
+          accessibilityActions={[
+            { name: 'activate' },
+            { name: 'save', label: save },
+            { name: 'hide', label: 'Hide' },
+          ]}
+          onAccessibilityAction={({ nativeEvent }) => onAction(nativeEvent.actionName as RowAction, key)}
+          className="flex-1 flex-row items-center gap-2.5 pl-2.5 active:opacity-60"
+          onPress={() => onAction('activate', key)}
+          onLongPress={() => onAction('save', key)}
+        >
+          <Tile kind={kind ?? 'other'} isConnected={isConnected} />
+          <Words title={title} details={details} isNew={isNew} />
+          {signal && <RowSignal bars={bars ?? 0} secondsAgo={signal.secondsAgo} />}
+        </Pressable>
+        <SaveButton rowKey={key} label={`${save} ${title}`} isSaved={isSaved} onAction={onAction} />
+      </View>
+    );
+  },
+  (before, after) => before.onAction === after.onAction && looksOf(before.row) === looksOf(after.row),
+);

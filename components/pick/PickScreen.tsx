@@ -1,6 +1,5 @@
-import { router } from 'expo-router';
-import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
-import ListChecks from 'lucide-react-native/icons/list-checks';
+import { router, useFocusEffect } from 'expo-router';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -9,121 +8,104 @@ import { SearchBar } from '@/components/layout/JobBars';
 import { Screen } from '@/components/layout/Screen';
 import { SaveDeviceSheet } from '@/components/sheets/SaveDeviceSheet';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { Choices } from '@/components/ui/Choices';
 import { Field } from '@/components/ui/Field';
-import { Text } from '@/components/ui/Text';
 import { useApp } from '@/lib/hooks/useApp';
-import { useDeviceList } from '@/lib/hooks/useDeviceList';
-import { useStartSearch } from '@/lib/hooks/useStartSearch';
+import { useLostParam } from '@/lib/hooks/useLostParam';
 import { ROUTES } from '@/lib/routes';
-import { pickView } from '@/lib/services/listViews';
-import { UNNAMED, cluesOf, shortNameOf } from '@/lib/wording/devices';
-import { FINDING_RULE } from '@/lib/wording/signal';
-import type { NearbyDevice } from '@/types/listening';
+import { KINDS_OF, LOST_KINDS, type PickRow, rowsOf } from '@/lib/stores/picker';
+import { LOST_LABELS, MAX_TYPED_LENGTH } from '@/lib/wording/pick';
 
-import { LiveList } from './LiveList';
-import { PICK_ROW_HEIGHT, PickRow } from './PickRow';
-import { barsOf } from './RowSignal';
+import { PickList } from './PickList';
+import type { RowAction } from './PickRow';
+import { TellMeButton } from './TellMeButton';
 
 export function PickScreen(): ReactNode {
-  const { saved, identity } = useApp();
-  const { devices } = useStore(saved.store);
-  const [text, setText] = useState('');
-  const [hiddenIds, setHiddenIds] = useState<string[]>([]);
-  const [saving, setSaving] = useState<NearbyDevice | null>(null);
-  const nicknames = useMemo(
-    () => new Map(devices.map((device) => [device.deviceId, device.nickname])),
-    [devices],
-  );
-  const list = useDeviceList(
-    useMemo(() => pickView(text, hiddenIds, nicknames), [text, hiddenIds, nicknames]),
-  );
-  const listenedLong = useStore(list.store, (state) => state.listenedLong);
-  const hearsAny = useStore(list.store, (state) => state.heardCount > 0);
+  const { createPicker } = useApp();
+  const asked = useLostParam() ?? 'anything';
+  const picker = useMemo(() => createPicker(asked), [createPicker, asked]);
+  useFocusEffect(picker.listen);
+  const lost = useStore(picker.store, (state) => state.lost);
+  const text = useStore(picker.store, (state) => state.text);
+  const listenedLong = useStore(picker.store, (state) => state.listenedLong);
+  const [saving, setSaving] = useState<PickRow | null>(null);
 
-  const startSearch = useStartSearch();
-  const pick = useCallback((device: NearbyDevice) => startSearch(device, shortNameOf(device)), [startSearch]);
-  const hide = useCallback(({ deviceId }: NearbyDevice) => setHiddenIds((ids) => [...ids, deviceId]), []);
+  const act = useCallback(
+    (action: RowAction, key: string) => {
+      const row = rowsOf(picker.store.getState().sections).find((listed) => listed.key === key);
+      if (!row) return;
+      if (action === 'save') return setSaving(row);
+      if (action === 'hide') return picker.hide(row);
+      picker.pick(row);
+      router.navigate(ROUTES.radar);
+    },
+    [picker],
+  );
 
-  const emptyTitle = listenedLong ? 'Nothing heard yet' : 'Listening…';
+  function hide(row: PickRow): void {
+    picker.hide(row);
+    setSaving(null);
+  }
+
   return (
     <Screen
       title="Pick device"
       scrolls={false}
       footer={
         <>
-          {listenedLong && (
-            <Button
-              label="Not listed? Open the Checklist"
-              icon={ListChecks}
+          <View className="flex-row flex-wrap gap-x-1">
+            <TellMeButton
+              wanted={{ kinds: KINDS_OF[lost], text }}
               variant="outline"
-              onPress={() => router.navigate(ROUTES.checklist)}
+              size="small"
+              className="grow px-2"
             />
-          )}
+            {listenedLong && (
+              <Button
+                label="Checklist"
+                aria-label="Not listed? Open the Checklist"
+                variant="ghost"
+                size="small"
+                className="grow px-2"
+                onPress={() => router.navigate(ROUTES.checklistForKind(lost))}
+              />
+            )}
+          </View>
           <SearchBar />
         </>
       }
     >
-      <View className="px-4 pb-1 pt-3">
+      <View className="gap-2 px-4 pb-1 pt-3">
+        <Choices
+          label="What did you lose?"
+          hideLabel
+          options={LOST_KINDS}
+          labels={LOST_LABELS}
+          value={lost}
+          onChange={picker.choose}
+        />
         <Field
           compact
-          label="Filter by name, maker or id"
+          label="Filter by name, make or colour"
+          className="min-h-11"
           value={text}
-          onChangeText={setText}
+          maxLength={MAX_TYPED_LENGTH}
+          onChangeText={picker.type}
           autoCapitalize="none"
+          returnKeyType="search"
         />
       </View>
-      <LiveList
-        list={list}
-        rowHeight={PICK_ROW_HEIGHT}
-        header={
-          hearsAny ? (
-            <Text
-              variant="muted"
-              className="text-xs"
-            >{`${FINDING_RULE} Open its case or switch it on, and its row is marked New.`}</Text>
-          ) : undefined
-        }
-        empty={
-          hearsAny ? (
-            <EmptyState
-              icon={BluetoothSearching}
-              title="No device matches"
-              text="Clear the filter, or show the hidden ones."
-            />
-          ) : (
-            <EmptyState icon={BluetoothSearching} title={emptyTitle} text={FINDING_RULE} />
-          )
-        }
-        footer={
-          hiddenIds.length > 0 ? (
-            <Button
-              label={`Show ${hiddenIds.length} hidden`}
-              variant="ghost"
-              onPress={() => setHiddenIds([])}
-            />
-          ) : undefined
-        }
-        renderRow={(row) => {
-          const nickname = nicknames.get(row.device.deviceId);
-          return (
-            <PickRow
-              device={row.device}
-              title={nickname ?? row.name ?? UNNAMED}
-              clues={cluesOf(row.device)}
-              bars={barsOf(row)}
-              secondsAgo={row.secondsAgo}
-              isSaved={nickname !== undefined}
-              resembles={nickname === undefined ? identity.recognise(row.device)?.saved.nickname : undefined}
-              justAppeared={row.justAppeared}
-              onPick={pick}
-              onSave={setSaving}
-              onHide={hide}
-            />
-          );
-        }}
-      />
-      {saving && <SaveDeviceSheet device={saving} onClose={() => setSaving(null)} />}
+      <PickList picker={picker} onAction={act} />
+      {saving && (
+        <SaveDeviceSheet
+          device={saving.device}
+          name={saving.ownersName}
+          resembles={saving.resembles}
+          onClose={() => setSaving(null)}
+        >
+          <Button label="Hide from this list" icon={EyeOff} variant="ghost" onPress={() => hide(saving)} />
+        </SaveDeviceSheet>
+      )}
     </Screen>
   );
 }

@@ -89,7 +89,6 @@ function newEntry({ deviceId, rssi, cachedName }: Packet, at: number): Entry {
     factsVersion: 0,
     firstSeenAt: at,
     firstRssi: rssi,
-    appearedAt: at,
     lastSeenAt: at,
     history: { times: [], rssis: [] },
     frames: [],
@@ -136,7 +135,6 @@ export function createNearby(): Nearby {
         entries.set(packet.deviceId, entry);
       }
       const cameBack = at - entry.lastSeenAt > LOST_AFTER_MS;
-      if (cameBack) entry.appearedAt = at;
       entry.smoothedRssi = smooth(cameBack ? null : entry.smoothedRssi, rssi);
       entry.rssi = rssi;
       entry.lastSeenAt = at;

@@ -12,6 +12,7 @@ import type { BleClient } from '@/types/ble';
 import type { Phone } from '@/types/phone';
 import type { Storage } from '@/types/storage';
 
+import { type OpenChecklist, createChecklists } from './checklist/service';
 import type { Core } from './core';
 import { type DeviceList, type ListView, createDeviceList } from './deviceList';
 import { type HeartService, createHeartService } from './heart/service';
@@ -52,6 +53,7 @@ export interface App extends Pick<Core, 'settings' | 'problems' | 'keepAlive' | 
   interruptions: Interruptions;
   createList(view: ListView): DeviceList;
   createPicker(lost: LostKind): Picker;
+  openChecklist: OpenChecklist;
   onNotificationTap: Phone['notifications']['onTap'];
   deleteAllData(): Promise<void>;
 }
@@ -91,26 +93,10 @@ export async function startApp(hardware: Hardware): Promise<App> {
   const interruptions = createInterruptions(core);
   applyJobRules(search, watch);
 
-  const load = (): Promise<unknown> => Promise.all([saved.reload(), heart.restore(), trackers.reload()]);
-
-  wipe.register({
-    async stop() {
-      trackers.stopScan();
-      rewards.closeVideo();
-      inspector.disconnect();
-      heart.disconnect();
-      await heart.stop();
-    },
-    reset() {
-      inspector.forgetLogs();
-      void load();
-    },
-  });
-
   if (settings.store.getState().onboarded) access.open();
   const wasSearching = hasUnfinishedSearch(db);
   void problems.attempt('An unfinished search could not be closed.', closeInterruptedSearches(db));
-  await Promise.all([access.recheck(), load(), wasSearching]);
+  await Promise.all([access.recheck(), saved.reload(), heart.restore(), trackers.reload(), wasSearching]);
   const wasWatching = await watch.restore();
   if (wasWatching || (await wasSearching)) interruptions.report('killed');
 
@@ -132,6 +118,7 @@ export async function startApp(hardware: Hardware): Promise<App> {
     identity: core.identity,
     createList: (view) => createDeviceList(core, view),
     createPicker: (lost) => createPicker(core, search, lost),
+    openChecklist: createChecklists(core, { search, watch }, permissions),
     onNotificationTap: phone.notifications.onTap,
     deleteAllData: wipe.run,
   };

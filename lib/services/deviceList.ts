@@ -13,9 +13,6 @@ const REORDER_EVERY_MS = 2 * SECOND_MS;
 /** A finger that has just lifted is often on its way to tap. */
 const SETTLE_AFTER_TOUCH_MS = SECOND_MS;
 const LONG_LISTEN_MS = 15 * SECOND_MS;
-/** Whatever is heard this soon after the scan opens was there all along. */
-const WARM_UP_MS = 5 * SECOND_MS;
-const JUST_APPEARED_MS = 15 * SECOND_MS;
 
 export interface ListView {
   includes(row: DeviceRow): boolean;
@@ -41,15 +38,13 @@ export function createDeviceList({ clock, scans, nearby }: Core, initialView: Li
   let wideSince: number | null = null;
 
   function rowOf(device: NearbyDevice, now: number): DeviceRow {
-    const { name, smoothedRssi, lastSeenAt, appearedAt } = device;
+    const { name, smoothedRssi, lastSeenAt } = device;
     return {
       device,
       name,
       rssi: Math.round(smoothedRssi),
       secondsAgo: Math.floor((now - lastSeenAt) / SECOND_MS),
       isLive: wideSince !== null && now - lastSeenAt <= LOST_AFTER_MS,
-      justAppeared:
-        wideSince !== null && appearedAt - wideSince > WARM_UP_MS && now - appearedAt < JUST_APPEARED_MS,
     };
   }
 

@@ -12,7 +12,6 @@ export interface DeviceRow {
   secondsAgo: number;
   /** False once the reading is too old to be shown as current. */
   isLive: boolean;
-  justAppeared: boolean;
 }
 
 export interface DeviceListState {

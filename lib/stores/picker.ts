@@ -14,12 +14,25 @@ export const KINDS_OF: Record<LostKind, DeviceKind[]> = {
   anything: [],
 };
 
+export const lostKindOf = (kind: DeviceKind | null): LostKind =>
+  LOST_KINDS.find((lost) => kind !== null && KINDS_OF[lost].includes(kind)) ?? 'anything';
+
+export type Fit = 'match' | 'maybe' | 'clutter';
+
+/** Whether a device of this kind is what was lost. */
+export function fitOf(kind: DeviceKind | null, lost: LostKind): Fit {
+  if (kind === null) return 'maybe';
+  return (lost === 'anything' ? kind !== 'other' : KINDS_OF[lost].includes(kind)) ? 'match' : 'clutter';
+}
+
 /** One thing that the user may pick: heard, paired, or both. */
 export interface PickRow {
   key: string;
   /** What is searched for and saved. */
   device: Fingerprint;
   title: string;
+  /** What the phone's Bluetooth settings call it. */
+  ownersName: string | null;
   details: string;
   kind: DeviceKind | null;
   /** Null for a paired device that is not heard. `bar` is null once the reading is too old to show. */
@@ -41,11 +54,16 @@ export interface PickSection {
   fold: { label: string; isOpen: boolean; rows: PickRow[] } | null;
 }
 
+export const rowsOf = (sections: PickSection[]): PickRow[] =>
+  sections.flatMap(({ rows, fold }) => [...rows, ...(fold?.rows ?? [])]);
+
 export interface PickerState {
   lost: LostKind;
   text: string;
   sections: PickSection[];
   hiddenCount: number;
+  /** Whether the user may be looking for AirPods on an iPhone, which cannot hear them. */
+  missesAirPods: boolean;
   deafness: Deafness | null;
   /** Whether the phone has listened long enough for a missing device to mean something. */
   listenedLong: boolean;
@@ -57,6 +75,7 @@ export const createPickerStore = (lost: LostKind): StoreApi<PickerState> =>
     text: '',
     sections: [],
     hiddenCount: 0,
+    missesAirPods: false,
     deafness: null,
     listenedLong: false,
   }));

@@ -1,82 +1,111 @@
-import type { SilenceCause } from '@/lib/stores/search';
-import type { Blocker } from '@/types/listening';
-import type { DeviceKind } from '@/types/records';
+import type { Connected, StepId } from '@/lib/stores/checklist';
+import type { LostKind } from '@/lib/stores/picker';
 
-const STEPS = {
-  power: ['It is switched on', 'Many devices switch themselves off after a while.'],
-  battery: ['It has battery left', 'A flat device sends nothing. Look where you last used it.'],
-  lid: ['Its case lid is not closed', 'Most earbuds fall silent in a closed case.'],
-  otherPhone: [
-    'It is not connected to another phone',
-    'A connected device often stops advertising. Turn Bluetooth off on other phones, tablets and laptops.',
-  ],
-  thisPhone: [
-    'It is not connected to this phone',
-    'Connected earbuds often stop advertising, and the beeps would play in them. Disconnect it in Bluetooth settings.',
-  ],
-  range: [
-    'It is within about 10–30 m',
-    'Walls and furniture shorten that. Go from room to room, and wait 15 s in each.',
-  ],
-  lowEnergy: [
-    'It uses Bluetooth Low Energy',
-    'Older headphones and speakers that use only Bluetooth Classic cannot be found.',
-  ],
-  bluetooth: ['Bluetooth is on', 'If nothing at all is heard, turn it off and on.'],
-  permission: ['The app is allowed to scan', 'The permission is in the phone’s settings for this app.'],
-  location: ['Location is on', 'This phone scans only while it is. The app never reads where you are.'],
-} as const;
+import { timeAgo } from './devices';
 
-type StepId = keyof typeof STEPS;
+type Words = [title: string, text: string];
 
-export interface ChecklistStep {
-  id: StepId;
-  title: string;
-  text: string;
-  /** What the app has checked by itself: undefined where it cannot tell. */
-  verified: boolean | undefined;
-}
-
-interface Evidence {
-  blocker: Blocker | null;
-  needsLocation: boolean;
-  cause: SilenceCause | null;
-  kind: DeviceKind | null;
-}
-
-const BLOCKED_STEPS: Partial<Record<Blocker, StepId>> = {
-  unauthorized: 'permission',
-  bluetoothOff: 'bluetooth',
-  locationOff: 'location',
+/** `anything` serves each kind that has no words of its own. */
+const STEPS: Record<StepId, { anything: Words } & Partial<Record<LostKind, Words>>> = {
+  power: {
+    anything: ['It is switched on', 'Many devices switch themselves off after a while.'],
+    earbuds: ['They are switched on', 'Earbuds often go to sleep after a while out of your ears.'],
+    wearable: ['It is switched on', 'Flight mode and battery savers turn a watch’s Bluetooth off too.'],
+  },
+  battery: {
+    anything: ['It has battery left', 'A flat device sends nothing. Look where you last used it.'],
+    earbuds: ['They have battery left', 'Out of their case, earbuds last only hours, so search soon.'],
+    wearable: ['It has battery left', 'A watch or band lasts for days. Think of when you last charged it.'],
+  },
+  lid: {
+    anything: ['Its case lid is not closed', 'Most earbuds fall silent in a closed case.'],
+    earbuds: [
+      'Their case lid is not closed',
+      'Most earbuds fall silent in a closed case. If they may be in it, look in pockets and bags.',
+    ],
+    wearable: ['It is not shut in a case', 'A metal case, a locker or a washing machine blocks its signal.'],
+  },
+  otherPhone: {
+    anything: [
+      'It is not connected to another phone',
+      'A connected device often stops signalling. Turn Bluetooth off on other phones, tablets and laptops.',
+    ],
+    earbuds: [
+      'They are not connected to another phone',
+      'Earbuds join a tablet or laptop by themselves, and then stop signalling. Turn Bluetooth off on those.',
+    ],
+    wearable: [
+      'It is not connected to another phone',
+      'A watch or band stops signalling while it is connected. Turn Bluetooth off on the phone that it syncs with.',
+    ],
+  },
+  thisPhone: {
+    anything: ['It is not connected to this phone', 'A connected device often stops signalling.'],
+    earbuds: ['They are not connected to this phone', 'Connected earbuds often stop signalling.'],
+    wearable: [
+      'It is not connected to this phone',
+      'A watch or band stops signalling while it is connected.',
+    ],
+  },
+  range: {
+    anything: [
+      'It is within about 10–30 m',
+      'Walls and furniture shorten that. Go from room to room, and wait 15 s in each.',
+    ],
+    earbuds: [
+      'They are within about 10–30 m',
+      'Walls, cushions and bags shorten that. Go from room to room, and wait 15 s in each.',
+    ],
+    wearable: [
+      'It is within about 10–30 m',
+      'Many bands signal only every few seconds. Retrace your steps slowly, and wait 30 s in each place.',
+    ],
+  },
+  lowEnergy: {
+    anything: [
+      'It uses Bluetooth Low Energy',
+      'Older headphones and speakers that use only Bluetooth Classic give no signal to follow.',
+    ],
+    earbuds: [
+      'They use Bluetooth Low Energy',
+      'Older ones give no signal to follow, but can play a sound while they are connected to this phone.',
+    ],
+    wearable: ['It uses Bluetooth Low Energy', 'Nearly every watch or band that has a phone app does.'],
+  },
+  bluetooth: { anything: ['Bluetooth is on', 'If nothing at all is heard, turn it off and on.'] },
+  permission: {
+    anything: ['The app is allowed to scan', 'The permission is in the phone’s settings for this app.'],
+  },
+  location: {
+    anything: ['Location is on', 'This phone scans only while it is. The app never reads where you are.'],
+  },
 };
 
-function likeliestFirst({ blocker, cause, kind }: Evidence): StepId[] {
-  const blocked = blocker && BLOCKED_STEPS[blocker];
-  if (blocked) return [blocked];
-  if (cause === 'everythingStopped') return ['bluetooth', 'range'];
-  if (cause === 'faded' || cause === 'wasFaint') return ['range'];
-  const connected: StepId[] = ['thisPhone', 'otherPhone'];
-  if (kind === 'watch' || kind === 'band') return connected;
-  if (kind === 'earbuds') return ['lid', ...connected];
-  return cause === 'stopped' ? ['power', 'lid', ...connected] : [];
+export function stepWords(
+  id: StepId,
+  lost: LostKind,
+  connected: Connected[],
+): { title: string; text: string } {
+  const [title, text] = STEPS[id][lost] ?? STEPS[id].anything;
+  if (id !== 'thisPhone' || connected.length === 0) return { title, text };
+  const names = connected.map(({ name }) => name).join(', ');
+  return { title, text: `${text} Connected now, and so within range: ${names}.` };
 }
 
-/** Blockers are found in this order, so the steps before the failed one are known to hold. */
-function verify(id: StepId, blocker: Blocker | null): boolean | undefined {
-  const checks: StepId[] = ['permission', 'bluetooth', 'location'];
-  if (!checks.includes(id)) return undefined;
-  if (blocker === null) return true;
-  const blocked = BLOCKED_STEPS[blocker];
-  return blocked && checks.indexOf(id) <= checks.indexOf(blocked) ? id !== blocked : undefined;
-}
+const CONNECTED_ACTIONS = {
+  le: (name: string | null) => (name ? `Search for ${name}` : 'Search over the connection'),
+  audio: (name: string | null) => (name ? `Play a sound on ${name}` : 'Play a sound'),
+};
 
-export function checklistFor(evidence: Evidence): ChecklistStep[] {
-  const ids = new Set([...likeliestFirst(evidence), ...(Object.keys(STEPS) as StepId[])]);
-  if (!evidence.needsLocation) ids.delete('location');
-  return [...ids].map((id) => ({
-    id,
-    title: STEPS[id][0],
-    text: STEPS[id][1],
-    verified: verify(id, evidence.blocker),
-  }));
+/** Names the device unless it is surely the one that the Checklist is about. */
+export const connectedAction = ({ link, name, isSure }: Connected): string =>
+  CONNECTED_ACTIONS[link](isSure ? null : name);
+
+export function lastResort(finder: string | null, lastFoundAt: number | null, now: number): string[] {
+  return [
+    `Try ${finder ?? 'its maker’s own app'}, which may show where it was last connected.`,
+    lastFoundAt === null
+      ? 'Look where you last used or charged it.'
+      : `You last found it with this app ${timeAgo(lastFoundAt, now)}. Look there first.`,
+  ];
 }

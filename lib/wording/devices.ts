@@ -1,7 +1,10 @@
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+
 import { plainName } from '@/lib/protocols/catalogue/pairedName';
 import { signed } from '@/lib/protocols/wording';
 import type { NearbyDevice } from '@/types/listening';
 import type { DeviceKind, Fingerprint } from '@/types/records';
+import { MINUTE_MS } from '@/utils/time';
 
 export const KIND_LABELS: Record<DeviceKind, string> = {
   earbuds: 'Earbuds',
@@ -41,5 +44,8 @@ export function suggestNickname(device: Named, taken: string[]): string {
   for (let number = 2; base !== '' && isTaken(nickname); number += 1) nickname = `${base} (${number})`;
   return nickname;
 }
+
+export const timeAgo = (then: number, now: number): string =>
+  now - then < MINUTE_MS ? 'just now' : `${formatDistanceStrict(then, now)} ago`;
 
 export const formatDbm = (rssi: number): string => `${signed(rssi)} dBm`;

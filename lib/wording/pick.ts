@@ -1,6 +1,6 @@
 import type { PairedDevice } from '@/lib/ble/paired';
 import { plainName } from '@/lib/protocols/catalogue/pairedName';
-import type { LostKind } from '@/lib/stores/picker';
+import type { LostKind, PickRow, PickerState } from '@/lib/stores/picker';
 import type { Battery, DeviceKind, Product } from '@/types/records';
 import { matchesTyped } from '@/utils/typedFilter';
 
@@ -11,6 +11,9 @@ export const LOST_LABELS: Record<LostKind, string> = {
   wearable: 'Watch or band',
   anything: 'Anything',
 };
+
+/** For the filter, and the name that a watch listens for. */
+export const MAX_TYPED_LENGTH = 40;
 
 /** What people type for each kind. */
 export const KIND_WORDS: Record<DeviceKind, string> = {
@@ -56,3 +59,29 @@ export const MAYBE_TITLES: Record<Exclude<LostKind, 'anything'>, string> = {
 
 export const morePaired = (count: number): string => `${count} more on this phone`;
 export const otherDevices = (count: number): string => `${count} other ${count === 1 ? 'device' : 'devices'}`;
+
+export const AIRPODS_ON_IPHONE =
+  'An iPhone cannot recognise AirPods or Beats by their signal. For those, use Apple’s Find My.';
+
+/** Leaves out the time since it was heard, which would make a screen reader start again every second. */
+export function spokenRow({ title, details, isNew, isSaved }: PickRow, bars: number | null): string {
+  const signal = bars === 0 ? 'No signal now' : bars !== null && `Signal ${bars} of 5`;
+  return [title, isNew && 'New', isSaved && 'Saved', ...details.split(' · '), signal]
+    .filter(Boolean)
+    .join(', ');
+}
+
+export function nothingListed({ text, hiddenCount, listenedLong }: PickerState): {
+  title: string;
+  text: string;
+} {
+  if (text.trim() !== '' || hiddenCount > 0) {
+    return {
+      title: 'No device matches',
+      text: 'Try fewer words, or have the phone tell you when one shows up.',
+    };
+  }
+  return listenedLong
+    ? { title: 'Nothing heard yet', text: 'Try another room, or go through the Checklist.' }
+    : { title: 'Listening…', text: 'Devices appear here as they are heard.' };
+}

@@ -38,6 +38,10 @@ export interface Driver {
   button(name: string | RegExp): Locator;
   text(text: string | RegExp): Locator;
   tab(name: string): Promise<void>;
+  /** The first row of Pick device whose title starts with this. */
+  row(name: string): Locator;
+  /** That row's bookmark, which screen readers and so roles do not see. */
+  saveButton(name: string): Locator;
   toggle(label: string, on: boolean): Promise<void>;
   onboard(): Promise<void>;
   save(name: string, nickname: string): Promise<void>;
@@ -58,6 +62,9 @@ export function drive(page: Page): Driver {
   const panel = page.locator('aside[aria-label=Simulator]');
   const button = (name: string | RegExp): Locator => app.getByRole('button', { name, exact: true });
   const tab = (name: string): Promise<void> => app.getByRole('tab', { name }).click();
+  const row = (name: string): Locator =>
+    app.locator(`[role=button][aria-label^=${JSON.stringify(name)}]:visible`).first();
+  const saveButton = (name: string): Locator => row(name).locator('+ [aria-hidden]');
   const untilRelaunched = async (action: () => Promise<unknown>): Promise<void> =>
     void (await Promise.all([page.waitForEvent('load'), action()]));
   return {
@@ -66,6 +73,8 @@ export function drive(page: Page): Driver {
     panel,
     button,
     tab,
+    row,
+    saveButton,
     text: (text) => app.getByText(text, { exact: true }).filter({ visible: true }),
     toggle: (label, on) => panel.getByLabel(label, { exact: true }).setChecked(on),
     async onboard() {
@@ -76,7 +85,7 @@ export function drive(page: Page): Driver {
     },
     async save(name, nickname) {
       await button('Search a new device').click();
-      await button(`Save ${name}`).click();
+      await saveButton(name).click();
       await app.getByLabel('Nickname').fill(nickname);
       await button('Save').click();
       await app.getByRole('dialog').waitFor({ state: 'detached' });
@@ -84,7 +93,7 @@ export function drive(page: Page): Driver {
     },
     async searchFor(name) {
       await button('Search a new device').click();
-      await button(new RegExp(`ago ${name}`)).click();
+      await row(name).click();
       await button('Found it!').waitFor();
     },
     async turnOnProMode() {

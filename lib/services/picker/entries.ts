@@ -1,24 +1,15 @@
 import type { PairedDevice } from '@/lib/ble/paired';
 import { addressesOf, fingerprintOf } from '@/lib/identity/fingerprint';
-import { describeName } from '@/lib/protocols/catalogue/describe';
-import { UNKNOWN_PRODUCT } from '@/lib/protocols/catalogue/product';
 import { barOf } from '@/lib/radar/formulas';
 import type { DeviceRow } from '@/lib/stores/deviceList';
 import type { PickRow } from '@/lib/stores/picker';
 import { UNNAMED, idEnd } from '@/lib/wording/devices';
 import { pairedWords, productWords, sentence, titleOf } from '@/lib/wording/pick';
 import type { NearbyDevice } from '@/types/listening';
-import type { DeviceKind, Fingerprint, SavedDevice } from '@/types/records';
+import type { DeviceKind, SavedDevice } from '@/types/records';
 
 import type { Core } from '../core';
-
-const KIND_OF_CATEGORY: Record<PairedDevice['category'], DeviceKind | null> = {
-  headphones: 'earbuds',
-  wearable: 'watch',
-  car: 'other',
-  input: 'other',
-  unknown: null,
-};
+import { fingerprintOfPaired } from '../pairedFingerprint';
 
 /** An advertising device that is a paired one, by address or only by name. */
 export interface Pairing {
@@ -58,20 +49,6 @@ export const signalOf = ({ isLive, rssi, secondsAgo }: DeviceRow): PickRow['sign
   secondsAgo,
 });
 
-/** The pairing carries the device's own name, since that is what advertisements are matched on. */
-function fingerprintOfPaired({ deviceId, name, ownName, category, isLowEnergy }: PairedDevice): Fingerprint {
-  const sentName = ownName ?? name;
-  const named = sentName === null ? UNKNOWN_PRODUCT : describeName(sentName);
-  const stated = KIND_OF_CATEGORY[category];
-  const product = { ...named, kind: stated === 'other' ? stated : (named.kind ?? stated) };
-  return fingerprintOf({
-    deviceId,
-    connectable: isLowEnergy,
-    pairing: { deviceId, name: sentName },
-    product,
-  });
-}
-
 /**
  * `heard` is the advertising device that the row stands for too. One that only shares the name is not
  * searched for directly: the search starts from the pairing, and treats it as "may be yours".
@@ -90,6 +67,7 @@ export function pairedRow(
     key: `paired:${paired.deviceId}`,
     device: heard?.isSure ? fingerprintOf({ ...heard.row.device, pairing: own.pairing }) : own,
     title,
+    ownersName: paired.name,
     details: sentence([pairedWords(paired, guessCount), heard?.isSure && productWords(title, product)]),
     kind: kindOf(record, own.product.kind ?? product.kind),
     signal: heard?.row.signal ?? null,

@@ -58,6 +58,7 @@ export function createRowMaker(core: Core): RowMaker {
       key: device.deviceId,
       device,
       title,
+      ownersName: null,
       details: resembles ? sentence([`Looks like ${resembles.nickname}`, details]) : details,
       kind,
       signal: signalOf(row),

@@ -1,4 +1,11 @@
-import { KINDS_OF, type LostKind, type PickRow, type PickSection, type SectionId } from '@/lib/stores/picker';
+import {
+  type Fit,
+  type LostKind,
+  type PickRow,
+  type PickSection,
+  type SectionId,
+  fitOf,
+} from '@/lib/stores/picker';
 import { LOST_LABELS, MAYBE_TITLES, morePaired, otherDevices } from '@/lib/wording/pick';
 
 import type { Rows } from './rows';
@@ -13,20 +20,14 @@ export interface Arrangement {
   opened: ReadonlySet<SectionId>;
 }
 
-type Fit = 'match' | 'maybe' | 'clutter';
-
-function fitOf({ kind }: PickRow, lost: LostKind): Fit {
-  if (kind === null) return 'maybe';
-  return (lost === 'anything' ? kind !== 'other' : KINDS_OF[lost].includes(kind)) ? 'match' : 'clutter';
-}
-
 const isPresent = ({ isConnected, signal }: PickRow): boolean => isConnected || signal !== null;
 
 function splitPaired(rows: PickRow[], lost: LostKind): [shown: PickRow[], folded: PickRow[]] {
-  const rank = (row: PickRow): number => Number(fitOf(row, lost) !== 'match') * 2 + Number(!isPresent(row));
+  const rank = (row: PickRow): number =>
+    Number(fitOf(row.kind, lost) !== 'match') * 2 + Number(!isPresent(row));
   const sorted = [...rows].sort((a, b) => rank(a) - rank(b) || a.title.localeCompare(b.title));
   const shown = sorted
-    .filter((row) => fitOf(row, lost) !== 'clutter')
+    .filter((row) => fitOf(row.kind, lost) !== 'clutter')
     .filter((row, index) => index < PAIRED_SHOWN || isPresent(row));
   return [shown, sorted.filter((row) => !shown.includes(row))];
 }
@@ -46,7 +47,7 @@ export function arrange({ paired, heard }: Rows, { lost, isFiltered, opened }: A
 
   const groups: Record<Fit | 'new', PickRow[]> = { new: [], match: [], maybe: [], clutter: [] };
   for (const row of heard) {
-    const fit = lost === 'anything' ? 'match' : fitOf(row, lost);
+    const fit = lost === 'anything' ? 'match' : fitOf(row.kind, lost);
     groups[row.isNew && fit !== 'clutter' ? 'new' : fit].push(row);
   }
   const rest =

@@ -1,4 +1,6 @@
 import type { PairedDevice } from '@/lib/ble/paired';
+import { describeName } from '@/lib/protocols/catalogue/describe';
+import { traitsOf } from '@/lib/protocols/catalogue/families';
 import {
   type LostKind,
   type PickRow,
@@ -68,7 +70,11 @@ export function createPicker(core: Core, search: SearchService, initial: LostKin
     const listed = { paired: all.paired.filter(isListed), heard: all.heard.filter(isListed) };
     const isHeld = !changes && list.isStill() && before.length > 0;
     const sections = isHeld ? refresh(before, all) : arrange(listed, { lost, isFiltered, opened });
-    store.setState({ ...changes, sections, deafness, listenedLong });
+    const mayBeAirPods = isFiltered
+      ? traitsOf(describeName(text).family).hiddenOnIphone
+      : lost !== 'wearable';
+    const missesAirPods = core.phone.system.os === 'ios' && mayBeAirPods;
+    store.setState({ ...changes, sections, missesAirPods, deafness, listenedLong });
   }
 
   function onHeard(): void {

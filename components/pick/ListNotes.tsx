@@ -1,0 +1,56 @@
+import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
+import Info from 'lucide-react-native/icons/info';
+import { type ReactNode, memo } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { DeafnessNotice } from '@/components/access/DeafnessNotice';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import type { Picker } from '@/lib/services/picker/service';
+import { AIRPODS_ON_IPHONE, nothingListed } from '@/lib/wording/pick';
+import { FINDING_RULE } from '@/lib/wording/signal';
+
+interface Props {
+  picker: Picker;
+}
+
+export const ListIntro = memo(function ListIntro({
+  picker,
+  onHeight,
+}: Props & { onHeight(height: number): void }): ReactNode {
+  const deafness = useStore(picker.store, (state) => state.deafness);
+  const missesAirPods = useStore(picker.store, (state) => state.missesAirPods);
+  return (
+    <View className="-mt-2 gap-2" onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}>
+      <DeafnessNotice reason={deafness} />
+      {missesAirPods && (
+        <View className="flex-row gap-2 rounded-lg bg-warning-surface p-2.5">
+          <Icon of={Info} color="warning" size={18} />
+          <Text variant="small" className="flex-1">
+            {AIRPODS_ON_IPHONE}
+          </Text>
+        </View>
+      )}
+      <Text variant="muted" className="text-xs">
+        {FINDING_RULE}
+      </Text>
+    </View>
+  );
+});
+
+export const NothingListed = memo(function NothingListed({ picker }: Props): ReactNode {
+  const state = useStore(picker.store);
+  return !state.deafness && <EmptyState icon={BluetoothSearching} {...nothingListed(state)} />;
+});
+
+export const ListEnd = memo(function ListEnd({ picker }: Props): ReactNode {
+  const hiddenCount = useStore(picker.store, (state) => state.hiddenCount);
+  return (
+    hiddenCount > 0 && (
+      <Button label={`Show ${hiddenCount} hidden`} variant="ghost" onPress={picker.showHidden} />
+    )
+  );
+});

@@ -1,0 +1,90 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { type ReactNode, memo, useCallback, useDeferredValue, useState } from 'react';
+import { View, useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Icon } from '@/components/ui/Icon';
+import { LIST_GAP, List } from '@/components/ui/List';
+import { Pressable } from '@/components/ui/Pressable';
+import { Text } from '@/components/ui/Text';
+import type { Picker } from '@/lib/services/picker/service';
+import type { PickSection } from '@/lib/stores/picker';
+
+import { HeldStill } from './HeldStill';
+import { ListEnd, ListIntro, NothingListed } from './ListNotes';
+import { PickRow, type RowAction } from './PickRow';
+import { type ListItem, listItemsOf } from './listItems';
+
+interface Props {
+  picker: Picker;
+  onAction(action: RowAction, key: string): void;
+}
+
+function Item({ item: { content }, picker, onAction }: Props & { item: ListItem }): ReactNode {
+  if (content.type === 'row') return <PickRow row={content.row} onAction={onAction} />;
+  if (content.type === 'title') {
+    return (
+      <Text role="heading" variant="label" numberOfLines={1} className="mt-auto">
+        {content.title}
+      </Text>
+    );
+  }
+  return (
+    <Pressable
+      role="button"
+      aria-expanded={content.isOpen}
+      className="flex-1 flex-row items-center gap-2 rounded-lg bg-muted px-3 active:opacity-70"
+      onPress={() => picker.toggleFold(content.id)}
+    >
+      <Text variant="small" numberOfLines={1} className="flex-1 text-left">
+        {content.label}
+      </Text>
+      <Icon of={content.isOpen ? ChevronUp : ChevronDown} color="muted-foreground" />
+    </Pressable>
+  );
+}
+
+const Sections = memo(function Sections({
+  picker,
+  onAction,
+  sections,
+}: Props & { sections: PickSection[] }): ReactNode {
+  const items = listItemsOf(sections, useWindowDimensions().fontScale);
+  const [introHeight, setIntroHeight] = useState(0);
+  const renderItem = useCallback(
+    ({ item }: { item: ListItem }) => (
+      <View style={{ height: item.height }}>
+        <Item item={item} picker={picker} onAction={onAction} />
+      </View>
+    ),
+    [picker, onAction],
+  );
+  return (
+    <HeldStill onTouched={picker.setTouched}>
+      {(scrollProps) => (
+        <List
+          {...scrollProps}
+          data={items}
+          renderItem={renderItem}
+          getItemLayout={(_, index) => ({
+            index,
+            length: (items[index]?.height ?? 0) + LIST_GAP,
+            offset: introHeight + (items[index]?.offset ?? 0),
+          })}
+          windowSize={2}
+          keyboardDismissMode="on-drag"
+          ListHeaderComponent={<ListIntro picker={picker} onHeight={setIntroHeight} />}
+          ListEmptyComponent={<NothingListed picker={picker} />}
+          ListFooterComponent={<ListEnd picker={picker} />}
+        />
+      )}
+    </HeldStill>
+  );
+});
+
+/** New rows are drawn in slices, so that taps never wait for them. */
+export function PickList(props: Props): ReactNode {
+  const sections = useDeferredValue(useStore(props.picker.store, (state) => state.sections));
+  return <Sections {...props} sections={sections} />;
+}

@@ -1,0 +1,53 @@
+import Bell from 'lucide-react-native/icons/bell';
+import { type ReactNode, useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Choices } from '@/components/ui/Choices';
+import { Field } from '@/components/ui/Field';
+import { Text } from '@/components/ui/Text';
+import { KINDS_OF, LOST_KINDS, lostKindOf } from '@/lib/stores/picker';
+import { LOST_LABELS, MAX_TYPED_LENGTH } from '@/lib/wording/pick';
+import type { Wanted } from '@/types/records';
+
+import { Sheet } from './Sheet';
+
+interface Props {
+  initial: Wanted;
+  onChosen(wanted: Wanted): void;
+  onClose(): void;
+}
+
+export function WantedSheet({ initial, onChosen, onClose }: Props): ReactNode {
+  const [lost, setLost] = useState(lostKindOf(initial.kinds[0] ?? null));
+  const [text, setText] = useState(initial.text);
+
+  function choose(): void {
+    onClose();
+    onChosen({ kinds: KINDS_OF[lost], text: text.trim() });
+  }
+
+  return (
+    <Sheet title="Listen for a new one" hasUnsavedInput={text !== initial.text} onClose={onClose}>
+      <Text variant="muted">
+        Retrace your steps. For 30 minutes, the phone tells you of each one that is not here already.
+      </Text>
+      <Choices
+        label="What did you lose?"
+        options={LOST_KINDS}
+        labels={LOST_LABELS}
+        value={lost}
+        onChange={setLost}
+      />
+      <Field
+        label="Make or name, if you know it"
+        placeholder="Such as Sony or Forerunner"
+        defaultValue={initial.text}
+        maxLength={MAX_TYPED_LENGTH}
+        onChangeText={setText}
+        onSubmitEditing={choose}
+        returnKeyType="done"
+      />
+      <Button label="Notify me" icon={Bell} onPress={choose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,107 @@
+import type { PairedDevice } from '@/lib/ble/paired';
+import { makersFinder } from '@/lib/protocols/catalogue/families';
+import {
+  type ChecklistState,
+  type ChecklistStep,
+  type Connected,
+  type StepId,
+  createChecklistStore,
+  createTicksStore,
+} from '@/lib/stores/checklist';
+import { fitOf } from '@/lib/stores/picker';
+import type { ReadonlyStore } from '@/lib/stores/readonly';
+import { lastResort, stepWords } from '@/lib/wording/checklist';
+import { UNNAMED } from '@/lib/wording/devices';
+import type { Cancel } from '@/types/common';
+
+import type { Core } from '../core';
+import { fingerprintOfPaired } from '../pairedFingerprint';
+import type { PermissionsService } from '../permissions';
+import { isWanted } from '../watch/target';
+import { type Evidence, likeliestFirst, verify } from './diagnosis';
+import { type ChecklistRequest, type Jobs, type Subject, subjectOf } from './subject';
+
+/** Why one device, or one kind of device, may be silent. */
+export interface Checklist {
+  store: ReadonlyStore<ChecklistState>;
+  /** Keeps what the app checks up to date, until cancelled. */
+  listen(): Cancel;
+  tick(id: StepId, isTicked: boolean): void;
+}
+
+export type OpenChecklist = (request: ChecklistRequest) => Checklist;
+
+/** The device itself if the phone knows it, and otherwise all of its kind, since many send no name to match. */
+function connectedOf(
+  { identity }: Core,
+  { target, name, lost }: Subject,
+  paired: PairedDevice[],
+): Connected[] {
+  const device = isWanted(target) ? null : target;
+  const own = device && identity.pairedAs(device, paired);
+  if (own) return own.link ? [{ device, name: name ?? UNNAMED, link: own.link, isSure: true }] : [];
+  return paired.flatMap((other) => {
+    const fingerprint = fingerprintOfPaired(other);
+    if (!other.link || fitOf(fingerprint.product.kind, lost) === 'clutter') return [];
+    return { device: fingerprint, name: other.name ?? UNNAMED, link: other.link, isSure: false };
+  });
+}
+
+/** Ticks outlast the screen: they stay until something is found. */
+export function createChecklists(core: Core, jobs: Jobs, permissions: PermissionsService): OpenChecklist {
+  const ticks = createTicksStore();
+  const forgetTicks = (): void => ticks.setState({}, true);
+  core.wipe.register({ stop: () => undefined, reset: forgetTicks });
+  jobs.search.store.subscribe(({ ended }, before) => {
+    if (ended?.outcome === 'found' && !before.ended) forgetTicks();
+  });
+
+  function stateOf(subject: Subject, paired: PairedDevice[]): ChecklistState {
+    const { key, name, target, outcome, lost, cause, product, saved } = subject;
+    const { blocker } = permissions.store.getState();
+    const { os, needsLocation } = permissions.system;
+    const connected = connectedOf(core, subject, paired);
+    // An empty list may be one that could not be read, and an iPhone's leaves devices out.
+    const seesAllConnections = os === 'android' && paired.length > 0;
+    const evidence: Evidence = { blocker, needsLocation, cause, lost, connected, seesAllConnections };
+    const steps = likeliestFirst(evidence).map((id, index): ChecklistStep => {
+      const verified = verify(id, evidence);
+      const isAboutConnection = id === 'thisPhone';
+      return {
+        id,
+        ...stepWords(id, lost, connected),
+        verified,
+        isTicked: ticks.getState()[key]?.[id] ?? (verified === true && index > 0),
+        connected: isAboutConnection ? connected : [],
+        offersBluetoothSettings: isAboutConnection ? verified !== true : id === 'bluetooth' && index === 0,
+      };
+    });
+    const finder = makersFinder(product.maker, saved?.kind ?? product.kind);
+    const advice = lastResort(finder, saved?.lastFoundAt ?? null, core.clock.wall());
+    return { name, target, blocker, outcome, steps, lastResort: advice };
+  }
+
+  return (request) => {
+    const subject = subjectOf(core, jobs, request);
+    let paired = core.paired.current();
+    const store = createChecklistStore(stateOf(subject, paired));
+    const publish = (): void => store.setState(stateOf(subject, paired));
+    return {
+      store,
+      listen() {
+        const stops = [
+          ticks.subscribe(publish),
+          permissions.store.subscribe(publish),
+          core.paired.watch((devices) => {
+            paired = devices;
+            publish();
+          }),
+        ];
+        publish();
+        return () => stops.forEach((stop) => stop());
+      },
+      tick: (id, isTicked) =>
+        ticks.setState((all) => ({ [subject.key]: { ...all[subject.key], [id]: isTicked } })),
+    };
+  };
+}
