@@ -92,7 +92,7 @@ const SaveButton = memo(function SaveButton({ rowKey, label, isSaved, onAction }
   );
 });
 
-const looksOf = (row: Row): string => `${spokenRow(row, barsOf(row))}/${row.signal?.secondsAgo}/${row.kind}`;
+const looksOf = (row: Row): string => `${spokenRow(row, barsOf(row))}/${row.kind}`;
 
 export const PickRow = memo(
   function PickRow({ row, onAction }: Props): ReactNode {

@@ -86,7 +86,7 @@ export function PickScreen(): ReactNode {
         />
         <Field
           compact
-          label="Filter by name, make or colour"
+          label="Filter by name or make"
           className="min-h-11"
           value={text}
           maxLength={MAX_TYPED_LENGTH}

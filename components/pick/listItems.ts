@@ -2,7 +2,7 @@ import { LIST_GAP } from '@/components/ui/List';
 import type { PickRow, PickSection, SectionId } from '@/lib/stores/picker';
 
 /** At the usual text size. Known heights spare the list from measuring its items at each reorder. */
-const HEIGHTS = { title: 24, row: 68, fold: 44 };
+const HEIGHTS = { title: 24, row: 72, fold: 44 };
 
 type Content =
   | { type: 'title'; title: string }

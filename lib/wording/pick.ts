@@ -28,7 +28,7 @@ export const sentence = (parts: (string | null | false | undefined)[]): string =
 
 function batteryWords({ left, right, case: inCase }: Battery): string {
   const buds = [...new Set([left, right])].filter((level) => level !== null);
-  return buds.length > 0 ? `Battery ${buds.join('/')}%` : `Case ${inCase}%`;
+  return buds.length > 0 ? `Battery\u00a0${buds.join('/')}%` : `Case\u00a0${inCase}%`;
 }
 
 const capitalised = (words: string): string => words.charAt(0).toUpperCase() + words.slice(1);
@@ -63,10 +63,10 @@ export const otherDevices = (count: number): string => `${count} other ${count =
 export const AIRPODS_ON_IPHONE =
   'An iPhone cannot recognise AirPods or Beats by their signal. For those, use Apple’s Find My.';
 
-/** Leaves out the time since it was heard, which would make a screen reader start again every second. */
-export function spokenRow({ title, details, isNew, isSaved }: PickRow, bars: number | null): string {
-  const signal = bars === 0 ? 'No signal now' : bars !== null && `Signal ${bars} of 5`;
-  return [title, isNew && 'New', isSaved && 'Saved', ...details.split(' · '), signal]
+/** A row as a screen reader says it: the name first, then the rest in the order in which it is shown. */
+export function spokenRow({ title, details, signal, isNew, isSaved }: PickRow, bars: number | null): string {
+  const heard = signal ? [`${signal.secondsAgo} s ago`, bars ? `Signal ${bars} of 5` : 'No signal now'] : [];
+  return [title, isNew && 'New', ...details.split(' · '), ...heard, isSaved && 'Saved']
     .filter(Boolean)
     .join(', ');
 }

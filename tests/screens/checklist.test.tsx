@@ -18,7 +18,11 @@ test.each([
   [5, 'wearable', 'Search for Forerunner 265', 'live'],
   [6, 'earbuds', /^Play a sound on Bose/, 'audioOnly'],
 ])('in situation %i, the connected device is one button away', async (situation, lost, button, state) => {
-  const { rig, press, pass } = await openApp({ url: `/checklist?lost=${lost}`, situation });
+  const { rig, press, pass } = await openApp({
+    url: `/checklist?lost=${lost}`,
+    situation,
+    arrange: (r) => r.only(...r.situation.lost),
+  });
   await press('Open Bluetooth settings');
   expect(rig.state().openedSettings).toBe('bluetooth');
   await press(button);

@@ -32,13 +32,19 @@ test('a connected device of the lost kind is offered by name, and one of another
     verified: undefined,
     connected: [{ name: 'Forerunner 265', link: 'le', isSure: false }],
   });
-  expect((await open(rig, { lost: 'earbuds' })).step('thisPhone')).toMatchObject({ verified: true, connected: [] });
+  expect((await open(rig, { lost: 'earbuds' })).step('thisPhone')).toMatchObject({
+    verified: true,
+    connected: [],
+  });
 });
 
 test('"connected to this phone" follows a saved device as it disconnects', async () => {
   const rig = await startRig({ situation: 6 });
   const { pairing } = rig.situation.lost[0];
-  const device = { deviceId: pairing.classicAddress, pairing: { deviceId: pairing.classicAddress, name: pairing.name } };
+  const device = {
+    deviceId: pairing.classicAddress,
+    pairing: { deviceId: pairing.classicAddress, name: pairing.name },
+  };
   const { step } = await open(rig, { savedDeviceId: await rig.app.saved.save(device, 'Mine', 'earbuds') });
   expect(step('thisPhone')).toMatchObject({ verified: false, connected: [{ link: 'audio', isSure: true }] });
   rig.situation.setOn(false);
@@ -46,10 +52,13 @@ test('"connected to this phone" follows a saved device as it disconnects', async
   expect(step('thisPhone')).toMatchObject({ verified: true, isTicked: true, offersBluetoothSettings: false });
 });
 
-test.each([{ phone: 'ios' }, { profile: { hasPocketModule: false } }])('with %j, no connection is ruled out', async (options) => {
-  const rig = await startRig({ situation: 1, ...options });
-  expect((await open(rig, { lost: 'earbuds' })).step('thisPhone').verified).toBeUndefined();
-});
+test.each([{ phone: 'ios' }, { profile: { hasPocketModule: false } }])(
+  'with %j, no connection is ruled out',
+  async (options) => {
+    const rig = await startRig({ situation: 1, ...options });
+    expect((await open(rig, { lost: 'earbuds' })).step('thisPhone').verified).toBeUndefined();
+  },
+);
 
 test('it ends with the maker’s finder and the last find', async () => {
   const rig = await startRig({ situation: 3 });
@@ -57,7 +66,9 @@ test('it ends with the maker’s finder and the last find', async () => {
   rig.app.search.start(saved, saved.nickname);
   await rig.app.search.found();
   await rig.pass(2 * MINUTE, 5 * SECOND);
-  expect((await open(rig, { savedDeviceId: saved.id })).state().lastResort.join(' ')).toMatch(/Try Find My.*2 minutes ago/);
+  expect((await open(rig, { savedDeviceId: saved.id })).state().lastResort.join(' ')).toMatch(
+    /Try Find My.*2 minutes ago/,
+  );
 });
 
 test('it serves a watch for a make that never showed up', async () => {

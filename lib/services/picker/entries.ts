@@ -6,15 +6,15 @@ import type { PickRow } from '@/lib/stores/picker';
 import { UNNAMED, idEnd } from '@/lib/wording/devices';
 import { pairedWords, productWords, sentence, titleOf } from '@/lib/wording/pick';
 import type { NearbyDevice } from '@/types/listening';
-import type { DeviceKind, SavedDevice } from '@/types/records';
+import type { DeviceKind, Fingerprint, SavedDevice } from '@/types/records';
 
 import type { Core } from '../core';
 import { fingerprintOfPaired } from '../pairedFingerprint';
 
-/** An advertising device that is a paired one, by address or only by name. */
+/** An advertising device that is, or may be, a paired one. */
 export interface Pairing {
   paired: PairedDevice;
-  isSure: boolean;
+  by: 'address' | 'name' | 'model';
 }
 
 /** What is worked out once for each change in what a device sends. */
@@ -28,19 +28,36 @@ type Parts = Pick<Core, 'identity' | 'saved' | 'settings'>;
 const kindOf = (saved: SavedDevice | undefined, stated: DeviceKind | null): DeviceKind | null =>
   saved && saved.kind !== 'other' ? saved.kind : stated;
 
+/** AirPods send no name, but their paired name tells their product line. */
+function isOfItsLine({ name, product }: NearbyDevice, paired: PairedDevice): boolean {
+  if (name !== null || product.model === null) return false;
+  const { family, description } = fingerprintOfPaired(paired).product;
+  return family === product.family && description !== null && product.model.startsWith(description);
+}
+
+function pairingOf(
+  { identity }: Parts,
+  device: NearbyDevice,
+  known: Fingerprint,
+  all: PairedDevice[],
+): Pairing | null {
+  const own = identity.pairedAs(known, all);
+  if (own && addressesOf(known).includes(own.deviceId)) return { paired: own, by: 'address' };
+  const paired = own ?? all.find((other) => isOfItsLine(device, other));
+  // Most devices stop advertising while connected, so a look-alike of one is likely to be a neighbour's.
+  return paired?.link === null ? { paired, by: own ? 'name' : 'model' } : null;
+}
+
 export function describeHeard(parts: Parts, device: NearbyDevice, allPaired: PairedDevice[]): Description {
   const { deviceId, name, product } = device;
   const saved = parts.saved.byAddress(deviceId);
-  const paired = parts.identity.pairedAs(saved ?? device, allPaired);
-  const isSure = paired !== undefined && addressesOf(saved ?? device).includes(paired.deviceId);
   const title = saved?.nickname ?? titleOf(name, product);
   const details = sentence([
     name === null && !saved && title !== UNNAMED && UNNAMED,
     productWords(title, product),
     parts.settings.store.getState().proMode && idEnd(deviceId),
   ]);
-  // Most devices stop advertising while connected, so a namesake of one is likely to be a neighbour's.
-  const pairing = paired && (isSure || paired.link === null) ? { paired, isSure } : null;
+  const pairing = pairingOf(parts, device, saved ?? device, allPaired);
   return { title, details, kind: kindOf(saved, product.kind), isSaved: saved !== undefined, pairing };
 }
 
@@ -56,7 +73,7 @@ export const signalOf = ({ isLive, rssi, secondsAgo }: DeviceRow): PickRow['sign
 export function pairedRow(
   { saved }: Parts,
   paired: PairedDevice,
-  heard: { row: PickRow; isSure: boolean } | null,
+  heard: (Pairing & { row: PickRow }) | null,
   guessCount: number,
 ): PickRow {
   const own = fingerprintOfPaired(paired);
@@ -65,13 +82,17 @@ export function pairedRow(
   const product = heard?.row.device.product ?? own.product;
   return {
     key: `paired:${paired.deviceId}`,
-    device: heard?.isSure ? fingerprintOf({ ...heard.row.device, pairing: own.pairing }) : own,
+    device: heard?.by === 'address' ? fingerprintOf({ ...heard.row.device, pairing: own.pairing }) : own,
     title,
     ownersName: paired.name,
-    details: sentence([pairedWords(paired, guessCount), heard?.isSure && productWords(title, product)]),
+    details: sentence([
+      pairedWords(paired, guessCount),
+      heard?.by === 'address' && productWords(title, product),
+    ]),
     kind: kindOf(record, own.product.kind ?? product.kind),
     signal: heard?.row.signal ?? null,
     isConnected: paired.link !== null,
+    mayBePaired: false,
     isNew: heard?.row.isNew ?? false,
     isSaved: record !== undefined,
     resembles: null,

@@ -7,6 +7,8 @@ const NEW_FOR_MS = 30 * SECOND_MS;
 const SHORTEST_SILENCE_MS = 4 * SECOND_MS;
 /** Among many devices, some are always just overdue by chance. */
 const OVERDUE_MARGIN = 2;
+/** At the edge of range, fades silence a device for many seconds at a time. */
+const FAINT = { belowDbm: -82, shortestSilenceMs: 60 * SECOND_MS };
 /** Fewer readings than this say nothing of a device's pace. */
 const ENOUGH_READINGS = 4;
 
@@ -51,6 +53,9 @@ export function createNewcomers(): Newcomers {
       if (!arrival || now - arrival.at > NEW_FOR_MS) return false;
       const since = device.history.times.filter((time) => time >= arrival.at);
       if (since.length < ENOUGH_READINGS || !wasMissed(device, since, arrival.silentMs)) return false;
+      const meanDbm =
+        device.history.rssis.slice(-since.length).reduce((sum, rssi) => sum + rssi) / since.length;
+      if (meanDbm < FAINT.belowDbm && arrival.silentMs < FAINT.shortestSilenceMs) return false;
       return arrival.at !== device.firstSeenAt || !quiet.some((earlier) => mayContinue(earlier, device));
     };
     return new Set(devices.filter(isNew));

@@ -22,6 +22,11 @@ export interface RowMaker {
   forget(): void;
 }
 
+function markAsGuess(row: PickRow): void {
+  row.mayBePaired = true;
+  if (!row.resembles) row.details = sentence(['May be yours', row.details]);
+}
+
 export function createRowMaker(core: Core): RowMaker {
   let descriptions = new WeakMap<NearbyDevice, Description & { factsVersion: number }>();
 
@@ -63,6 +68,7 @@ export function createRowMaker(core: Core): RowMaker {
       kind,
       signal: signalOf(row),
       isConnected: false,
+      mayBePaired: false,
       isNew,
       isSaved,
       resembles,
@@ -86,11 +92,12 @@ export function createRowMaker(core: Core): RowMaker {
       }
       const paired = allPaired.map((device) => {
         const its = pairings.filter((pairing) => pairing.paired === device);
-        const sure = its.find(({ isSure }) => isSure);
+        const sure = its.find(({ by }) => by === 'address');
         // One that is saved as something else, or has fallen silent, is no guess.
         const guesses = sure ? [] : its.filter(({ row }) => !row.isSaved && row.signal?.bar !== null);
-        const only = sure ?? (guesses.length === 1 ? guesses[0] : undefined);
+        const only = sure ?? guesses.find(({ by }) => by === 'name' && guesses.length === 1);
         if (only) heard.delete(only.row);
+        guesses.forEach(({ row }) => markAsGuess(row));
         return pairedRow(core, device, only ?? null, guesses.length);
       });
       return { paired, heard: [...heard] };

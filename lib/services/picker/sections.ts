@@ -22,6 +22,12 @@ export interface Arrangement {
 
 const isPresent = ({ isConnected, signal }: PickRow): boolean => isConnected || signal !== null;
 
+const isFamiliar = (row: PickRow): boolean => row.isSaved || row.mayBePaired || row.resembles !== null;
+const likeliestFirst = (rows: PickRow[]): PickRow[] => [
+  ...rows.filter(isFamiliar),
+  ...rows.filter((row) => !isFamiliar(row)),
+];
+
 function splitPaired(rows: PickRow[], lost: LostKind): [shown: PickRow[], folded: PickRow[]] {
   const rank = (row: PickRow): number =>
     Number(fitOf(row.kind, lost) !== 'match') * 2 + Number(!isPresent(row));
@@ -54,7 +60,7 @@ export function arrange({ paired, heard }: Rows, { lost, isFiltered, opened }: A
     lost === 'anything'
       ? [section('nearby', 'Nearby, strongest first', groups.match)]
       : [
-          section('matches', `${LOST_LABELS[lost]} nearby`, groups.match),
+          section('matches', `${LOST_LABELS[lost]} nearby`, likeliestFirst(groups.match)),
           section('maybe', MAYBE_TITLES[lost], groups.maybe),
           section('clutter', isFiltered ? 'Other devices' : null, [], groups.clutter),
         ];
