@@ -30,7 +30,12 @@ export interface DeviceList {
   isStill(): boolean;
 }
 
-export function createDeviceList({ clock, scans, nearby }: Core, initialView: ListView): DeviceList {
+/** With more than `crowdSize` devices, it publishes half as often. */
+export function createDeviceList(
+  { clock, scans, nearby }: Core,
+  initialView: ListView,
+  crowdSize = Infinity,
+): DeviceList {
   const store = createDeviceListStore();
   let view = initialView;
   let reorderAt = 0;
@@ -72,7 +77,10 @@ export function createDeviceList({ clock, scans, nearby }: Core, initialView: Li
     store,
     listen() {
       const claim = scans.claim({ kind: 'stream', filters: [] });
+      let isResting = false;
       const tick = (): void => {
+        if (isResting) return void (isResting = false);
+        isResting = store.getState().heardCount > crowdSize;
         wideSince = claim.wideSince();
         publish({ deafness: claim.deafness(), listenedLong: claim.listenedMs() >= LONG_LISTEN_MS });
       };

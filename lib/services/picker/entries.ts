@@ -1,5 +1,6 @@
 import type { PairedDevice } from '@/lib/ble/paired';
 import { addressesOf, fingerprintOf } from '@/lib/identity/fingerprint';
+import { traitsOf } from '@/lib/protocols/catalogue/families';
 import { barOf } from '@/lib/radar/formulas';
 import type { DeviceRow } from '@/lib/stores/deviceList';
 import type { PickRow } from '@/lib/stores/picker';
@@ -20,6 +21,7 @@ export interface Pairing {
 /** What is worked out once for each change in what a device sends. */
 export interface Description extends Pick<PickRow, 'title' | 'details' | 'kind' | 'isSaved'> {
   pairing: Pairing | null;
+  usesTwoAddresses: boolean;
 }
 
 type Parts = Pick<Core, 'identity' | 'saved' | 'settings'>;
@@ -58,7 +60,15 @@ export function describeHeard(parts: Parts, device: NearbyDevice, allPaired: Pai
     parts.settings.store.getState().proMode && idEnd(deviceId),
   ]);
   const pairing = pairingOf(parts, device, saved ?? device, allPaired);
-  return { title, details, kind: kindOf(saved, product.kind), isSaved: saved !== undefined, pairing };
+  const { usesTwoAddresses } = traitsOf(product.family);
+  return {
+    usesTwoAddresses,
+    title,
+    details,
+    kind: kindOf(saved, product.kind),
+    isSaved: saved !== undefined,
+    pairing,
+  };
 }
 
 export const signalOf = ({ isLive, rssi, secondsAgo }: DeviceRow): PickRow['signal'] => ({

@@ -1,4 +1,5 @@
-import { mayContinue, overdueAfterMs } from '@/lib/identity/handover';
+import { hasStopped, mayContinue, overdueAfterMs } from '@/lib/identity/handover';
+import type { DeviceRow } from '@/lib/stores/deviceList';
 import type { NearbyDevice } from '@/types/listening';
 import { SECOND_MS } from '@/utils/time';
 
@@ -18,17 +19,20 @@ interface Arrival {
   silentMs: number;
 }
 
+interface Track {
+  seenAt: number;
+  arrival: Arrival | null;
+}
+
 /** Of all the devices heard, those that have just been switched on or come into range. */
-export type Newcomers = (devices: NearbyDevice[], wideSince: number | null, now: number) => Set<NearbyDevice>;
+export type Newcomers = (rows: DeviceRow[], wideSince: number | null, now: number) => Set<NearbyDevice>;
 
 /** Whether the silence was too long to be chance, going by these readings. */
 function wasMissed(device: NearbyDevice, times: number[], silentMs: number): boolean {
   return silentMs >= OVERDUE_MARGIN * overdueAfterMs({ ...device, history: { times, rssis: [] } });
 }
 
-function arrivalOf(device: NearbyDevice, seenAt: number, wideSince: number): Arrival | null {
-  const silentSince = Math.max(seenAt, wideSince);
-  if (device.lastSeenAt - silentSince < SHORTEST_SILENCE_MS) return null;
+function arrivalOf(device: NearbyDevice, silentSince: number): Arrival | null {
   const { times } = device.history;
   const index = times.findIndex((time) => time > silentSince);
   const at = times[index] ?? device.lastSeenAt;
@@ -38,26 +42,40 @@ function arrivalOf(device: NearbyDevice, seenAt: number, wideSince: number): Arr
   return silentMs < SHORTEST_SILENCE_MS || isUsual ? null : { at, silentMs };
 }
 
-/** Call it at least once a second while listening. */
-export function createNewcomers(): Newcomers {
-  const seenAt = new WeakMap<NearbyDevice, number>();
-  const arrivals = new WeakMap<NearbyDevice, Arrival>();
+/** Whether the readings since an arrival show that the device would have been heard before it. */
+function isConvincing(device: NearbyDevice, { at, silentMs }: Arrival): boolean {
+  const { times, rssis } = device.history;
+  const since = times.filter((time) => time >= at);
+  if (since.length < ENOUGH_READINGS || !wasMissed(device, since, silentMs)) return false;
+  const meanDbm = rssis.slice(-since.length).reduce((sum, rssi) => sum + rssi) / since.length;
+  return meanDbm >= FAINT.belowDbm || silentMs >= FAINT.shortestSilenceMs;
+}
 
-  return (devices, wideSince, now) => {
-    const quiet = devices.filter((device) => seenAt.get(device) === device.lastSeenAt);
-    const isNew = (device: NearbyDevice): boolean => {
-      const latest = wideSince !== null && arrivalOf(device, seenAt.get(device) ?? -Infinity, wideSince);
-      seenAt.set(device, device.lastSeenAt);
-      if (latest) arrivals.set(device, latest);
-      const arrival = arrivals.get(device);
-      if (!arrival || now - arrival.at > NEW_FOR_MS) return false;
-      const since = device.history.times.filter((time) => time >= arrival.at);
-      if (since.length < ENOUGH_READINGS || !wasMissed(device, since, arrival.silentMs)) return false;
-      const meanDbm =
-        device.history.rssis.slice(-since.length).reduce((sum, rssi) => sum + rssi) / since.length;
-      if (meanDbm < FAINT.belowDbm && arrival.silentMs < FAINT.shortestSilenceMs) return false;
-      return arrival.at !== device.firstSeenAt || !quiet.some((earlier) => mayContinue(earlier, device));
-    };
-    return new Set(devices.filter(isNew));
+/** Call it every second or so while listening. */
+export function createNewcomers(): Newcomers {
+  const tracks = new WeakMap<NearbyDevice, Track>();
+
+  return (rows, wideSince, now) => {
+    const quiet: NearbyDevice[] = [];
+    const arrived: [NearbyDevice, Track][] = [];
+    for (const { device } of rows) {
+      let track = tracks.get(device);
+      if (!track) tracks.set(device, (track = { seenAt: -Infinity, arrival: null }));
+      if (track.seenAt === device.lastSeenAt) quiet.push(device);
+      else if (wideSince !== null && device.lastSeenAt - track.seenAt >= SHORTEST_SILENCE_MS)
+        track.arrival = arrivalOf(device, Math.max(track.seenAt, wideSince)) ?? track.arrival;
+      track.seenAt = device.lastSeenAt;
+      if (track.arrival && now - track.arrival.at <= NEW_FOR_MS) arrived.push([device, track]);
+    }
+    const fresh = new Set<NearbyDevice>();
+    for (const [device, track] of arrived) {
+      const { arrival } = track;
+      if (!arrival || !isConvincing(device, arrival)) continue;
+      const earlier = arrival.at === device.firstSeenAt && quiet.find((other) => mayContinue(other, device));
+      if (!earlier) fresh.add(device);
+      // It has only changed its address.
+      else if (hasStopped(earlier, now)) track.arrival = null;
+    }
+    return fresh;
   };
 }

@@ -1,6 +1,5 @@
 import type { PairedDevice } from '@/lib/ble/paired';
 import { areOnePair } from '@/lib/identity/likeness';
-import { traitsOf } from '@/lib/protocols/catalogue/families';
 import type { DeviceRow } from '@/lib/stores/deviceList';
 import type { PickRow } from '@/lib/stores/picker';
 import { sentence } from '@/lib/wording/pick';
@@ -42,9 +41,7 @@ export function createRowMaker(core: Core): RowMaker {
   function secondBuds(heard: DeviceRow[]): Set<DeviceRow> {
     const rank = ({ device, isLive }: DeviceRow): number =>
       Number(!isLive) * 2 + Number(!core.saved.byAddress(device.deviceId));
-    const buds = heard
-      .filter(({ device }) => traitsOf(device.product.family).usesTwoAddresses)
-      .sort((a, b) => rank(a) - rank(b) || a.device.firstSeenAt - b.device.firstSeenAt);
+    const buds = heard.sort((a, b) => rank(a) - rank(b) || a.device.firstSeenAt - b.device.firstSeenAt);
     const seconds = new Set<DeviceRow>();
     buds.forEach((first, index) => {
       if (seconds.has(first)) return;
@@ -80,16 +77,17 @@ export function createRowMaker(core: Core): RowMaker {
       descriptions = new WeakMap();
     },
     make(devices, allPaired, newcomers) {
-      const seconds = secondBuds(devices);
+      const described = devices.map(({ device }) => describe(device, allPaired));
+      const seconds = secondBuds(devices.filter((_, index) => described[index]?.usesTwoAddresses));
       const heard = new Set<PickRow>();
       const pairings: (Pairing & { row: PickRow })[] = [];
-      for (const device of devices) {
-        if (seconds.has(device)) continue;
-        const description = describe(device.device, allPaired);
+      devices.forEach((device, index) => {
+        const description = described[index];
+        if (!description || seconds.has(device)) return;
         const row = heardRow(device, description, newcomers.has(device.device));
         heard.add(row);
         if (description.pairing) pairings.push({ ...description.pairing, row });
-      }
+      });
       const paired = allPaired.map((device) => {
         const its = pairings.filter((pairing) => pairing.paired === device);
         const sure = its.find(({ by }) => by === 'address');

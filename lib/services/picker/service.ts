@@ -22,6 +22,9 @@ import { createNewcomers } from './newcomers';
 import { createRowMaker } from './rows';
 import { arrange, refresh } from './sections';
 
+/** Among more devices than this, the rows are worked out once a second. */
+const CROWD_SIZE = 100;
+
 /** Pick device: all that is heard or paired, arranged by what the user has lost. */
 export interface Picker {
   store: ReadonlyStore<PickerState>;
@@ -49,7 +52,7 @@ function wordsOf(
 
 export function createPicker(core: Core, search: SearchService, initial: LostKind): Picker {
   const store = createPickerStore(initial);
-  const list = createDeviceList(core, everythingView);
+  const list = createDeviceList(core, everythingView, CROWD_SIZE);
   const maker = createRowMaker(core);
   const findNewcomers = createNewcomers();
   const hidden = new Set<string>();
@@ -67,7 +70,10 @@ export function createPicker(core: Core, search: SearchService, initial: LostKin
     const { proMode } = core.settings.store.getState();
     const isListed = (row: PickRow): boolean =>
       !hidden.has(row.key) && (!isFiltered || matches(wordsOf(row, proMode)));
-    const listed = { paired: all.paired.filter(isListed), heard: all.heard.filter(isListed) };
+    const listed =
+      isFiltered || hidden.size > 0
+        ? { paired: all.paired.filter(isListed), heard: all.heard.filter(isListed) }
+        : all;
     const isHeld = !changes && list.isStill() && before.length > 0;
     const sections = isHeld ? refresh(before, all) : arrange(listed, { lost, isFiltered, opened });
     const mayBeAirPods = isFiltered
@@ -79,8 +85,7 @@ export function createPicker(core: Core, search: SearchService, initial: LostKin
 
   function onHeard(): void {
     const { rows, wideSince } = list.store.getState();
-    const devices = rows.map(({ device }) => device);
-    newcomers = findNewcomers(devices, wideSince, core.clock.now());
+    newcomers = findNewcomers(rows, wideSince, core.clock.now());
     publish();
   }
 
