@@ -1,5 +1,3 @@
-import type { LostKind } from '@/lib/stores/picker';
-
 const withParam = (path: string, name: string, value: string): string =>
   `${path}?${name}=${encodeURIComponent(value)}`;
 
@@ -13,13 +11,13 @@ export const ROUTES = {
   watch: '/watch',
   heart: '/heart',
   trackers: '/trackers',
-  pickFor: (lost: LostKind): string => withParam('/pick', 'lost', lost),
+  pickFor: (lostKind: string): string => withParam('/pick', 'lost', lostKind),
   /** Starts a search for the saved device. */
   radarFor: (savedDeviceId: string): string => withParam('/radar', 'saved', savedDeviceId),
   /** Starts a search for a device that "Notify me" has announced. */
   radarForHeard: (deviceId: string): string => withParam('/radar', 'heard', deviceId),
   checklistFor: (savedDeviceId: string): string => withParam('/checklist', 'saved', savedDeviceId),
-  checklistForKind: (lost: LostKind): string => withParam('/checklist', 'lost', lost),
+  checklistForKind: (lostKind: string): string => withParam('/checklist', 'lost', lostKind),
   detailsFor: (deviceId: string): string => withParam('/details', 'device', deviceId),
   gattFor: (deviceId: string): string => withParam('/gatt', 'device', deviceId),
   heartSession: (id: string): string => withParam('/heart-session', 'id', id),
