@@ -9,7 +9,7 @@ import { DEAFNESS } from '@/lib/wording/signal';
 import type { Deafness } from '@/types/listening';
 
 /** The button that ends this kind of deafness, if there is one. */
-export function DeafnessFix({ reason }: { reason: Deafness }): ReactNode {
+export function DeafnessFix({ reason, isMain }: { reason: Deafness; isMain?: boolean }): ReactNode {
   const { permissions } = useApp();
   const fixes: Partial<Record<Deafness, [label: string, fix: () => void]>> = {
     unauthorized: ['Open settings', permissions.openAppSettings],
@@ -17,7 +17,16 @@ export function DeafnessFix({ reason }: { reason: Deafness }): ReactNode {
     locationOff: ['Open Location settings', permissions.openLocationSettings],
   };
   const fix = fixes[reason];
-  return fix && <Button label={fix[0]} variant="outline" size="small" onPress={fix[1]} />;
+  return (
+    fix && (
+      <Button
+        label={fix[0]}
+        variant={isMain ? 'primary' : 'outline'}
+        size={isMain ? 'regular' : 'small'}
+        onPress={fix[1]}
+      />
+    )
+  );
 }
 
 export function DeafnessNotice({ reason }: { reason: Deafness | null }): ReactNode {

@@ -8,6 +8,8 @@ import { Text } from '@/components/ui/Text';
 
 import { goBack } from './navigation';
 
+/** A longer title is set smaller, so that a whole nickname fits on two lines. */
+const LONG_TITLE = 22;
 const CONTENT_CLASS = 'grow gap-3 p-4';
 
 interface Props {
@@ -41,7 +43,12 @@ export function Screen({
             {kind === 'stacked' && <IconButton label="Back" icon={ChevronLeft} onPress={goBack} />}
           </View>
           <View className="flex-1 items-center">
-            <Text role="heading" variant="title" numberOfLines={1} className="max-w-full text-lg">
+            <Text
+              role="heading"
+              variant="title"
+              numberOfLines={2}
+              className={`max-w-full text-center ${title.length > LONG_TITLE ? 'text-sm' : 'text-lg'}`}
+            >
               {title}
             </Text>
             {subtitle}

@@ -20,7 +20,7 @@ export function SilenceCard({ isBesideQuestion }: { isBesideQuestion: boolean })
       <View className={isBesideQuestion ? 'gap-1' : 'gap-2'}>
         <Reason />
       </View>
-      {deafness && <DeafnessFix reason={deafness} />}
+      {deafness && <DeafnessFix reason={deafness} isMain />}
       {isSilent && <ChecklistButton isMain={!isBesideQuestion} />}
     </Card>
   );
