@@ -1,23 +1,24 @@
 import { LOST_AFTER_MS } from '@/lib/radar/formulas';
 import type { NearbyDevice } from '@/types/listening';
 import type { Fingerprint } from '@/types/records';
-import { SECOND_MS } from '@/utils/time';
 
 import { addressesOf, fingerprintOf, mergeFingerprints } from './fingerprint';
-import { hasStopped, mayContinue } from './handover';
-import { areOnePair, likenessOf } from './likeness';
 import {
-  type LookAlike,
-  type Origin,
-  candidateOf,
-  createLookAlikes,
-  isPresent,
-  onePerPair,
-} from './lookAlikes';
-import type { Candidate, Evidence, Match } from './match';
-
-/** A connection is read twice a second. */
-const CONNECTION_QUIET_MS = 3 * SECOND_MS;
+  type Followed,
+  type Move,
+  following,
+  isOtherBud,
+  isQuiet,
+  mayBeNextAddress,
+  returnFromFalseHandover,
+  takeUp,
+} from './followed';
+import { areOnePair, likenessOf } from './likeness';
+import { type LookAlike, createLookAlikes, isPresent } from './lookAlikes';
+import type { Candidate, Match } from './match';
+import { createOffers } from './offers';
+import { isFollowedPair, reviewStandings } from './reviewStandings';
+import { AGAINST, createStandings, isOthers } from './standings';
 
 /** Decides which one address is the target, from all that a job hears. */
 export interface Follower {
@@ -55,59 +56,33 @@ export interface Context {
   otherOwner(device: NearbyDevice): 'sure' | 'possible' | null;
 }
 
-interface Followed {
-  deviceId: string;
-  by: Evidence;
-  /** Null while it has been heard only over a connection. */
-  device: NearbyDevice | null;
-  since: number;
-  heardAt: number;
-}
-
 export function createFollower(target: Fingerprint, context: Context): Follower {
   const { ruledOut } = context;
   const lookAlikes = createLookAlikes();
-  const neighbours = new Set(context.neighbourIds);
-  /** Heard together with a followed look-alike, or of unclear origin: offered, but never followed unasked. */
-  const doubtful = new Set<string>();
-  /** The other address of the followed pair of AirPods. */
-  const partners = new Set<string>();
+  const standings = createStandings(ruledOut, context.neighbourIds);
   let known = target;
   let ownAddresses = addressesOf(target);
   let unlike = new WeakMap<NearbyDevice, number>();
   let followed: Followed | null = null;
   let track = 0;
   let candidates: Candidate[] = [];
+  let reviewedAt = context.startedAt;
+  /** The start, or when the user last chose a device. */
+  let listeningSince = context.startedAt;
 
-  const idOf = ({ device }: LookAlike): string => device.deviceId;
-  const isOthers = (one: LookAlike): boolean => neighbours.has(idOf(one)) || ruledOut.has(idOf(one));
-  const isSurelyTarget = (): boolean => followed?.by === 'address' || followed?.by === 'handover';
-  /** The followed device, unless it was last heard over a connection. */
-  const advertiser = (): NearbyDevice | null =>
-    followed?.device && followed.device.lastSeenAt === followed.heardAt ? followed.device : null;
+  const isNeighbour = (one: LookAlike): boolean => standings.has(one, 'neighbour');
+  const isUnclaimed = (one: LookAlike): boolean => !isOthers(one, standings);
+  const isUnfollowed = ({ device }: LookAlike): boolean => device.deviceId !== followed?.deviceId;
+  const offers = createOffers({ product: () => known.product, isNeighbour });
 
-  function isQuiet(now: number): boolean {
-    const device = advertiser();
-    return device ? hasStopped(device, now) : !followed || now - followed.heardAt > CONNECTION_QUIET_MS;
-  }
-
-  function continuesFollowed({ device }: LookAlike): boolean {
-    const earlier = advertiser();
-    return earlier !== null && mayContinue(earlier, device);
-  }
-
-  function follow(next: Followed, isSameDevice: boolean): void {
-    if (!isSameDevice) {
+  function move(next: Move | null): void {
+    if (!next) return;
+    if (!next.isSameDevice) {
       if (followed) track += 1;
-      partners.clear();
+      standings.clear('partner');
     }
-    followed = next;
+    followed = next.to;
     candidates = [];
-  }
-
-  function followDevice(device: NearbyDevice, by: Evidence, isSameDevice = false): void {
-    const { deviceId, firstSeenAt: since, lastSeenAt: heardAt } = device;
-    follow({ deviceId, by, device, since, heardAt }, isSameDevice);
   }
 
   function learn(device: NearbyDevice): void {
@@ -124,9 +99,9 @@ export function createFollower(target: Fingerprint, context: Context): Follower 
       return true;
     }
     // Two addresses of one device are never blended: the one that is followed stays while it is heard.
-    if (followed?.by === 'address' && !isQuiet(at)) return false;
-    const since = device?.firstSeenAt ?? at;
-    follow({ deviceId, by: 'address', device, since, heardAt: at }, followed?.by === 'address');
+    if (followed?.by === 'address' && !isQuiet(followed, at)) return false;
+    const to: Followed = { deviceId, by: 'address', device, since: device?.firstSeenAt ?? at, heardAt: at };
+    move({ to, isSameDevice: followed?.by === 'address' || isOtherBud(followed, device) });
     return true;
   }
 
@@ -145,91 +120,41 @@ export function createFollower(target: Fingerprint, context: Context): Follower 
     return false;
   }
 
-  function noteWhoIsAlongside({ deviceId, device, since, heardAt }: Followed): void {
-    for (const other of lookAlikes.all()) {
-      const id = idOf(other);
-      if (device && id !== deviceId && areOnePair(device, other.device)) {
-        partners.add(id);
-        neighbours.delete(id);
-        doubtful.delete(id);
-      }
-      const isAlongside = other.device.firstSeenAt < heardAt && other.device.lastSeenAt > since;
-      if (isAlongside && id !== deviceId && !partners.has(id))
-        (isSurelyTarget() ? neighbours : doubtful).add(id);
-    }
-  }
-
-  const isFollowedPair = (one: LookAlike): boolean =>
-    idOf(one) === followed?.deviceId || partners.has(idOf(one));
-
-  /** What was known of an address passes to the one that continues it. */
-  function inherit({ lookAlike, earlier }: Origin): void {
-    const id = idOf(lookAlike);
-    const strangers = earlier.filter((one) => !isFollowedPair(one));
-    const [nearest] = strangers;
-    if (!nearest) {
-      if (earlier.length > 0) partners.add(id);
-      // Someone else's that went out of hearing may have changed its address meanwhile.
-      const isMissing = (one: LookAlike): boolean =>
-        isOthers(one) &&
-        one.likeness === 'model' &&
-        !one.isSucceeded &&
-        one.device.lastSeenAt <= lookAlike.device.firstSeenAt;
-      if (!continuesFollowed(lookAlike) && lookAlikes.all().some(isMissing)) doubtful.add(id);
-    } else if (continuesFollowed(lookAlike)) doubtful.add(id);
-    else for (const set of [ruledOut, neighbours, doubtful]) if (set.has(idOf(nearest))) set.add(id);
-  }
-
   function inRange(now: number): LookAlike[] {
     const isOffered = (one: LookAlike): boolean =>
-      isPresent(one, now) && !ruledOut.has(idOf(one)) && context.otherOwner(one.device) !== 'sure';
+      isPresent(one, now) && !standings.has(one, 'ruledOut') && context.otherOwner(one.device) !== 'sure';
     return lookAlikes.all().filter(isOffered);
   }
 
-  /** Follows the one device that the evidence points to, if there is just one. */
-  function takeUp(now: number): void {
-    const unclaimed = inRange(now).filter((one) => !isOthers(one) && idOf(one) !== followed?.deviceId);
-    const successors = unclaimed.filter(continuesFollowed);
-    const pool =
-      successors.length > 0 ? successors : unclaimed.filter(({ likeness }) => likeness === 'model');
-    const [only, ...more] = onePerPair(pool.sort((a, b) => b.device.smoothedRssi - a.device.smoothedRssi));
-    if (!only || more.length > 0 || only.originId === null || doubtful.has(idOf(only))) return;
-    if (successors.length > 0 && followed) {
-      followDevice(only.device, followed.by === 'address' ? 'handover' : followed.by, true);
-    } else if (!context.otherOwner(only.device)) followDevice(only.device, 'likeness');
-  }
+  const isWorthOffering = (one: LookAlike): boolean =>
+    (one.likeness === 'model' || !isNeighbour(one)) &&
+    (one.likeness !== 'shape' || mayBeNextAddress(followed, one.device));
 
-  function offer(lookAlikesToOffer: LookAlike[]): Candidate[] {
-    const rank = (one: LookAlike): number =>
-      Number(neighbours.has(idOf(one))) * 2 + Number(one.likeness !== 'model');
-    const settled = lookAlikesToOffer.filter(
-      (one) =>
-        one.originId !== null &&
-        (one.likeness === 'model' || !neighbours.has(idOf(one))) &&
-        (one.likeness !== 'shape' || continuesFollowed(one)),
-    );
-    settled.sort((a, b) => rank(a) - rank(b) || b.settledRssi - a.settledRssi);
-    return onePerPair(settled).map((one) => candidateOf(one, neighbours.has(idOf(one))));
-  }
-
-  function candidatesAt(now: number): Candidate[] {
-    const others = (): LookAlike[] => inRange(now).filter((one) => idOf(one) !== followed?.deviceId);
-    if (!isQuiet(now)) {
-      if (followed?.by !== 'likeness') return [];
-      return offer(
-        others().filter((one) => one.likeness === 'model' && !isOthers(one) && !isFollowedPair(one)),
-      );
-    }
-    const isLost = now - Math.max(followed?.heardAt ?? 0, context.startedAt) > LOST_AFTER_MS;
-    return offer(others().filter((one) => isLost || !isOthers(one)));
+  /** A faint device is often quiet for some seconds, which is no reason to offer all the others. */
+  function othersToOffer(now: number): LookAlike[] {
+    const others = inRange(now).filter((one) => isUnfollowed(one) && isWorthOffering(one));
+    const hasStopped = isQuiet(followed, now);
+    if (hasStopped && now - Math.max(followed?.heardAt ?? 0, listeningSince) > LOST_AFTER_MS) return others;
+    const mayBeIt = (one: LookAlike): boolean =>
+      !followed ||
+      (hasStopped && mayBeNextAddress(followed, one.device)) ||
+      (followed.by === 'likeness' && one.likeness === 'model' && !isFollowedPair(one, followed, standings));
+    return others.filter(isUnclaimed).filter(mayBeIt);
   }
 
   function review(now: number): void {
-    if (followed) noteWhoIsAlongside(followed);
-    const isKept = (one: LookAlike): boolean => isOthers(one) && one.likeness === 'model' && !one.isSucceeded;
-    lookAlikes.trace(now, isKept).forEach(inherit);
-    if (isQuiet(now)) takeUp(now);
-    candidates = candidatesAt(now);
+    reviewedAt = now;
+    move(returnFromFalseHandover(followed));
+    reviewStandings(standings, lookAlikes, followed, now);
+    if (isQuiet(followed, now)) {
+      const field = {
+        unclaimed: inRange(now).filter(isUnclaimed).filter(isUnfollowed),
+        isDoubtful: (one: LookAlike) => standings.has(one, 'doubtful'),
+        mayBeAnotherSaved: (device: NearbyDevice) => context.otherOwner(device) !== null,
+      };
+      move(takeUp(followed, field, now));
+    }
+    candidates = offers.list(othersToOffer(now), now);
   }
 
   const followedFingerprint = (): Fingerprint =>
@@ -246,19 +171,24 @@ export function createFollower(target: Fingerprint, context: Context): Follower 
       candidates,
       hasRulings: ruledOut.size > 0,
     }),
-    possibles: (now) => offer(inRange(now).filter((one) => !isOthers(one))),
+    possibles: (now) =>
+      offers.list(
+        inRange(now).filter((one) => isUnclaimed(one) && isWorthOffering(one)),
+        now,
+      ),
     confirmed: () => known,
     followed: followedFingerprint,
     neighbourIds: () =>
       lookAlikes
         .all()
-        .filter((one) => one.likeness === 'model' && neighbours.has(idOf(one)))
-        .map(idOf),
+        .filter((one) => one.likeness === 'model' && isNeighbour(one))
+        .map(({ device }) => device.deviceId),
     choose(deviceId) {
       const chosen = lookAlikes.get(deviceId);
-      if (!chosen || (followed?.by === 'address' && !isQuiet(chosen.device.lastSeenAt))) return;
-      for (const set of [ruledOut, neighbours, doubtful]) set.delete(deviceId);
-      followDevice(chosen.device, 'choice', deviceId === followed?.deviceId);
+      if (!chosen || (followed?.by === 'address' && !isQuiet(followed, chosen.device.lastSeenAt))) return;
+      standings.remove(chosen, AGAINST);
+      listeningSince = reviewedAt;
+      move({ to: following(chosen.device, 'choice'), isSameDevice: !isUnfollowed(chosen) });
     },
     confirm() {
       if (!followed || followed.by === 'address') return;
@@ -266,19 +196,20 @@ export function createFollower(target: Fingerprint, context: Context): Follower 
       ownAddresses = addressesOf(known);
       lookAlikes.remove(followed.deviceId);
       followed.by = 'address';
-      noteWhoIsAlongside(followed);
+      followed.before = undefined;
+      reviewStandings(standings, lookAlikes, followed, reviewedAt);
     },
     ruleOut(deviceId) {
       const device = lookAlikes.get(deviceId)?.device;
       if (!device) return;
       const pair = lookAlikes.all().filter((one) => one.device === device || areOnePair(one.device, device));
-      pair.forEach((one) => ruledOut.add(idOf(one)));
+      pair.forEach((one) => standings.add(one, 'ruledOut'));
       if (followed?.deviceId !== deviceId) return;
       followed = null;
       track += 1;
-      partners.clear();
+      standings.clear('partner');
       // Being heard together with the wrong device says nothing against the others.
-      doubtful.clear();
+      standings.clear('doubtful');
     },
     takeBackRulings: () => ruledOut.clear(),
   };

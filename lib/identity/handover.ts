@@ -1,3 +1,4 @@
+import { zoneOf } from '@/lib/radar/formulas';
 import type { NearbyDevice } from '@/types/listening';
 import { SECOND_MS } from '@/utils/time';
 
@@ -11,12 +12,16 @@ const OVERDUE_RANGE_MS = { min: 2 * SECOND_MS, max: 40 * SECOND_MS };
 /** Until there are two gaps to go by, the device may be a slow one. */
 const UNKNOWN_PACE_MS = 20 * SECOND_MS;
 const FIRST_READINGS = 5;
+/** Earbuds report their batteries in steps of up to this much. */
+const BATTERY_STEP_PERCENT = 10;
+
+export const isPaceKnown = ({ history }: NearbyDevice): boolean => history.times.length > 2;
 
 /** How long a silence has to be, for this device, before it can mean that the address has stopped. */
-export function overdueAfterMs({ history: { times } }: NearbyDevice): number {
-  const recent = times.slice(-RECENT_GAPS - 1);
+export function overdueAfterMs(device: NearbyDevice): number {
+  if (!isPaceKnown(device)) return UNKNOWN_PACE_MS;
+  const recent = device.history.times.slice(-RECENT_GAPS - 1);
   const gaps = recent.slice(1).map((time, index) => time - (recent[index] ?? time));
-  if (gaps.length < 2) return UNKNOWN_PACE_MS;
   gaps.sort((a, b) => a - b);
   const [usualMs = 0, longestMs = 0] = [gaps[gaps.length >> 1], gaps.at(-1)];
   const overdueMs = Math.max(USUAL_GAPS_MISSED * usualMs, LONGEST_GAP_MARGIN * longestMs);
@@ -38,6 +43,12 @@ function startingLevel({ history: { times, rssis }, firstSeenAt, firstRssi }: Ne
 export const levelStepDb = (earlier: NearbyDevice, later: NearbyDevice): number =>
   Math.abs(startingLevel(later) - earlier.smoothedRssi);
 
+function batteriesDiffer({ product: earlier }: NearbyDevice, { product: later }: NearbyDevice): boolean {
+  const stepOf = (side: 'left' | 'right'): number =>
+    Math.abs((earlier.battery?.[side] ?? NaN) - (later.battery?.[side] ?? NaN));
+  return stepOf('left') > BATTERY_STEP_PERCENT || stepOf('right') > BATTERY_STEP_PERCENT;
+}
+
 /** Whether `later` began as `earlier` fell silent, alike and at about its level, as when an address changes. */
 export function mayContinue(earlier: NearbyDevice, later: NearbyDevice): boolean {
   const gapMs = later.firstSeenAt - earlier.lastSeenAt;
@@ -46,7 +57,17 @@ export function mayContinue(earlier: NearbyDevice, later: NearbyDevice): boolean
     gapMs >= 0 &&
     gapMs <= OVERDUE_RANGE_MS.max &&
     likenessOf(earlier, later) !== null &&
+    !batteriesDiffer(earlier, later) &&
     gapMs <= overdueAfterMs(earlier) &&
     levelStepDb(earlier, later) <= SAME_PLACE_DB
   );
+}
+
+/**
+ * Whether a change of address is the only likely story. At the edge of range, one device fades as another
+ * comes into hearing; and one that no longer shows what it is may be something else.
+ */
+export function isSureHandover(earlier: NearbyDevice, later: NearbyDevice): boolean {
+  const [before, after] = [earlier.product, later.product];
+  return zoneOf(earlier.smoothedRssi) !== 'Far' && before.kind === after.kind && before.model === after.model;
 }

@@ -1,7 +1,9 @@
 import { traitsOf } from '@/lib/protocols/catalogue/families';
 import { isSameName } from '@/lib/protocols/catalogue/pairedName';
 import type { NearbyDevice } from '@/types/listening';
-import type { Fingerprint } from '@/types/records';
+import type { Fingerprint, Product } from '@/types/records';
+
+import { strengthOf } from './strength';
 
 /**
  * How much a device under another address resembles a known one.
@@ -43,10 +45,32 @@ function unnamedLikeness(known: Fingerprint, heard: Fingerprint): Likeness | nul
   return 'shape';
 }
 
+/**
+ * A paired name says what a device is, but not what it sends. A maker's phones share its family, so an
+ * unnamed device has to show the same kind; and earbuds of most makes may send nothing but Fast Pair.
+ */
+function likenessToPairedName(known: Product, heard: Product): Likeness | null {
+  if (heard.kind === null || heard.kind !== known.kind || differ(known.model, heard.model)) return null;
+  if (known.model !== null && known.model === heard.model) return 'model';
+  if (heard.family === known.family) return 'family';
+  return heard.maker === null && !traitsOf(known.family).hiddenOnIphone ? 'family' : null;
+}
+
+const isKnownOnlyByPairing = ({
+  pairing,
+  manufacturerIds,
+  serviceUuids,
+  serviceDataUuids,
+}: Fingerprint): boolean =>
+  pairing !== null && manufacturerIds.length + serviceUuids.length + serviceDataUuids.length === 0;
+
 /** Null when something tells the two apart, or nothing links them. */
 export function likenessOf(known: Fingerprint, heard: Fingerprint): Likeness | null {
   if (heard.advertisedName === null) {
-    return known.advertisedName === null ? unnamedLikeness(known, heard) : null;
+    if (known.advertisedName !== null) return null;
+    return isKnownOnlyByPairing(known)
+      ? likenessToPairedName(known.product, heard.product)
+      : unnamedLikeness(known, heard);
   }
   if (known.advertisedName !== null) return namedLikeness(known, heard);
   const pairedName = known.pairing?.name;
@@ -63,7 +87,7 @@ export function areOnePair(a: NearbyDevice, b: NearbyDevice): boolean {
     first.colour === second.colour &&
     first.battery?.left === second.battery?.left &&
     first.battery?.right === second.battery?.right &&
-    Math.abs(a.smoothedRssi - b.smoothedRssi) <= SAME_PLACE_DB
+    Math.abs(strengthOf(a) - strengthOf(b)) <= SAME_PLACE_DB
   );
 }
 

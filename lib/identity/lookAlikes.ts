@@ -1,13 +1,12 @@
-import { LOST_AFTER_MS, barOf } from '@/lib/radar/formulas';
+import { LOST_AFTER_MS } from '@/lib/radar/formulas';
 import type { NearbyDevice } from '@/types/listening';
 import { MINUTE_MS, SECOND_MS } from '@/utils/time';
 
-import { hasStopped, levelStepDb, mayContinue } from './handover';
+import { hasStopped, isPaceKnown, levelStepDb, mayContinue, overdueAfterMs } from './handover';
 import { type Likeness, areOnePair } from './likeness';
-import type { Candidate } from './match';
 
 /** Gives the target's own address, and any second look-alike, time to be heard first. */
-const SETTLE_MS = 2 * SECOND_MS;
+export const SETTLE_MS = 2 * SECOND_MS;
 const FORGET_AFTER_MS = 2 * MINUTE_MS;
 
 export interface LookAlike {
@@ -18,14 +17,7 @@ export interface LookAlike {
   originId: string | null;
   /** It has gone on under another address. */
   isSucceeded: boolean;
-  /** Its level when it settled, by which a list keeps its order. */
-  settledRssi: number;
-}
-
-/** Where a look-alike may have come from, once all that it might continue have stopped. */
-export interface Origin {
-  lookAlike: LookAlike;
-  /** Nearest in level first. */
+  /** The addresses that it may continue, nearest in level first. */
   earlier: LookAlike[];
 }
 
@@ -35,8 +27,11 @@ export interface LookAlikes {
   all(): LookAlike[];
   add(device: NearbyDevice, likeness: Likeness): void;
   remove(deviceId: string): void;
-  /** Reports each newcomer once. `isKept` spares a silent one from being forgotten. */
-  trace(now: number, isKept: (lookAlike: LookAlike) => boolean): Origin[];
+  /**
+   * Reports a newcomer once all that it might continue have stopped, and again if one of those turns out not
+   * to have. `isKept` spares a silent one from being forgotten.
+   */
+  trace(now: number, isKept: (lookAlike: LookAlike) => boolean): LookAlike[];
 }
 
 export const isPresent = ({ device, isSucceeded }: LookAlike, now: number): boolean =>
@@ -48,27 +43,27 @@ export const onePerPair = (lookAlikes: LookAlike[]): LookAlike[] =>
     ({ device }, index) => !lookAlikes.slice(0, index).some((other) => areOnePair(other.device, device)),
   );
 
-export function candidateOf({ device, likeness, originId }: LookAlike, isNeighbour: boolean): Candidate {
-  const { deviceId, name, product } = device;
-  const bar = Math.round(barOf(device.smoothedRssi));
-  const isSameModel = likeness === 'model';
-  return { deviceId, originId: originId ?? deviceId, name, product, bar, isSameModel, isNeighbour };
-}
+const isRefuted = ({ device, earlier }: LookAlike): boolean =>
+  earlier.some((other) => other.device.lastSeenAt > device.firstSeenAt);
 
 export function createLookAlikes(): LookAlikes {
   const byAddress = new Map<string, LookAlike>();
 
-  function originOf(lookAlike: LookAlike, now: number): Origin | null {
+  /** False while it is too early to say. */
+  function settle(lookAlike: LookAlike, now: number): boolean {
     const { device } = lookAlike;
-    if (now - lookAlike.noticedAt < SETTLE_MS) return null;
+    if (now - lookAlike.noticedAt < SETTLE_MS) return false;
     const earlier = [...byAddress.values()].filter((other) => mayContinue(other.device, device));
-    if (!earlier.every((other) => hasStopped(other.device, now))) return null;
+    // If the two are one device they share a pace, and the newcomer's may be the better known.
+    const isOver = ({ device: other }: LookAlike): boolean =>
+      hasStopped(other, now) || (!isPaceKnown(other) && now - other.lastSeenAt > overdueAfterMs(device));
+    if (!earlier.every(isOver)) return false;
     earlier.sort((a, b) => levelStepDb(a.device, device) - levelStepDb(b.device, device));
-    const predecessor = earlier.find(({ isSucceeded }) => !isSucceeded) ?? earlier[0];
+    const predecessor = earlier.find(({ isSucceeded }) => !isSucceeded);
     if (predecessor) predecessor.isSucceeded = true;
     lookAlike.originId = predecessor?.originId ?? device.deviceId;
-    lookAlike.settledRssi = device.smoothedRssi;
-    return { lookAlike, earlier };
+    lookAlike.earlier = earlier;
+    return true;
   }
 
   return {
@@ -77,19 +72,22 @@ export function createLookAlikes(): LookAlikes {
     add(device, likeness) {
       const known = byAddress.get(device.deviceId);
       if (known) return void Object.assign(known, { device, likeness, isSucceeded: false });
-      const unsettled = { originId: null, isSucceeded: false, settledRssi: device.smoothedRssi };
-      byAddress.set(device.deviceId, { device, likeness, noticedAt: device.lastSeenAt, ...unsettled });
+      const unsettled = { originId: null, isSucceeded: false, earlier: [] };
+      byAddress.set(device.deviceId, { device, likeness, noticedAt: device.firstSeenAt, ...unsettled });
     },
     remove: (deviceId) => void byAddress.delete(deviceId),
     trace(now, isKept) {
-      const origins: Origin[] = [];
+      const traced: LookAlike[] = [];
       byAddress.forEach((lookAlike, deviceId) => {
         const isOld = now - lookAlike.device.lastSeenAt > FORGET_AFTER_MS;
         if (isOld && !isKept(lookAlike)) return void byAddress.delete(deviceId);
-        const origin = lookAlike.originId === null ? originOf(lookAlike, now) : null;
-        if (origin) origins.push(origin);
+        if (isRefuted(lookAlike)) {
+          lookAlike.earlier.forEach((other) => (other.isSucceeded &&= other.originId !== lookAlike.originId));
+          Object.assign(lookAlike, { originId: null, earlier: [] });
+        }
+        if (lookAlike.originId === null && settle(lookAlike, now)) traced.push(lookAlike);
       });
-      return origins;
+      return traced;
     },
   };
 }

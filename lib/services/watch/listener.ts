@@ -88,8 +88,8 @@ export function listenForWanted(core: Core, wanted: Wanted, hereUntil: number): 
     claim,
     reach: () => screenOffReach(core, wanted),
     possibles(now) {
-      for (const { lookAlike, earlier } of fitting.trace(now, () => false)) {
-        if (earlier.some(({ device }) => here.has(device.deviceId))) here.add(lookAlike.device.deviceId);
+      for (const { device: newcomer, earlier } of fitting.trace(now, () => false)) {
+        if (earlier.some(({ device }) => here.has(device.deviceId))) here.add(newcomer.deviceId);
       }
       const present = fitting.all().filter((one) => one.originId !== null && isPresent(one, now));
       const arrivals = onePerPair(present).filter(({ device }) => !here.has(device.deviceId));
