@@ -1,5 +1,4 @@
 import { UNKNOWN_PRODUCT, mergeProducts } from '@/lib/protocols/catalogue/product';
-import type { ScanFilter } from '@/types/ble';
 import type { Fingerprint } from '@/types/records';
 
 /** An address, and whatever else is known of it. */

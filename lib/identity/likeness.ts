@@ -1,4 +1,4 @@
-import { traitsOf } from '@/lib/protocols/catalogue/families';
+import { FAMILIES, traitsOf } from '@/lib/protocols/catalogue/families';
 import { isSameName } from '@/lib/protocols/catalogue/pairedName';
 import type { NearbyDevice } from '@/types/listening';
 import type { Fingerprint, Product } from '@/types/records';
@@ -15,6 +15,13 @@ export type Likeness = 'model' | 'family' | 'shape';
 
 /** The channel staircase alone moves a still device's level by up to this much. */
 export const SAME_PLACE_DB = 15;
+
+/** Makers whose earbuds, watches or bands send a company number or a service of their own. */
+const MAKERS_WITH_MARKS = new Set<string | null>(
+  FAMILIES.filter(({ kind, companies, services }) => kind !== 'other' && (companies ?? services)).flatMap(
+    ({ maker }) => maker ?? [],
+  ),
+);
 
 const differ = <T>(a: T | null, b: T | null): boolean => a !== null && b !== null && a !== b;
 const overlap = <T>(a: T[], b: T[]): boolean => a.some((item) => b.includes(item));
@@ -47,13 +54,14 @@ function unnamedLikeness(known: Fingerprint, heard: Fingerprint): Likeness | nul
 
 /**
  * A paired name says what a device is, but not what it sends. A maker's phones share its family, so an
- * unnamed device has to show the same kind; and earbuds of most makes may send nothing but Fast Pair.
+ * unnamed device has to show the same kind. A make with no marks of its own sends only shared ones,
+ * as Pixel Buds send Fast Pair.
  */
 function likenessToPairedName(known: Product, heard: Product): Likeness | null {
   if (heard.kind === null || heard.kind !== known.kind || differ(known.model, heard.model)) return null;
   if (known.model !== null && known.model === heard.model) return 'model';
   if (heard.family === known.family) return 'family';
-  return heard.maker === null && !traitsOf(known.family).hiddenOnIphone ? 'family' : null;
+  return heard.maker === null && !MAKERS_WITH_MARKS.has(known.maker) ? 'family' : null;
 }
 
 const isKnownOnlyByPairing = ({

@@ -73,6 +73,7 @@ describe('a paired device that has never been heard', () => {
   test.each([
     ['Pixel Buds Pro', true],
     ['Sam’s AirPods Pro', false],
+    ['WF-1000XM5', false],
   ])('%s may be nameless Fast Pair earbuds: %s', async (name, mayBe) => {
     const rig = await emptyFlat();
     const buds = send(rig, fastPair(), -60, [0, 10]);
