@@ -3,7 +3,7 @@ import { inPlainWords } from '@/lib/db/failures';
 import { createProblems } from '@/lib/services/problems';
 
 import { startRig } from './support/rig';
-import { asSqlFile, newSqlDatabase } from './support/sqlite';
+import { asSqlFile, newSqlDatabase } from '@/scripts/headless/sqlite';
 
 const FULL = 'The phone’s disk is full. Free some space, then try again.';
 const DAMAGED = 'The stored file is damaged, or is not a database.';

@@ -1,20 +1,16 @@
-import { setImmediate } from 'node:timers';
-
 import { startApp } from '@/lib/services/app';
 import { PROFILES } from '@/lib/simulator/profiles';
 import { deviceIdOn } from '@/lib/simulator/reception';
 import { createSimulation } from '@/lib/simulator/simulation';
-
-import { asSqlFile, newSqlDatabase } from './sqlite';
+import { newSqlDatabase } from '@/scripts/headless/sqlite';
+import { diskOf, storageOn } from '@/scripts/headless/storage';
+import { passTime, settle } from '@/scripts/headless/time';
 
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const PHONES = ['android10', 'android14', 'ios'];
 export const EVERYTHING = { includes: () => true, compare: (a, b) => b.rssi - a.rssi };
-
-/** Lets every pending promise settle, also where a screen test has faked the timers. */
-const settle = () => new Promise((resolve) => setImmediate(resolve));
 
 /** A simulated phone with real SQL, on which the app can be launched, killed and launched again. */
 export async function createRig({
@@ -35,14 +31,13 @@ export async function createRig({
     switches: onboarded ? { scanPermission: 'granted', notifyPermission: 'granted', ...switches } : switches,
   });
   const sql = await newSqlDatabase(sqlBytes);
-  const keyValue = new Map(onboarded ? [['settings', '{"onboarded":true}']] : []);
-  let lastId = 0;
+  const disk = diskOf(sql, onboarded);
   let launch;
 
   const rig = {
     ...sim,
     sql,
-    keyValue,
+    keyValue: disk.keyValue,
     app: null,
     ble: null,
     diskFull: false,
@@ -69,16 +64,7 @@ export async function createRig({
         if (!current.isAlive) return new Promise(() => {});
         if (rig.diskFull && isWrite) throw new Error('database or disk is full');
       };
-      const storage = {
-        openSqlFile: async () => asSqlFile(sql, (text) => guard(/^\s*(INSERT|UPDATE|DELETE)/.test(text))),
-        keyValue: {
-          getItem: async (key) => keyValue.get(key) ?? null,
-          setItem: async (key, value) => void (await guard(true), keyValue.set(key, value)),
-          removeItem: async (key) => void (await guard(true), keyValue.delete(key)),
-        },
-        newId: () => `id-${++lastId}`,
-      };
-      return { ble: current.ble, phone: current.phone, storage };
+      return { ble: current.ble, phone: current.phone, storage: storageOn(disk, guard) };
     },
     async start() {
       rig.app = await startApp(rig.hardware());
@@ -95,15 +81,7 @@ export async function createRig({
       await rig.start();
     },
 
-    /** Lets time pass, in steps between which promises settle. */
-    async pass(ms, stepMs = Math.min(250, Math.max(25, ms / 40))) {
-      const end = sim.timeline.now() + ms;
-      await settle();
-      while (sim.timeline.now() < end) {
-        sim.timeline.runUntil(Math.min(end, sim.timeline.now() + Math.round(stepMs)));
-        await settle();
-      }
-    },
+    pass: (ms, stepMs = Math.min(250, Math.max(25, ms / 40))) => passTime(sim.timeline, ms, stepMs),
     /** Opens a list until the device shows, as Pick device does. */
     async pick(gadget) {
       const list = rig.app.createList(EVERYTHING);

@@ -1,1 +1,0 @@
-export { asSqlFile, newSqlDatabase } from '@/scripts/headless/sqlite';
