@@ -55,6 +55,8 @@ function Success({ ended, title, isSaved }: Props & { isSaved: boolean }): React
   const { target, purpose, startedAt, endedAt, hasLearned, storeProblem } = ended;
   const [isSaving, setSaving] = useState(false);
   const [hadLearned] = useState(hasLearned);
+  // Saving the device settles that it was the right one.
+  const canTakeBack = !isSaved || ended.savedDeviceId !== null;
   const whenSaved = hasLearned ? 'learned' : hadLearned ? 'unlearned' : 'saved';
   const afterword = purpose === 'tracker' ? 'tracker' : isSaved ? whenSaved : 'unsaved';
   const canSave = afterword === 'unsaved';
@@ -76,7 +78,7 @@ function Success({ ended, title, isSaved }: Props & { isSaved: boolean }): React
         </Notice>
       )}
       <Found tookMs={endedAt - startedAt}>
-        <Button label="Not it, keep searching" variant="ghost" onPress={search.resume} />
+        {canTakeBack && <Button label="Not it, keep searching" variant="ghost" onPress={search.resume} />}
       </Found>
       <View className={`items-center ${hasLearned ? 'rounded-lg bg-muted px-3 pt-3' : ''}`}>
         <Text variant="muted" aria-live="polite" className="text-center">

@@ -48,11 +48,14 @@ test('an AirTag rings from the Radar as it does from Trackers', async () => {
   expect([rig.household.airTag.ringing, stateOf(rig).ringing.state]).toEqual([true, 'ringing']);
 });
 
-test('it is not offered for a device that takes no connections, nor again once it is known not to work', async () => {
+test('it is not offered for a device that takes no connections, with Bluetooth off, or again once it is known not to work', async () => {
   const rig = await startRig();
   await rig.search(rig.household.band);
   expect(stateOf(rig).ringBy).toBeNull();
   await rig.search(rig.household.earbuds);
+  rig.set({ bluetoothOn: false });
+  expect(stateOf(rig).ringBy).toBeNull();
+  rig.set({ bluetoothOn: true });
   expect(stateOf(rig).ringBy).toBe('command');
   rig.app.search.ring();
   await rig.pass(3 * SECOND);

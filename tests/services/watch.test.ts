@@ -194,6 +194,16 @@ test('a cancel that fails does not lose the alert', async () => {
   expect(rig.state().notes).toMatchObject([{ title: 'Gym buds is nearby' }]);
 });
 
+test('a cancel that fails is tried again, so that no "Not found" follows a watch that was stopped', async () => {
+  const { rig } = await watching();
+  rig.set({ notificationFault: 'cancelFails' });
+  rig.app.watch.cancel();
+  await rig.pass(MINUTE);
+  rig.set({ notificationFault: null });
+  await rig.pass(31 * MINUTE);
+  expect(rig.state().notes).toEqual([]);
+});
+
 test('a notification call that never answers does not hold the phone awake', async () => {
   const { rig, earbuds } = await watching();
   rig.set({ notificationFault: 'neverAnswers' });

@@ -74,7 +74,7 @@ export function startRun(core: Core, follower: Follower, owner: Owner): Run {
 
   function ringOptions(): RingOptions {
     const { deviceId, serviceUuids } = follower.confirmed();
-    const id = followedConnectableId();
+    const id = core.access.blocker() ? null : followedConnectableId();
     const tracker = nearby.get(deviceId)?.tracker ?? null;
     return {
       commandId: mayRing({ connectable: id !== null, serviceUuids, tracker }) ? id : null,

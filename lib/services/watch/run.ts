@@ -63,7 +63,7 @@ export function startWatchRun(core: Core, begun: WatchJob, listener: WatchListen
     }));
     const route = radarRouteOf(job, strongest.deviceId);
     phone.vibrator.buzz('question');
-    alerts.showPossible({ ...possibleAlert(owner.name(), job, shortNameOf(strongest)), route });
+    void alerts.possible.show({ ...possibleAlert(owner.name(), job, shortNameOf(strongest)), route });
   }
 
   /** Renewed whenever its words would change, and once notifications are allowed. */
@@ -75,10 +75,7 @@ export function startWatchRun(core: Core, begun: WatchJob, listener: WatchListen
     const wanted = JSON.stringify([result, access.mayNotify()]);
     if (wanted === scheduled) return;
     scheduled = wanted;
-    alerts.scheduleResult(
-      { ...result, route: checklistRouteOf(job) },
-      () => endsAt - clock.now() + BACKUP_DELAY_MS,
-    );
+    alerts.result.schedule({ ...result, route: checklistRouteOf(job) }, endsAt + BACKUP_DELAY_MS);
   }
 
   function tick(): void {

@@ -78,8 +78,9 @@ export function createWatchService(core: Core, permissions: PermissionsService):
     const job = { ...running, state, dismissed: announce === null };
     store.setState(job.dismissed ? NO_WATCH : { ...NO_WATCH, job, reach, possibles });
     put(job);
+    alerts.possible.clear();
     if (announce) return void announce(job).finally(release);
-    alerts.clear();
+    alerts.result.clear();
     release();
   }
 
@@ -90,7 +91,7 @@ export function createWatchService(core: Core, permissions: PermissionsService):
     run?.tick();
     finish('detected', (job) => {
       phone.vibrator.buzz('alert');
-      return alerts.showResult({
+      return alerts.result.show({
         ...detectedResult(nameOf(job)),
         route: ROUTES.radarFor(job.savedDeviceId ?? ''),
       });
@@ -101,7 +102,7 @@ export function createWatchService(core: Core, permissions: PermissionsService):
   async function announceExpiry(job: WatchJob, lateMs: number): Promise<unknown> {
     if (lateMs >= BACKUP_DELAY_MS) return phone.screen.isVisible() && alerts.clear();
     const result = expiredResult(nameOf(job), job, store.getState().reach);
-    return alerts.showResult({ ...result, route: checklistRouteOf(job) });
+    return alerts.result.show({ ...result, route: checklistRouteOf(job) });
   }
 
   function begin(job: WatchJob, hereUntil: number): void {
@@ -193,7 +194,7 @@ export function createWatchService(core: Core, permissions: PermissionsService):
     cancel,
     settle: () => finish('detected', null),
     dismiss,
-    withdrawPossible: alerts.withdrawPossible,
+    withdrawPossible: alerts.possible.clear,
     nameOf,
     restore,
   };
