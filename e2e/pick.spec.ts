@@ -36,7 +36,7 @@ test('situation 6: three taps play the sound', async ({ phone }) => {
   await phone.button('Earbuds').click();
   await phone.row('Bose QuietComfort Ultra Earbuds, Connected for audio').click();
   await phone.button('Ring both').click();
-  await expect(phone.panel.getByText(/Last cue: chirp/i)).toBeVisible();
+  await expect(phone.panel.getByText(/Last cue: a chirp/)).toBeVisible();
 });
 
 test('situation 9: a band that was never heard alerts from a pocket', async ({ phone }) => {

@@ -72,6 +72,9 @@ const Sections = memo(function Sections({
             length: (items[index]?.height ?? 0) + LIST_GAP,
             offset: introHeight + (items[index]?.offset ?? 0),
           })}
+          tabIndex={items.length === 0 ? 0 : undefined}
+          initialNumToRender={6}
+          maxToRenderPerBatch={2}
           windowSize={2}
           keyboardDismissMode="on-drag"
           ListHeaderComponent={<ListIntro picker={picker} onHeight={setIntroHeight} />}
@@ -86,5 +89,7 @@ const Sections = memo(function Sections({
 /** New rows are drawn in slices, so that taps never wait for them. */
 export function PickList(props: Props): ReactNode {
   const sections = useDeferredValue(useStore(props.picker.store, (state) => state.sections));
-  return <Sections {...props} sections={sections} />;
+  const lost = useDeferredValue(useStore(props.picker.store, (state) => state.lost));
+  // The key starts another kind at the top.
+  return <Sections key={lost} {...props} sections={sections} />;
 }

@@ -23,6 +23,9 @@ interface Props {
   onAction(action: RowAction, key: string): void;
 }
 
+/** A row has room for three lines. Details this short leave two to the title, whose end may tell twins apart. */
+const ONE_LINE_CHARS = 20;
+
 const barsOf = ({ signal }: Row): number | null => signal && (signal.bar === null ? 0 : litBars(signal.bar));
 
 const Tile = memo(function Tile({
@@ -50,10 +53,11 @@ const Words = memo(function Words({
   details,
   isNew,
 }: Pick<Row, 'title' | 'details' | 'isNew'>): ReactNode {
+  const isBrief = details.length <= ONE_LINE_CHARS;
   return (
     <View className="flex-1">
       <View className="flex-row items-center gap-1.5">
-        <Text variant="label" numberOfLines={1} className="shrink">
+        <Text variant="label" numberOfLines={isBrief ? 2 : 1} className="shrink text-left">
           {title}
         </Text>
         {isNew && (
@@ -63,7 +67,7 @@ const Words = memo(function Words({
         )}
       </View>
       {details !== '' && (
-        <Text variant="muted" numberOfLines={2} className="text-left text-xs">
+        <Text variant="muted" numberOfLines={isBrief ? 1 : 2} className="text-left text-xs">
           {details}
         </Text>
       )}

@@ -19,7 +19,7 @@ import { createDeviceList } from '../deviceList';
 import { everythingView } from '../listViews';
 import type { SearchService } from '../search/service';
 import { createNewcomers } from './newcomers';
-import { createRowMaker } from './rows';
+import { type Rows, createRowMaker } from './rows';
 import { arrange, refresh } from './sections';
 
 /** Among more devices than this, the rows are worked out once a second. */
@@ -41,13 +41,24 @@ export interface Picker {
   setTouched(touched: boolean): void;
 }
 
-function wordsOf(
-  { title, details, kind, device, isNew, isSaved }: PickRow,
-  isPro: boolean,
-): (string | null)[] {
+function wordsOf({ title, details, kind, device, isNew, isSaved }: PickRow, isPro: boolean): string {
   const { advertisedName, deviceId, pairing, product } = device;
-  const shown = [title, details, kind && KIND_WORDS[kind], isNew ? 'New' : null, isSaved ? 'Saved' : null];
-  return [...shown, advertisedName, pairing?.name ?? null, product.maker, isPro ? deviceId : null];
+  const shown = [title, details, kind && KIND_WORDS[kind], isNew && 'New', isSaved && 'Saved'];
+  return [...shown, advertisedName, pairing?.name, product.maker, isPro && deviceId]
+    .filter(Boolean)
+    .join('/');
+}
+
+/** Most rows of a crowd read the same, so each wording is matched once. */
+function typedTest(text: string, isPro: boolean): (row: PickRow) => boolean {
+  const matches = matchesTyped(text);
+  const answers = new Map<string, boolean>();
+  return (row) => {
+    const words = wordsOf(row, isPro);
+    const answer = answers.get(words) ?? matches([words]);
+    answers.set(words, answer);
+    return answer;
+  };
 }
 
 export function createPicker(core: Core, search: SearchService, initial: LostKind): Picker {
@@ -59,17 +70,15 @@ export function createPicker(core: Core, search: SearchService, initial: LostKin
   const opened = new Set<SectionId>();
   let paired: PairedDevice[] = [];
   let newcomers = new Set<NearbyDevice>();
+  let all: Rows = { paired: [], heard: [] };
 
   /** With `changes`, the user has asked for another arrangement, and gets it even under a finger. */
   function publish(changes?: Partial<PickerState>): void {
     const { lost, text, sections: before } = { ...store.getState(), ...changes };
-    const { rows: devices, deafness, listenedLong } = list.store.getState();
-    const all = maker.make(devices, paired, newcomers);
+    const { deafness, listenedLong } = list.store.getState();
     const isFiltered = text.trim() !== '';
-    const matches = matchesTyped(text);
-    const { proMode } = core.settings.store.getState();
-    const isListed = (row: PickRow): boolean =>
-      !hidden.has(row.key) && (!isFiltered || matches(wordsOf(row, proMode)));
+    const matches = typedTest(text, core.settings.store.getState().proMode);
+    const isListed = (row: PickRow): boolean => !hidden.has(row.key) && (!isFiltered || matches(row));
     const listed =
       isFiltered || hidden.size > 0
         ? { paired: all.paired.filter(isListed), heard: all.heard.filter(isListed) }
@@ -83,15 +92,20 @@ export function createPicker(core: Core, search: SearchService, initial: LostKin
     store.setState({ ...changes, sections, missesAirPods, deafness, listenedLong });
   }
 
+  function remake(): void {
+    all = maker.make(list.store.getState().rows, paired, newcomers);
+    publish();
+  }
+
   function onHeard(): void {
     const { rows, wideSince } = list.store.getState();
     newcomers = findNewcomers(rows, wideSince, core.clock.now());
-    publish();
+    remake();
   }
 
   function describeAgain(): void {
     maker.forget();
-    publish();
+    remake();
   }
 
   return {
