@@ -74,7 +74,6 @@ const Sections = memo(function Sections({
           })}
           tabIndex={items.length === 0 ? 0 : undefined}
           initialNumToRender={6}
-          maxToRenderPerBatch={2}
           windowSize={2}
           keyboardDismissMode="on-drag"
           ListHeaderComponent={<ListIntro picker={picker} onHeight={setIntroHeight} />}
