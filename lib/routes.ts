@@ -17,8 +17,11 @@ export const ROUTES = {
   /** Starts a search for a device that "Notify me" has announced. */
   radarForHeard: (deviceId: string): string => withParam('/radar', 'heard', deviceId),
   checklistFor: (savedDeviceId: string): string => withParam('/checklist', 'saved', savedDeviceId),
+  /** For a "Notify me" that had no saved device. */
+  checklistForWanted: '/checklist?about=wanted',
   checklistForKind: (lostKind: string): string => withParam('/checklist', 'lost', lostKind),
   detailsFor: (deviceId: string): string => withParam('/details', 'device', deviceId),
   gattFor: (deviceId: string): string => withParam('/gatt', 'device', deviceId),
+  gattLogFor: (deviceId: string): string => `${withParam('/gatt', 'device', deviceId)}&view=log`,
   heartSession: (id: string): string => withParam('/heart-session', 'id', id),
 };

@@ -5,7 +5,6 @@ export interface SqlFile {
   execAsync(sql: string): Promise<void>;
   runAsync(sql: string, params: SqlValue[]): Promise<unknown>;
   getAllAsync<Row>(sql: string, params: SqlValue[]): Promise<Row[]>;
-  withTransactionAsync(task: () => Promise<void>): Promise<void>;
   closeAsync(): Promise<void>;
 }
 

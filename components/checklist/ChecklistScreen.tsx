@@ -23,9 +23,10 @@ export function ChecklistScreen(): ReactNode {
   const { openChecklist } = useApp();
   const savedDeviceId = useParam('saved');
   const lost = useLostParam();
+  const isForWanted = useParam('about') === 'wanted';
   const checklist = useMemo(
-    () => openChecklist({ savedDeviceId, lost }),
-    [openChecklist, savedDeviceId, lost],
+    () => openChecklist({ savedDeviceId, lost, isForWanted }),
+    [openChecklist, savedDeviceId, lost, isForWanted],
   );
   useFocusEffect(checklist.listen);
   const { name, target, blocker, outcome, steps, lastResort } = useStore(checklist.store);

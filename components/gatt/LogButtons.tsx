@@ -22,7 +22,7 @@ export function LogButtons({ only }: { only?: string }): ReactNode {
         icon={ScrollText}
         variant="outline"
         size="small"
-        onPress={() => router.navigate(`${ROUTES.gattFor(deviceId)}&view=log`)}
+        onPress={() => router.navigate(ROUTES.gattLogFor(deviceId))}
       />
     ));
 }

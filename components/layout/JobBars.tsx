@@ -46,9 +46,10 @@ function JobBar({ icon, title, status, route }: JobBarProps): ReactNode {
 /** The running search, or one that ran out of time while the Radar was not on screen. */
 export function SearchBar(): ReactNode {
   const shown = useSearch(({ active, ended }) => active ?? (ended?.isSeen === false ? ended : null));
-  const status = useSearch(({ active, signal, match, now }) => {
+  const status = useSearch((state) => {
+    const { active, signal, now } = state;
     if (!active) return 'Stopped after 30 minutes';
-    const headline = questionOf(match) ? 'Is it yours?' : headlineOf(signal);
+    const headline = questionOf(state) ? 'Is it yours?' : headlineOf(signal);
     return `${headline} · ${formatTimer(now - active.startedAt)}`;
   });
   const saved = useSearchedDevice(shown);

@@ -34,9 +34,6 @@ export const ListIntro = memo(function ListIntro({
           </Text>
         </View>
       )}
-      <Text variant="muted" className="text-xs">
-        {FINDING_RULE}
-      </Text>
     </View>
   );
 });
@@ -49,8 +46,13 @@ export const NothingListed = memo(function NothingListed({ picker }: Props): Rea
 export const ListEnd = memo(function ListEnd({ picker }: Props): ReactNode {
   const hiddenCount = useStore(picker.store, (state) => state.hiddenCount);
   return (
-    hiddenCount > 0 && (
-      <Button label={`Show ${hiddenCount} hidden`} variant="ghost" onPress={picker.showHidden} />
-    )
+    <>
+      {hiddenCount > 0 && (
+        <Button label={`Show ${hiddenCount} hidden`} variant="ghost" onPress={picker.showHidden} />
+      )}
+      <Text variant="muted" className="text-center">
+        {FINDING_RULE}
+      </Text>
+    </>
   );
 });

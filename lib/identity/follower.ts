@@ -26,8 +26,8 @@ export interface Follower {
   hear(device: NearbyDevice): boolean;
   /** The target answered over a connection to one of its own addresses. */
   hearConnection(deviceId: string, at: number): void;
-  /** May take up a look-alike, so it is called as time passes. */
-  review(now: number): void;
+  /** Called as time passes. Without `mayGuess`, a mere look-alike is offered and not followed. */
+  review(now: number, mayGuess?: boolean): void;
   /** As of the last review. */
   match(): Match;
   /** Every look-alike in range that could be the target, the followed one included. */
@@ -83,6 +83,14 @@ export function createFollower(target: Fingerprint, context: Context): Follower 
     }
     followed = next.to;
     candidates = [];
+  }
+
+  function letGo(): void {
+    followed = null;
+    track += 1;
+    standings.clear('partner');
+    // Being heard together with the wrong device says nothing against the others.
+    standings.clear('doubtful');
   }
 
   function learn(device: NearbyDevice): void {
@@ -142,7 +150,7 @@ export function createFollower(target: Fingerprint, context: Context): Follower 
     return others.filter(isUnclaimed).filter(mayBeIt);
   }
 
-  function review(now: number): void {
+  function review(now: number, mayGuess = true): void {
     reviewedAt = now;
     move(returnFromFalseHandover(followed));
     reviewStandings(standings, lookAlikes, followed, now);
@@ -152,8 +160,10 @@ export function createFollower(target: Fingerprint, context: Context): Follower 
         isDoubtful: (one: LookAlike) => standings.has(one, 'doubtful'),
         mayBeAnotherSaved: (device: NearbyDevice) => context.otherOwner(device) !== null,
       };
-      move(takeUp(followed, field, now));
+      const next = takeUp(followed, field, now);
+      if (mayGuess || next?.to.by !== 'likeness') move(next);
     }
+    if (!mayGuess && followed?.by === 'likeness') letGo();
     candidates = offers.list(othersToOffer(now), now);
   }
 
@@ -204,12 +214,7 @@ export function createFollower(target: Fingerprint, context: Context): Follower 
       if (!device) return;
       const pair = lookAlikes.all().filter((one) => one.device === device || areOnePair(one.device, device));
       pair.forEach((one) => standings.add(one, 'ruledOut'));
-      if (followed?.deviceId !== deviceId) return;
-      followed = null;
-      track += 1;
-      standings.clear('partner');
-      // Being heard together with the wrong device says nothing against the others.
-      standings.clear('doubtful');
+      if (followed?.deviceId === deviceId) letGo();
     },
     takeBackRulings: () => ruledOut.clear(),
   };

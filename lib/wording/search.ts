@@ -1,11 +1,11 @@
-import type { Match } from '@/lib/identity/match';
 import type { SearchState } from '@/lib/stores/search';
 import type { Deafness } from '@/types/listening';
 
 import { DEAFNESS, headlineOf } from './signal';
 
 /** What the search is waiting to be told, in a few words. */
-export function questionOf({ by, candidates }: Match): string | null {
+export function questionOf({ signal, match: { by, candidates } }: SearchState): string | null {
+  if (signal.state === 'audioOnly') return null;
   const offered = candidates.filter(({ isNeighbour }) => !isNeighbour);
   if (by === 'likeness' && offered.length === 0) return 'Following one that may be yours';
   if (offered.length === 0) return null;
@@ -13,8 +13,9 @@ export function questionOf({ by, candidates }: Match): string | null {
 }
 
 /** The text of Android's sticky notification. */
-export function stickyStatus({ active, signal, match }: SearchState): string {
-  const question = questionOf(match);
+export function stickyStatus(state: SearchState): string {
+  const { active, signal, match } = state;
+  const question = questionOf(state);
   if (question && signal.state !== 'deaf') return `${question}. Open the app to check.`;
   if (signal.state !== 'live') return `${headlineOf(signal)}.`;
   if (match.by === 'choice') return 'Following the one that you chose, which may be yours.';

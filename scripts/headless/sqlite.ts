@@ -30,7 +30,6 @@ export function asSqlFile(db: Database, guard?: (sql: string) => unknown): SqlFi
     },
     runAsync: all,
     getAllAsync: all,
-    withTransactionAsync: () => Promise.reject(new Error('The app runs its own transactions.')),
     closeAsync: async () => undefined,
   };
 }

@@ -32,7 +32,7 @@ test('pick, search, "Found it!", then save', async () => {
   const { rig, press, pass, type } = await openApp();
   await press('Search a new device');
   await pass(2 * SECOND);
-  type('Filter by name, maker or id', 'pocket');
+  type('Filter by name or make', 'pocket');
   fireEvent.press(screen.getByText('Pocket Buds'));
   await pass(7 * SECOND);
   expect(screen.getByText('In the room')).toBeOnTheScreen();

@@ -77,7 +77,8 @@ test('it serves a watch for a make that never showed up', async () => {
   const wanted = { kinds: ['watch', 'band'], text: 'Garmin' };
   rig.app.watch.start(wanted);
   await rig.pass(31 * MINUTE, SECOND);
-  expect((await open(rig)).state()).toMatchObject({
+  rig.app.search.start({ deviceId: '11:22:33:44:55:66' }, 'Something else');
+  expect((await open(rig, { isForWanted: true })).state()).toMatchObject({
     target: wanted,
     outcome: { title: 'Not found' },
     lastResort: [expect.stringContaining('Garmin Connect'), expect.any(String)],

@@ -77,8 +77,10 @@ test.each(['android14', 'ios'])(
     };
     Object.assign(earbuds, { advertising: false, services: null, pairing });
     await rig.pass(15 * SECOND);
+    // A neighbour's pair with the same name must not take the chirp's place.
+    rig.household.neighboursBuds.on = true;
     rig.app.search.start(device, 'Pocket Buds');
-    await rig.pass(SECOND);
+    await rig.pass(30 * SECOND);
     expect(stateOf(rig)).toMatchObject({
       signal: { state: 'audioOnly' },
       ringBy: 'chirp',

@@ -271,6 +271,6 @@ describe('for a device that has never been heard', () => {
     await rig.pass(28 * MINUTE);
     expect(titles(rig)).toEqual([]);
     await rig.pass(2 * MINUTE);
-    expect(rig.state().notes).toMatchObject([{ title: 'Not found', route: '/checklist' }]);
+    expect(rig.state().notes).toMatchObject([{ title: 'Not found', route: '/checklist?about=wanted' }]);
   });
 });

@@ -9,10 +9,12 @@ import type { Core } from '../core';
 import type { SearchService } from '../search/service';
 import type { WatchService } from '../watch/service';
 
-/** With neither, the Checklist is about the running search, or else the watch or search that came to nothing. */
+/** With none of these, the Checklist is about the running search, or else the last one that came to nothing. */
 export interface ChecklistRequest {
   savedDeviceId?: string;
   lost?: LostKind;
+  /** About the watch for a device that has never been heard. */
+  isForWanted?: boolean;
 }
 
 /** What a Checklist is about, as things stood when it opened, so that its steps keep their places. */
@@ -59,8 +61,8 @@ export function subjectOf(core: Core, { search, watch }: Jobs, request: Checklis
     const subject = ofDevice(core, isWatched ? job.id : saved.id, saved, saved.nickname);
     return { ...subject, outcome: isWatched ? outcome : null };
   }
+  if (request.isForWanted && job?.wanted) return { ...ofWanted(job.id, job.wanted), outcome };
   if (request.lost) return ofKind(request.lost);
   if (active) return { ...ofSearch(active), cause: signal.state === 'silent' ? signal.cause : null };
-  if (expired?.wanted) return { ...ofWanted(expired.id, expired.wanted), outcome };
   return ended && ended.outcome !== 'found' ? ofSearch(ended) : ofKind('anything');
 }

@@ -12,8 +12,9 @@ export function createAnnouncer(announce: (text: string) => void): (state: Searc
   let saidDirection = '';
   let saidQuestion: string | null = null;
 
-  return ({ signal, match }, now) => {
-    const question = questionOf(match);
+  return (state, now) => {
+    const { signal } = state;
+    const question = questionOf(state);
     if (now - saidAt < CALM_GAP_MS || (signal.state === 'waiting' && !question)) return;
     const headline = headlineOf(signal);
     const direction = signal.state === 'live' && signal.firm && signal.arrow !== 'steady' ? signal.arrow : '';

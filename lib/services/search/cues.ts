@@ -22,7 +22,8 @@ export function createCuePicker(startedAt: number): (state: SearchState, now: nu
 
   /** One cue when devices are first offered, however many join them, and one for each that is followed on a guess. */
   function hasNewQuestion({ match, signal }: SearchState): boolean {
-    const isOffering = match.candidates.some(({ isNeighbour }) => !isNeighbour);
+    const isOffering =
+      signal.state !== 'audioOnly' && match.candidates.some(({ isNeighbour }) => !isNeighbour);
     const isNewGuess = match.by === 'likeness' && match.track !== guessedTrack;
     const isNew = isNewGuess || (isOffering && !hasOffered);
     if (isNewGuess) guessedTrack = match.track;

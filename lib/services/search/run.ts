@@ -98,7 +98,8 @@ export function startRun(core: Core, follower: Follower, owner: Owner): Run {
     const now = clock.now();
     if (now >= endsAt) return owner.timeOut();
     const pairedAs = pairedTarget();
-    follower.review(now);
+    // Earbuds that are connected for audio can be made to sound, which beats walking after a guess.
+    follower.review(now, pairedAs?.link !== 'audio');
     receiver.update(now, { isRinging: ringer.isConnecting(), paired: pairedAs });
     show(now);
     display.set({

@@ -2,7 +2,7 @@ import { ROUTES } from '@/lib/routes';
 import type { WatchJob } from '@/types/records';
 
 export const checklistRouteOf = ({ savedDeviceId }: WatchJob): string =>
-  savedDeviceId === null ? ROUTES.checklist : ROUTES.checklistFor(savedDeviceId);
+  savedDeviceId === null ? ROUTES.checklistForWanted : ROUTES.checklistFor(savedDeviceId);
 
 /** Where a device that may be the right one is checked. */
 export const radarRouteOf = ({ savedDeviceId }: WatchJob, heardId: string): string =>
