@@ -35,7 +35,7 @@ const LAYERS = [
   { files: ['lib/simulator/**'], uses: ['lib/simulator', 'lib/ble', 'lib/phone', ...PURE], isPlain: true },
   { files: ['lib/runtime/**'], uses: ['lib/runtime', ...JOBS, ...DEVICE, ...ADAPTERS] },
   { files: ['lib/runtime/*.web.ts'], uses: ['lib/simulator', ...JOBS, ...DEVICE, ...ADAPTERS] },
-  { files: ['lib/theme/**'], uses: ['lib/theme', 'assets'] },
+  { files: ['lib/theme/**'], uses: ['lib/theme', 'assets'], typesOf: ['lib/radar'] },
   { files: ['app/**', 'components/**', 'lib/hooks/**'], uses: [...SCREENS, 'global.css'], typesOf: DEVICE },
   // Phones never bundle these, and so never the simulator.
   {

@@ -137,7 +137,7 @@ test('a link to a saved device starts one search, from a cold start', async ({ p
   await phone.save('Pocket Buds', 'Gym buds');
   await phone.button('Notify me').click();
   await phone.text('Gym buds is nearby').waitFor();
-  const route = await phone.page.evaluate(() => demo.simulation.handset.store.getState().notes[0].route);
+  const route = await phone.page.evaluate(() => demo.simulation.handset.store.getState().alerts[0].route);
   await phone.open(route.slice(1));
   await phone.button('Found it!').click();
   await phone.button('Done').click();

@@ -114,7 +114,7 @@ for (const { name: setup, textScale = 1, ...options } of SETUPS) {
       await page.evaluate(() => demo.simulation.world.walkTo({ x: 7.5, y: 4 }));
       await look('radar-colder', text('Colder'));
       await toggle('Bluetooth', false);
-      await look('radar-deaf', text('Bluetooth is off'));
+      await look('radar-outage', text('Bluetooth is off'));
       await toggle('Bluetooth', true);
       await phone.skip(35);
       await panel.getByRole('button', { name: /address/ }).click();

@@ -1,6 +1,6 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 
-import type { Checked } from '@/types/common';
+import type { Checked } from '@/utils/checked';
 
 const MAX_NICKNAME_LENGTH = 40;
 export const MAX_HR_RANGE = { min: 100, max: 240 };

@@ -34,7 +34,7 @@ export interface ScanRequest {
   /** Empty for every device. */
   filters: ScanFilter[];
   mode: 'lowLatency' | 'balanced';
-  /** Android: hears extended advertisements too, which makes some phones deaf for seconds at a time. */
+  /** Android: hears extended advertisements too, which makes some phones hear nothing for seconds at a time. */
   extended?: boolean;
   onPacket(packet: Packet): void;
   /** A failure ends the scan. */

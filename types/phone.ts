@@ -48,8 +48,8 @@ export interface Permissions {
 }
 
 /** Title and body are plain text. */
-export interface Note {
-  /** A later note with the same id replaces this one, shown or scheduled. */
+export interface PhoneAlert {
+  /** A later alert with the same id replaces this one, shown or scheduled. */
   id: string;
   title: string;
   body: string;
@@ -60,9 +60,9 @@ export interface Note {
 /** Calls take effect in order. One that the system does not answer rejects after a few seconds. */
 export interface Notifications {
   /** Shows an alert that sounds and vibrates. */
-  show(note: Note): Promise<void>;
-  /** Has the system show the note later, even if the app is suspended or gone by then. */
-  schedule(note: Note, delayMs: number): Promise<void>;
+  show(alert: PhoneAlert): Promise<void>;
+  /** Has the system show the alert later, even if the app is suspended or gone by then. */
+  schedule(alert: PhoneAlert, delayMs: number): Promise<void>;
   cancel(id: string): Promise<void>;
   cancelAll(): Promise<void>;
   /** A tap that came before the listener, such as the one that launched the app, is delivered once. */

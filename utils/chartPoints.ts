@@ -1,6 +1,7 @@
-import type { ChartPoint } from '@/types/common';
-
 import { SECOND_MS } from './time';
+
+/** A null value is a gap in the line. */
+export type ChartPoint = { offsetMs: number; value: number | null };
 
 /** A line is broken where nothing came for longer than this. */
 const GAP_MS = 5 * SECOND_MS;

@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from '@/components/settings/SettingsScreen';
+export { PreferencesScreen as default } from '@/components/settings/PreferencesScreen';

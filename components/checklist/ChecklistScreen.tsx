@@ -3,7 +3,7 @@ import Radar from 'lucide-react-native/icons/radar';
 import { type ReactNode, useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { DeafnessNotice } from '@/components/access/DeafnessNotice';
+import { OutageNotice } from '@/components/access/OutageNotice';
 import { SearchBar } from '@/components/layout/JobBars';
 import { Screen } from '@/components/layout/Screen';
 import { TellMeButton } from '@/components/pick/TellMeButton';
@@ -51,7 +51,7 @@ export function ChecklistScreen(): ReactNode {
         </>
       }
     >
-      <DeafnessNotice reason={blocker} />
+      <OutageNotice reason={blocker} />
       {outcome && <Notice icon={Radar} title={outcome.title} text={outcome.body} />}
       <Text variant="muted">{FINDING_RULE}</Text>
       {steps.map((step, index) => (

@@ -5,9 +5,9 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
+import { Pill } from '@/components/ui/Pill';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { useApp } from '@/lib/hooks/useApp';
@@ -71,9 +71,9 @@ export function Step({ step, isLikeliest, onTick }: Props): ReactNode {
           <Text variant="muted">{text}</Text>
           {(isLikeliest || verified !== undefined) && (
             <View className="flex-row flex-wrap gap-1.5">
-              {isLikeliest && <Badge label="Check this first" tone="accent" />}
+              {isLikeliest && <Pill label="Check this first" tone="accent" />}
               {verified !== undefined && (
-                <Badge
+                <Pill
                   label={`Checked by the app: ${verified ? 'yes' : 'no'}`}
                   tone={verified ? 'neutral' : 'warning'}
                 />

@@ -5,8 +5,8 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { BlockerNotice } from '@/components/access/DeafnessNotice';
 import { InterruptionNotice } from '@/components/access/InterruptionNotice';
+import { BlockerNotice } from '@/components/access/OutageNotice';
 import { WaitingSessionNotice } from '@/components/heart/WaitingSessionNotice';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';

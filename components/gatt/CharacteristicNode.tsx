@@ -2,9 +2,9 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Choices } from '@/components/ui/Choices';
+import { Pill } from '@/components/ui/Pill';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { useApp } from '@/lib/hooks/useApp';
@@ -69,7 +69,7 @@ export function CharacteristicNode({ characteristic }: { characteristic: TreeCha
   const disabled = useStore(inspector.store, ({ link }) => link !== 'connected');
   const [format, setFormat] = useState<ValueFormat>('hex');
   const badges = properties.map((property) => (
-    <Badge key={property} label={BADGES[property]} tone={property === subscription ? 'accent' : 'neutral'} />
+    <Pill key={property} label={BADGES[property]} tone={property === subscription ? 'accent' : 'neutral'} />
   ));
   return (
     <Branch attribute={characteristic} kind="characteristic" badges={badges}>

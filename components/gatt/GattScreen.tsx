@@ -4,7 +4,7 @@ import { type ReactNode, useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { BlockerNotice } from '@/components/access/DeafnessNotice';
+import { BlockerNotice } from '@/components/access/OutageNotice';
 import { DeadEnd } from '@/components/layout/DeadEnd';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';

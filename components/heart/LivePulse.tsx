@@ -3,11 +3,11 @@ import { type ReactNode, useCallback } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { BlockerNotice } from '@/components/access/DeafnessNotice';
-import { Badge } from '@/components/ui/Badge';
+import { BlockerNotice } from '@/components/access/OutageNotice';
 import { Card } from '@/components/ui/Card';
 import { Chart } from '@/components/ui/Chart';
 import { Notice } from '@/components/ui/Notice';
+import { Pill } from '@/components/ui/Pill';
 import { STEADY_DIGITS, Text } from '@/components/ui/Text';
 import { useApp } from '@/lib/hooks/useApp';
 import { heartZone } from '@/lib/protocols/heartRate';
@@ -67,7 +67,7 @@ export function LivePulse(): ReactNode {
           <Text variant="muted" className="flex-1 pb-1">
             BPM
           </Text>
-          {pulse.state === 'beating' && <Badge label={`Zone ${heartZone(pulse.bpm, maxHr)}`} tone="accent" />}
+          {pulse.state === 'beating' && <Pill label={`Zone ${heartZone(pulse.bpm, maxHr)}`} tone="accent" />}
         </View>
         <Text variant="muted" style={STEADY_DIGITS}>
           {detailOf(pulse, rr)}

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useApp } from '@/lib/hooks/useApp';
 import { useParam } from '@/lib/hooks/useParam';
 import { UNNAMED } from '@/lib/wording/devices';
-import type { ChartPoint } from '@/types/common';
+import type { ChartPoint } from '@/utils/chartPoints';
 import { formatDateTime } from '@/utils/dates';
 import { formatTimer } from '@/utils/time';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { DeafnessNotice } from '@/components/access/DeafnessNotice';
+import { OutageNotice } from '@/components/access/OutageNotice';
 import { RowSignal, barsOf } from '@/components/pick/RowSignal';
 import { Card } from '@/components/ui/Card';
 import { Pressable } from '@/components/ui/Pressable';
@@ -15,10 +15,10 @@ import { UNNAMED, cluesOf } from '@/lib/wording/devices';
 export function StrapPicker({ title }: { title: string }): ReactNode {
   const { heart } = useApp();
   const list = useDeviceList(strapView);
-  const { rows, deafness } = useStore(list.store);
+  const { rows, outage } = useStore(list.store);
   return (
     <>
-      <DeafnessNotice reason={deafness} />
+      <OutageNotice reason={outage} />
       <Card title={title}>
         {rows.length === 0 && (
           <Text variant="muted">

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Badge } from '@/components/ui/Badge';
+import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { useApp } from '@/lib/hooks/useApp';
 
@@ -16,7 +16,7 @@ export function AdBanner(): ReactNode {
       className="flex-row items-center gap-2 border-t border-border px-4 py-1.5"
     >
       <View>
-        <Badge label="Ad" />
+        <Pill label="Ad" />
       </View>
       <Text variant="muted" numberOfLines={2} className="flex-1 text-xs">
         {text}

@@ -62,11 +62,11 @@ export function SearchBar(): ReactNode {
 
 function WatchBar(): ReactNode {
   const { watch } = useApp();
-  const { job, remainingMs, deafness, possibles } = useStore(watch.store);
+  const { job, remainingMs, outage, possibles } = useStore(watch.store);
   const saved = useSavedDevice(job?.savedDeviceId);
   if (!job) return null;
   const listening = possibles.length > 0 ? 'Heard one like it' : 'Listening';
-  const running = `${deafness ? 'Not listening' : listening} · ${formatCountdown(remainingMs)}`;
+  const running = `${outage ? 'Not listening' : listening} · ${formatCountdown(remainingMs)}`;
   const status = job.state === 'running' ? running : job.state === 'detected' ? 'Was heard' : 'Time is up';
   return (
     <JobBar icon={Bell} title={saved?.nickname ?? watch.nameOf(job)} status={status} route={ROUTES.watch} />

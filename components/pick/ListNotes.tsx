@@ -4,7 +4,7 @@ import { type ReactNode, memo } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { DeafnessNotice } from '@/components/access/DeafnessNotice';
+import { OutageNotice } from '@/components/access/OutageNotice';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
@@ -21,11 +21,11 @@ export const ListIntro = memo(function ListIntro({
   picker,
   onHeight,
 }: Props & { onHeight(height: number): void }): ReactNode {
-  const deafness = useStore(picker.store, (state) => state.deafness);
+  const outage = useStore(picker.store, (state) => state.outage);
   const missesAirPods = useStore(picker.store, (state) => state.missesAirPods);
   return (
     <View className="-mt-2 gap-2" onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}>
-      <DeafnessNotice reason={deafness} />
+      <OutageNotice reason={outage} />
       {missesAirPods && (
         <View className="flex-row gap-2 rounded-lg bg-warning-surface p-2.5">
           <Icon of={Info} color="warning" size={18} />
@@ -40,7 +40,7 @@ export const ListIntro = memo(function ListIntro({
 
 export const NothingListed = memo(function NothingListed({ picker }: Props): ReactNode {
   const state = useStore(picker.store);
-  return !state.deafness && <EmptyState icon={BluetoothSearching} {...nothingListed(state)} />;
+  return !state.outage && <EmptyState icon={BluetoothSearching} {...nothingListed(state)} />;
 });
 
 export const ListEnd = memo(function ListEnd({ picker }: Props): ReactNode {

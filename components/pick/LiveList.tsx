@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, memo, useDeferredValue, useState } f
 import { View, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
-import { DeafnessNotice } from '@/components/access/DeafnessNotice';
+import { OutageNotice } from '@/components/access/OutageNotice';
 import { LIST_GAP, List } from '@/components/ui/List';
 import type { DeviceList } from '@/lib/services/deviceList';
 import type { DeviceRow } from '@/lib/stores/deviceList';
@@ -23,7 +23,7 @@ const keyOf = ({ device }: DeviceRow): string => device.deviceId;
 
 const Rows = memo(function Rows(props: Props & { rows: DeviceRow[] }): ReactNode {
   const { list, rows, renderRow, header, footer, empty } = props;
-  const deafness = useStore(list.store, (state) => state.deafness);
+  const outage = useStore(list.store, (state) => state.outage);
   const height = Math.round(props.rowHeight * Math.max(1, useWindowDimensions().fontScale));
   const [headerHeight, setHeaderHeight] = useState(0);
   const step = height + LIST_GAP;
@@ -46,12 +46,12 @@ const Rows = memo(function Rows(props: Props & { rows: DeviceRow[] }): ReactNode
               className="gap-3"
               onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
             >
-              <DeafnessNotice reason={deafness} />
+              <OutageNotice reason={outage} />
               {header}
             </View>
           }
           ListFooterComponent={footer}
-          ListEmptyComponent={deafness ? null : empty}
+          ListEmptyComponent={outage ? null : empty}
         />
       )}
     </HeldStill>

@@ -3,8 +3,8 @@ import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import { type ReactNode, memo } from 'react';
 import { View } from 'react-native';
 
-import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
+import { Pill } from '@/components/ui/Pill';
 import { Pressable } from '@/components/ui/Pressable';
 import { litBars } from '@/components/ui/SignalBars';
 import { Text } from '@/components/ui/Text';
@@ -62,7 +62,7 @@ const Words = memo(function Words({
         </Text>
         {isNew && (
           <View>
-            <Badge label="New" tone="accent" />
+            <Pill label="New" tone="accent" />
           </View>
         )}
       </View>

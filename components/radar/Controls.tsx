@@ -8,7 +8,7 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { Sheet } from '@/components/sheets/Sheet';
+import { BottomSheet } from '@/components/sheets/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
@@ -75,14 +75,14 @@ function RingTile(): ReactNode {
     <>
       <Tile role="button" label={RING_LABELS[state]} icon={BellRing} isOn={isPlaying} onPress={press} />
       {isWarning && (
-        <Sheet title="Ring it" onClose={() => setWarning(false)}>
+        <BottomSheet title="Ring it" onClose={() => setWarning(false)}>
           <ChirpChoices
             onPlay={(side) => {
               setWarning(false);
               search.ring(side);
             }}
           />
-        </Sheet>
+        </BottomSheet>
       )}
     </>
   );

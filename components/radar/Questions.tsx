@@ -1,7 +1,7 @@
 import { type ReactNode, useCallback, useState } from 'react';
 import { View } from 'react-native';
 
-import { Sheet } from '@/components/sheets/Sheet';
+import { BottomSheet } from '@/components/sheets/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
@@ -103,11 +103,11 @@ export function Questions({ hasRoom }: { hasRoom: boolean }): ReactNode {
       )}
       {(count === 0 || hasRoom) && <Rulings />}
       {isChoosing && (
-        <Sheet title={question} onClose={close}>
+        <BottomSheet title={question} onClose={close}>
           <Text variant="muted">Try one. If it leads you astray, press “Not mine”.</Text>
           <CandidateList onChosen={close} />
           <Rulings />
-        </Sheet>
+        </BottomSheet>
       )}
     </>
   );

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useSearch } from '@/lib/hooks/useSearch';
 import { ROUTES } from '@/lib/routes';
 import type { SearchState } from '@/lib/stores/search';
-import { DEAFNESS, type Explanation, explainCause } from '@/lib/wording/signal';
+import { OUTAGES, type Explanation, explainCause } from '@/lib/wording/signal';
 
 const LISTENING: Explanation = {
   title: 'Listening…',
@@ -16,7 +16,7 @@ const LISTENING: Explanation = {
 };
 
 function explain({ signal, now, product }: SearchState): Explanation {
-  if (signal.state === 'deaf') return DEAFNESS[signal.reason];
+  if (signal.state === 'notListening') return OUTAGES[signal.reason];
   return signal.state === 'silent' ? explainCause(signal, now, product) : LISTENING;
 }
 

@@ -28,7 +28,7 @@ type Face = 'waiting' | 'live' | 'lost' | 'asking' | 'unheard' | 'audioOnly';
 
 function faceOf({ signal, match }: SearchState): Face {
   if (signal.state === 'live' || signal.state === 'audioOnly') return signal.state;
-  if (signal.state === 'deaf') return 'unheard';
+  if (signal.state === 'notListening') return 'unheard';
   if (signal.state === 'silent' && signal.last) return 'lost';
   if (match.candidates.length > 0) return 'asking';
   return signal.state === 'waiting' ? 'waiting' : 'unheard';

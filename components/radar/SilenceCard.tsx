@@ -3,7 +3,7 @@ import EarOff from 'lucide-react-native/icons/ear-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { DeafnessFix } from '@/components/access/DeafnessNotice';
+import { OutageFix } from '@/components/access/OutageNotice';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
 import { useSearch } from '@/lib/hooks/useSearch';
@@ -12,15 +12,15 @@ import { ChecklistButton, Reason } from './Reason';
 
 /** Takes the instrument's place while it would have nothing to show. Beside a question it is smaller. */
 export function SilenceCard({ isBesideQuestion }: { isBesideQuestion: boolean }): ReactNode {
-  const deafness = useSearch(({ signal }) => (signal.state === 'deaf' ? signal.reason : null));
+  const outage = useSearch(({ signal }) => (signal.state === 'notListening' ? signal.reason : null));
   const isSilent = useSearch(({ signal }) => signal.state === 'silent');
   return (
     <Card className={`grow justify-center ${isBesideQuestion ? 'p-3' : 'gap-4'}`}>
-      {!isBesideQuestion && <IconTile of={deafness ? BluetoothOff : EarOff} />}
+      {!isBesideQuestion && <IconTile of={outage ? BluetoothOff : EarOff} />}
       <View className={isBesideQuestion ? 'gap-1' : 'gap-2'}>
         <Reason />
       </View>
-      {deafness && <DeafnessFix reason={deafness} isMain />}
+      {outage && <OutageFix reason={outage} isMain />}
       {isSilent && <ChecklistButton isMain={!isBesideQuestion} />}
     </Card>
   );

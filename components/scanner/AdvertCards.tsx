@@ -4,14 +4,14 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Facts } from '@/components/ui/Facts';
 import { Text } from '@/components/ui/Text';
+import type { NearbyDevice } from '@/lib/ble/nearbyDevice';
 import { useApp } from '@/lib/hooks/useApp';
 import { explainStructure } from '@/lib/protocols/adStructures';
+import type { Advert } from '@/lib/protocols/advertTypes';
 import { describeBeacon } from '@/lib/protocols/beaconText';
 import { toHex, toSpacedHex } from '@/lib/protocols/bytes';
 import { attributeName, companyLabel } from '@/lib/protocols/names';
 import { shortUuid } from '@/lib/protocols/uuid';
-import type { Advert } from '@/types/advert';
-import type { NearbyDevice } from '@/types/listening';
 
 function FactsCard({
   title,

@@ -5,7 +5,7 @@ import Radar from 'lucide-react-native/icons/radar';
 import { type ReactNode, useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { DeafnessNotice } from '@/components/access/DeafnessNotice';
+import { OutageNotice } from '@/components/access/OutageNotice';
 import { LogButtons } from '@/components/gatt/LogButtons';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
@@ -57,13 +57,13 @@ function SignalCard({ device, isLive, secondsAgo }: DeviceRow): ReactNode {
 export function DetailsScreen(): ReactNode {
   const deviceId = useParam('device') ?? '';
   const list = useDeviceList(useMemo(() => oneDeviceView(deviceId), [deviceId]));
-  const { rows, deafness } = useStore(list.store);
+  const { rows, outage } = useStore(list.store);
   const startSearch = useStartSearch();
   const [row] = rows;
   if (!row) {
     return (
       <Screen title="Details">
-        <DeafnessNotice reason={deafness} />
+        <OutageNotice reason={outage} />
         <EmptyState
           icon={BluetoothSearching}
           title="Not heard lately"
@@ -96,7 +96,7 @@ export function DetailsScreen(): ReactNode {
         </>
       }
     >
-      <DeafnessNotice reason={deafness} />
+      <OutageNotice reason={outage} />
       <SignalCard {...row} />
       <AdvertCards frames={device.frames} beacons={device.beacons} serviceUuids={device.serviceUuids} />
     </Screen>

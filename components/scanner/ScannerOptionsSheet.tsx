@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Sheet } from '@/components/sheets/Sheet';
+import { BottomSheet } from '@/components/sheets/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Stepper } from '@/components/ui/Stepper';
@@ -23,7 +23,7 @@ interface Props {
 
 export function ScannerOptionsSheet({ options, onChange, onClose }: Props): ReactNode {
   return (
-    <Sheet title="Filters" onClose={onClose}>
+    <BottomSheet title="Filters" onClose={onClose}>
       <Field
         label="Name or address contains"
         defaultValue={options.text}
@@ -60,6 +60,6 @@ export function ScannerOptionsSheet({ options, onChange, onClose }: Props): Reac
         />
         <Button label="Done" className="flex-1" onPress={onClose} />
       </View>
-    </Sheet>
+    </BottomSheet>
   );
 }

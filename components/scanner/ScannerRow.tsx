@@ -3,7 +3,7 @@ import { type ReactNode, memo } from 'react';
 import { View } from 'react-native';
 
 import { RowSignal } from '@/components/pick/RowSignal';
-import { Badge } from '@/components/ui/Badge';
+import { Pill } from '@/components/ui/Pill';
 import { Pressable } from '@/components/ui/Pressable';
 import { STEADY_DIGITS, Text } from '@/components/ui/Text';
 import { companyLabel } from '@/lib/protocols/names';
@@ -34,11 +34,11 @@ const RowFacts = memo(function RowFacts({
         </Text>
       )}
       <View className="flex-row gap-1">
-        <Badge
+        <Pill
           label={connectable ? 'Connectable' : 'Not connectable'}
           tone={connectable ? 'accent' : 'neutral'}
         />
-        {isBeacon && <Badge label="Beacon" tone="accent" />}
+        {isBeacon && <Pill label="Beacon" tone="accent" />}
       </View>
     </>
   );

@@ -5,7 +5,7 @@ import { Problem } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useSubmit } from '@/lib/hooks/useSubmit';
 
-import { Sheet } from './Sheet';
+import { BottomSheet } from './BottomSheet';
 
 interface Props {
   title: string;
@@ -19,7 +19,7 @@ interface Props {
 export function ConfirmSheet({ title, text, confirmLabel, onConfirm, onClose }: Props): ReactNode {
   const { isBusy, problem, submit } = useSubmit('Deleting did not finish.');
   return (
-    <Sheet title={title} isLocked={isBusy} onClose={onClose}>
+    <BottomSheet title={title} isLocked={isBusy} onClose={onClose}>
       <Text>{text}</Text>
       <Problem text={problem} />
       <Button
@@ -29,6 +29,6 @@ export function ConfirmSheet({ title, text, confirmLabel, onConfirm, onClose }: 
         onPress={() => submit(() => onConfirm().then(onClose))}
       />
       <Button label="Cancel" variant="outline" disabled={isBusy} onPress={onClose} />
-    </Sheet>
+    </BottomSheet>
   );
 }

@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { useApp } from '@/lib/hooks/useApp';
 import { formatCountdown } from '@/utils/time';
 
-import { Sheet } from './Sheet';
+import { BottomSheet } from './BottomSheet';
 
 const TICK_MS = 250;
 
@@ -25,9 +25,9 @@ export function RewardVideoSheet(): ReactNode {
   const video = useStore(rewards.store, (state) => state.video);
   if (!video) return null;
   return (
-    <Sheet title="Ad" onClose={rewards.closeVideo}>
+    <BottomSheet title="Ad" onClose={rewards.closeVideo}>
       <Countdown endsAt={video.endsAt} />
       <Text variant="muted">The reward is yours when the time is up. Closing early gives nothing.</Text>
-    </Sheet>
+    </BottomSheet>
   );
 }

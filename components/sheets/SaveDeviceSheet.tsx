@@ -14,7 +14,7 @@ import { checkNickname } from '@/lib/inputRules';
 import { KIND_LABELS } from '@/lib/wording/devices';
 import { DEVICE_KINDS, type Fingerprint, type SavedDevice } from '@/types/records';
 
-import { Sheet } from './Sheet';
+import { BottomSheet } from './BottomSheet';
 
 interface Props {
   device: Fingerprint;
@@ -54,7 +54,7 @@ export function SaveDeviceSheet({ device, name, resembles, onSaved, onClose, chi
   }
 
   return (
-    <Sheet
+    <BottomSheet
       title={initial.isSaved ? 'Edit device' : 'Save device'}
       hasUnsavedInput={nickname !== initial.nickname}
       onClose={onClose}
@@ -91,6 +91,6 @@ export function SaveDeviceSheet({ device, name, resembles, onSaved, onClose, chi
         onPress={save}
       />
       {children}
-    </Sheet>
+    </BottomSheet>
   );
 }

@@ -9,7 +9,7 @@ import { KINDS_OF, LOST_KINDS, lostKindOf } from '@/lib/stores/picker';
 import { LOST_LABELS, MAX_TYPED_LENGTH } from '@/lib/wording/pick';
 import type { Wanted } from '@/types/records';
 
-import { Sheet } from './Sheet';
+import { BottomSheet } from './BottomSheet';
 
 interface Props {
   initial: Wanted;
@@ -27,7 +27,7 @@ export function WantedSheet({ initial, onChosen, onClose }: Props): ReactNode {
   }
 
   return (
-    <Sheet title="Listen for a new one" hasUnsavedInput={text !== initial.text} onClose={onClose}>
+    <BottomSheet title="Listen for a new one" hasUnsavedInput={text !== initial.text} onClose={onClose}>
       <Text variant="muted">
         Retrace your steps. For 30 minutes, the phone tells you of each one that is not here already.
       </Text>
@@ -48,6 +48,6 @@ export function WantedSheet({ initial, onChosen, onClose }: Props): ReactNode {
         returnKeyType="done"
       />
       <Button label="Notify me" icon={Bell} onPress={choose} />
-    </Sheet>
+    </BottomSheet>
   );
 }

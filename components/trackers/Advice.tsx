@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { Sheet } from '@/components/sheets/Sheet';
+import { BottomSheet } from '@/components/sheets/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
@@ -39,12 +39,12 @@ export function AdviceAfterSearch(): ReactNode {
   if (!isDue || isSearching || !isInFront) return null;
   const close = (): void => trackers.setAdviceDue(false);
   return (
-    <Sheet title={ADVICE_TITLE} onClose={close}>
+    <BottomSheet title={ADVICE_TITLE} onClose={close}>
       {ADVICE.map((text) => (
         <Text key={text}>{text}</Text>
       ))}
       <Button label="Back to the list" onPress={close} />
-    </Sheet>
+    </BottomSheet>
   );
 }
 

@@ -2,10 +2,10 @@ import ScanSearch from 'lucide-react-native/icons/scan-search';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { BlockerNotice, DeafnessNotice } from '@/components/access/DeafnessNotice';
+import { BlockerNotice, OutageNotice } from '@/components/access/OutageNotice';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Progress } from '@/components/ui/Progress';
+import { ProgressMeter } from '@/components/ui/ProgressMeter';
 import { Text } from '@/components/ui/Text';
 import { useApp } from '@/lib/hooks/useApp';
 import type { Finding, Findings, ScanResult } from '@/lib/services/trackers/findings';
@@ -37,9 +37,9 @@ export function ScanCard({ findings }: { findings: Findings }): ReactNode {
   if (scan?.endedAt === null) {
     return (
       <>
-        <DeafnessNotice reason={scan.deafness} />
+        <OutageNotice reason={scan.outage} />
         <Card title={`Scanning: ${formatSpan(TRACKER_SCAN_MS - scan.listenedMs)} left`}>
-          <Progress label="Scan progress" share={scan.listenedMs / TRACKER_SCAN_MS} />
+          <ProgressMeter label="Scan progress" share={scan.listenedMs / TRACKER_SCAN_MS} />
           <Text variant="muted">Keep the app on screen. The scan waits while it is not.</Text>
           <Button label="Stop" variant="outline" onPress={trackers.stopScan} />
         </Card>

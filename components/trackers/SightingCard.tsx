@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
-import { Badge } from '@/components/ui/Badge';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Problem } from '@/components/ui/Notice';
+import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { useApp } from '@/lib/hooks/useApp';
 import { useStartSearch } from '@/lib/hooks/useStartSearch';
@@ -54,8 +54,8 @@ export const SightingCard = memo(function SightingCard(finding: Finding): ReactN
     <Card role="group" aria-label={name} className="gap-2 p-3">
       <View className="flex-row flex-wrap items-center gap-1.5">
         <Text variant="strong">{name}</Text>
-        {isTravelling && <Badge label="Travelling with you" tone="warning" />}
-        {isNear && <Badge label="Still near" tone="accent" />}
+        {isTravelling && <Pill label="Travelling with you" tone="warning" />}
+        {isNear && <Pill label="Still near" tone="accent" />}
       </View>
       <View className="flex-row items-center">
         <Text variant="muted" className="flex-1">

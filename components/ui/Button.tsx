@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import type { PressableProps } from 'react-native';
 
 import type { ColorName } from '@/lib/theme/colors';
-import { cn } from '@/utils/cn';
+import { mergeClasses } from '@/utils/mergeClasses';
 
 import { Icon } from './Icon';
 import { Pressable } from './Pressable';
@@ -45,12 +45,12 @@ export function Button(props: ButtonProps): ReactNode {
   return (
     <Pressable
       role="button"
-      className={cn(buttonStyles({ variant, size }), rest.disabled && 'opacity-50', className)}
+      className={mergeClasses(buttonStyles({ variant, size }), rest.disabled && 'opacity-50', className)}
       onPress={() => onPress()}
       {...rest}
     >
       {icon && <Icon of={icon} color={iconColor} size={size === 'large' ? 24 : 18} />}
-      <Text variant={LABEL_VARIANTS[size]} className={cn('shrink text-center', textClass)}>
+      <Text variant={LABEL_VARIANTS[size]} className={mergeClasses('shrink text-center', textClass)}>
         {label}
       </Text>
     </Pressable>
@@ -73,7 +73,7 @@ export function IconButton({ label, icon, color, disabled, repeats, onPress }: I
       aria-label={label}
       disabled={disabled}
       repeats={repeats}
-      className={cn(
+      className={mergeClasses(
         'h-11 w-11 items-center justify-center rounded-lg active:bg-muted',
         disabled && 'opacity-40',
       )}

@@ -4,7 +4,7 @@ import { LineChart } from 'react-native-chart-kit/v2';
 
 import { signed } from '@/lib/protocols/wording';
 import { useTheme } from '@/lib/theme/colors';
-import type { ChartPoint } from '@/types/common';
+import type { ChartPoint } from '@/utils/chartPoints';
 import { withDots } from '@/utils/chartPoints';
 
 import { Text } from './Text';

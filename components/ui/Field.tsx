@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { useTheme } from '@/lib/theme/colors';
-import { cn } from '@/utils/cn';
+import { mergeClasses } from '@/utils/mergeClasses';
 
 import { Problem } from './Notice';
 import { Text } from './Text';
@@ -24,7 +24,7 @@ export function Field({ label, compact, problem, className, ...props }: Props): 
         placeholder={compact ? label : undefined}
         placeholderTextColor={colors['muted-foreground']}
         autoCorrect={false}
-        className={cn(
+        className={mergeClasses(
           'min-h-12 rounded-lg border bg-card px-3 font-body text-base text-foreground',
           problem ? 'border-danger' : 'border-input',
           className,

@@ -2,7 +2,7 @@ import { type VariantProps, cva } from 'class-variance-authority';
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
-import { cn } from '@/utils/cn';
+import { mergeClasses } from '@/utils/mergeClasses';
 
 const textStyles = cva('text-foreground', {
   variants: {
@@ -31,7 +31,7 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_SCALE[variant ?? '']}
-      className={cn(textStyles({ variant }), className)}
+      className={mergeClasses(textStyles({ variant }), className)}
       {...props}
     />
   );

@@ -7,8 +7,8 @@ import TimerOff from 'lucide-react-native/icons/timer-off';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { DeafnessNotice } from '@/components/access/DeafnessNotice';
 import { InterruptionNotice } from '@/components/access/InterruptionNotice';
+import { OutageNotice } from '@/components/access/OutageNotice';
 import { DeadEnd } from '@/components/layout/DeadEnd';
 import { Screen } from '@/components/layout/Screen';
 import { goHome } from '@/components/layout/navigation';
@@ -43,7 +43,7 @@ function Possibles({ job }: { job: WatchJob }): ReactNode {
 
 export function WatchScreen(): ReactNode {
   const { watch } = useApp();
-  const { job, remainingMs, deafness, reach } = useStore(watch.store);
+  const { job, remainingMs, outage, reach } = useStore(watch.store);
   if (!job) {
     return (
       <DeadEnd
@@ -64,7 +64,7 @@ export function WatchScreen(): ReactNode {
   if (job.state === 'running') {
     return (
       <Screen title="Notify me" footer={<Button label="Stop listening" variant="outline" onPress={leave} />}>
-        <DeafnessNotice reason={deafness} />
+        <OutageNotice reason={outage} />
         <Possibles job={job} />
         <InterruptionNotice />
         <Caveats reach={reach} />

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import { type ReactNode, useState } from 'react';
 
-import { Sheet } from '@/components/sheets/Sheet';
+import { BottomSheet } from '@/components/sheets/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useApp } from '@/lib/hooks/useApp';
@@ -30,13 +30,13 @@ export function useStartWatch(): { request(target: WatchTarget): Promise<void>; 
   }
 
   const sheet = asking && (
-    <Sheet title="Before listening starts" onClose={() => setAsking(null)}>
+    <BottomSheet title="Before listening starts" onClose={() => setAsking(null)}>
       {asking.replaces !== null && (
         <Text>{`The phone listens for one thing at a time, so it will stop listening for ${asking.replaces}.`}</Text>
       )}
       <Caveats reach={asking.reach} />
       <Button label="Start listening" icon={Bell} onPress={() => startAnyway(asking.target)} />
-    </Sheet>
+    </BottomSheet>
   );
   return { request, sheet };
 }

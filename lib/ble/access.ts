@@ -1,10 +1,11 @@
 import type { Clock } from '@/lib/phone/clock';
 import type { BleClient, RadioState } from '@/types/ble';
 import type { Cancel } from '@/types/common';
-import type { Blocker } from '@/types/listening';
 import type { Grants, Phone } from '@/types/phone';
 import { createListeners } from '@/utils/listeners';
 import { SECOND_MS } from '@/utils/time';
+
+import type { Blocker } from './outage';
 
 const RECHECK_EVERY_MS = 2 * SECOND_MS;
 /** The system announces no end to these, and the user can end them without leaving the app. */

@@ -1,10 +1,10 @@
 import { parseAdvert } from '@/lib/protocols/advert';
+import type { Advert } from '@/lib/protocols/advertTypes';
 import { APPLE_COMPANY_ID } from '@/lib/protocols/apple';
 import { type BeaconFrame, parseBeacons } from '@/lib/protocols/beacons';
 import { fromBase64 } from '@/lib/protocols/bytes';
 import { describeAdvert } from '@/lib/protocols/catalogue/describe';
 import { EDDYSTONE_UUID } from '@/lib/protocols/eddystone';
-import type { Advert } from '@/types/advert';
 import type { Product } from '@/types/records';
 
 /** Enough for a beacon that takes turns between its frames. */

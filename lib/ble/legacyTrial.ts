@@ -30,7 +30,7 @@ export function createLegacyTrial(nearby: Nearby): LegacyTrial {
   return {
     judge(need, legacySince, now) {
       // Gaps of a few seconds only delay a sighting.
-      if (need.extended || need.kind === 'sighting') return need;
+      if (need.extended || need.kind === 'presence') return need;
       const addresses = need.filters.flatMap((filter) => (filter.by === 'address' ? filter.address : []));
       const [device] = addresses
         .flatMap((address) => nearby.get(address) ?? [])

@@ -5,11 +5,11 @@ import { flagTracker, identifyTracker } from '@/lib/protocols/trackers';
 import { LOST_AFTER_MS, isUsableRssi, smooth } from '@/lib/radar/formulas';
 import type { Packet } from '@/types/ble';
 import type { Cancel } from '@/types/common';
-import type { NearbyDevice } from '@/types/listening';
 import { createListeners } from '@/utils/listeners';
 import { MINUTE_MS, SECOND_MS } from '@/utils/time';
 
 import { type Frame, type FrameSet, takePayload } from './frames';
+import type { NearbyDevice } from './nearbyDevice';
 import { nameAsSent } from './onAir';
 
 const HISTORY_MS = MINUTE_MS;

@@ -1,6 +1,6 @@
 import { AD_TYPE } from '@/lib/protocols/adTypes';
+import type { Advert } from '@/lib/protocols/advertTypes';
 import { fromUtf8Bytes } from '@/lib/protocols/bytes';
-import type { Advert } from '@/types/advert';
 
 /** A legacy advertisement and its scan response hold 62 bytes between them, which is 84 in base64. */
 const LEGACY_PAYLOAD_CHARS = 84;

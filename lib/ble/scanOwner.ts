@@ -1,7 +1,6 @@
 import type { Clock } from '@/lib/phone/clock';
 import type { BleClient, BleFailure, Packet } from '@/types/ble';
 import type { Cancel } from '@/types/common';
-import type { Deafness, NearbyDevice } from '@/types/listening';
 import type { Phone } from '@/types/phone';
 import { createListeners } from '@/utils/listeners';
 import { SECOND_MS } from '@/utils/time';
@@ -10,6 +9,8 @@ import { type Access, pollAccess } from './access';
 import { type LegacyTrial, createLegacyTrial } from './legacyTrial';
 import { FROZEN_AFTER_MS, type ListeningTime, createListeningTime } from './listeningTime';
 import type { Nearby } from './nearby';
+import type { NearbyDevice } from './nearbyDevice';
+import type { Outage } from './outage';
 import * as policy from './scanPolicy';
 import type { ScanNeed, ScanSituation } from './scanPolicy';
 import { createScanRunner } from './scanRunner';
@@ -26,7 +27,7 @@ const STALLED_AFTER_MS = 10 * SECOND_MS;
 export interface ScanClaim {
   update(need: ScanNeed): void;
   /** Null while this claim's devices would be heard. */
-  deafness(): Deafness | null;
+  outage(): Outage | null;
   /** The time since the claim, up to its release, in which its devices would really have been heard. */
   listenedMs(): number;
   /** The start of the current unbroken stretch of listening, or null. It restarts after a freeze. */
@@ -67,7 +68,7 @@ export function createScanOwner({ ble, phone, clock, access, nearby }: Parts): S
   const stalls = createListeners<number>();
   const steerPolling = pollAccess(access, clock);
   let claims: Claim[] = [];
-  let failure: { deafness: Deafness; retryAt: number } | null = null;
+  let failure: { outage: Outage; retryAt: number } | null = null;
   let lingerUntil = 0;
   let stopReviewing: Cancel | null = null;
   let counted = { at: clock.now(), visible: true };
@@ -83,7 +84,7 @@ export function createScanOwner({ ble, phone, clock, access, nearby }: Parts): S
 
   function onFailure({ code }: BleFailure): void {
     const isBlocker = code === 'bluetoothOff' || code === 'unauthorized' || code === 'locationOff';
-    failure = { deafness: isBlocker ? code : 'scanFailed', retryAt: clock.now() + RETRY_AFTER_MS };
+    failure = { outage: isBlocker ? code : 'scanFailed', retryAt: clock.now() + RETRY_AFTER_MS };
     runner.stop();
     count();
     void access.recheck();
@@ -93,14 +94,14 @@ export function createScanOwner({ ble, phone, clock, access, nearby }: Parts): S
     return (os === 'ios' || phone.background.worksInPocket) && policy.screenOffFilters(need, os).length > 0;
   }
 
-  function deafnessFor(need: ScanNeed): Deafness | null {
+  function outageFor(need: ScanNeed): Outage | null {
     const here = situation();
     const blocker = access.blocker();
     if (blocker) return blocker;
     if (!here.visible && !worksOffScreen(need)) return 'paused';
-    if (failure) return failure.deafness;
+    if (failure) return failure.outage;
     const scan = runner.current();
-    return scan && policy.meets(scan.plan, need, here) ? null : 'rationed';
+    return scan && policy.meets(scan.plan, need, here) ? null : 'throttled';
   }
 
   /** Brings every claim's time up to now. */
@@ -112,7 +113,7 @@ export function createScanOwner({ ble, phone, clock, access, nearby }: Parts): S
     const wasFrozen = gapMs > FROZEN_AFTER_MS && !(os === 'ios' && wasHidden);
     counted = { at: now, visible: phone.screen.isVisible() };
     if (wasFrozen) thawedAt = now;
-    for (const { need, time } of claims) time.advance(now, deafnessFor(need) === null, wasFrozen);
+    for (const { need, time } of claims) time.advance(now, outageFor(need) === null, wasFrozen);
     const isStall = wasFrozen && wasHidden && gapMs >= STALLED_AFTER_MS;
     if (isStall && claims.some(({ need }) => worksOffScreen(need))) stalls.emit(gapMs);
   }
@@ -201,7 +202,7 @@ export function createScanOwner({ ble, phone, clock, access, nearby }: Parts): S
           claim.asked = next;
           review();
         },
-        deafness: () => deafnessFor(claim.need),
+        outage: () => outageFor(claim.need),
         listenedMs: afterCounting(claim.time.totalMs),
         listeningSince: afterCounting(claim.time.since),
         wideSince: afterCounting(wideSince),

@@ -11,8 +11,8 @@ export const START_WINDOW_MS = 31 * SECOND_MS;
 export const RENEW_AFTER_MS = 4 * MINUTE_MS;
 
 export interface ScanNeed {
-  /** `stream` wants every packet, quickly; `sighting` only wants to learn that a device is there. */
-  kind: 'stream' | 'sighting';
+  /** `stream` wants every packet, quickly; `presence` only wants to learn that a device is there. */
+  kind: 'stream' | 'presence';
   /** What must get through, also with the screen off. Without filters a need is met on screen only. */
   filters: ScanFilter[];
   /** Asks to hear other devices as well while the screen is on. */
@@ -44,7 +44,7 @@ export const samePlan = (a: ScanPlan, b: ScanPlan): boolean =>
 /** A locked iPhone reports a device once, and only by its service UUID. */
 export function screenOffFilters(need: ScanNeed, os: PhoneSystem['os']): ScanFilter[] {
   if (os === 'android') return need.filters;
-  return need.kind === 'sighting' ? need.filters.filter(({ by }) => by === 'serviceUuid') : [];
+  return need.kind === 'presence' ? need.filters.filter(({ by }) => by === 'serviceUuid') : [];
 }
 
 /** The one scan that meets all the needs that can be met, or null if there are none. */
@@ -97,8 +97,8 @@ export function affordablePlan(
   here: ScanSituation,
 ): ScanPlan | null {
   if (freeStarts >= freeStartsNeeded(current, wanted, needs, here)) return wanted;
-  const isJobDeaf = needs.some((need) => hasFilters(need) && !(current && meets(current, need, here)));
-  if (!isJobDeaf || freeStarts === 0) return null;
+  const isJobUnmet = needs.some((need) => hasFilters(need) && !(current && meets(current, need, here)));
+  if (!isJobUnmet || freeStarts === 0) return null;
   // A wide scan serves the job and the next list alike. The last start must work with the screen off too.
   if (here.visible && freeStarts > 1) return { ...wanted, filters: [] };
   return planFor(needs, { ...here, visible: false });

@@ -1,5 +1,5 @@
-import type { ChartPoint } from '@/types/common';
 import type { HrSample, HrSession } from '@/types/records';
+import type { ChartPoint } from '@/utils/chartPoints';
 
 import { type Database, type RowOf, type Statement, upsert } from './database';
 

@@ -1,5 +1,5 @@
+import type { NearbyDevice } from '@/lib/ble/nearbyDevice';
 import { LOST_AFTER_MS } from '@/lib/radar/formulas';
-import type { NearbyDevice } from '@/types/listening';
 import { SECOND_MS } from '@/utils/time';
 
 import { hasStopped, isSureHandover, mayContinue } from './handover';

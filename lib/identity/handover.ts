@@ -1,5 +1,5 @@
+import type { NearbyDevice } from '@/lib/ble/nearbyDevice';
 import { zoneOf } from '@/lib/radar/formulas';
-import type { NearbyDevice } from '@/types/listening';
 import { SECOND_MS } from '@/utils/time';
 
 import { SAME_PLACE_DB, likenessOf } from './likeness';

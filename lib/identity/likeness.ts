@@ -1,6 +1,6 @@
+import type { NearbyDevice } from '@/lib/ble/nearbyDevice';
 import { FAMILIES, traitsOf } from '@/lib/protocols/catalogue/families';
 import { isSameName } from '@/lib/protocols/catalogue/pairedName';
-import type { NearbyDevice } from '@/types/listening';
 import type { Fingerprint, Product } from '@/types/records';
 
 import { strengthOf } from './strength';

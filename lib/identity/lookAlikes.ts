@@ -1,5 +1,5 @@
+import type { NearbyDevice } from '@/lib/ble/nearbyDevice';
 import { LOST_AFTER_MS } from '@/lib/radar/formulas';
-import type { NearbyDevice } from '@/types/listening';
 import { MINUTE_MS, SECOND_MS } from '@/utils/time';
 
 import { hasStopped, isPaceKnown, levelStepDb, mayContinue, overdueAfterMs } from './handover';

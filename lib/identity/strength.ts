@@ -1,4 +1,4 @@
-import type { NearbyDevice } from '@/types/listening';
+import type { NearbyDevice } from '@/lib/ble/nearbyDevice';
 
 /** Fades and a turned back only take away, so the upper readings say most about how near a device is. */
 const SHARE_BELOW = 0.8;

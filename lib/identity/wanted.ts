@@ -1,7 +1,7 @@
+import type { NearbyDevice } from '@/lib/ble/nearbyDevice';
 import { describeName } from '@/lib/protocols/catalogue/describe';
 import { MAKERS, filtersForKinds, filtersForMaker } from '@/lib/protocols/catalogue/families';
 import type { ScanFilter } from '@/types/ble';
-import type { NearbyDevice } from '@/types/listening';
 import type { Wanted } from '@/types/records';
 import { matchesTyped } from '@/utils/typedFilter';
 

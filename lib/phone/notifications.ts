@@ -1,7 +1,8 @@
-import type { Note, Notifications } from '@/types/phone';
+import type { PhoneAlert, Notifications } from '@/types/phone';
 import { createQueue } from '@/utils/queue';
 import { SECOND_MS } from '@/utils/time';
 import { type After, withTimeLimit } from '@/utils/timeLimit';
+
 import { failingAs } from './failingAs';
 import { createTaps } from './taps';
 import type { Tray } from './tray';
@@ -15,13 +16,13 @@ export function createNotifications(
   tray: Tray,
   { now, after }: { now(): number; after: After },
 ): Notifications {
-  /** The library works on a pool of threads, where a cancel could overtake the note that it is meant for. */
+  /** The library works on a pool of threads, where a cancel could overtake the alert that it is meant for. */
   const inTurn = createQueue();
   const inTime = (call: Promise<unknown>): Promise<unknown> =>
     withTimeLimit(call, NOTIFICATION_CALL_LIMIT_MS, after);
 
-  /** Removing the earlier note makes the new one sound afresh. If that fails, the new one is still posted. */
-  function replace({ id }: Note, post: () => Promise<unknown>): Promise<void> {
+  /** Removing the earlier alert makes the new one sound afresh. If that fails, the new one is still posted. */
+  function replace({ id }: PhoneAlert, post: () => Promise<unknown>): Promise<void> {
     return failingAs(SHOW_FAILED, () =>
       inTurn(async () => {
         await inTime(tray.cancel(id)).catch(() => undefined);
@@ -35,10 +36,10 @@ export function createNotifications(
   }
 
   return {
-    show: (note) => replace(note, () => tray.display(note)),
-    schedule(note, delayMs) {
+    show: (alert) => replace(alert, () => tray.display(alert)),
+    schedule(alert, delayMs) {
       const dueAt = now() + delayMs;
-      return replace(note, () => tray.schedule(note, Math.max(0, dueAt - now())));
+      return replace(alert, () => tray.schedule(alert, Math.max(0, dueAt - now())));
     },
     cancel: (id) => remove(() => tray.cancel(id)),
     cancelAll: () => remove(tray.cancelAll),

@@ -1,4 +1,4 @@
-import type { Note } from '@/types/phone';
+import type { PhoneAlert } from '@/types/phone';
 
 export interface Launch {
   /** Whatever the notification carried, unchecked. */
@@ -9,9 +9,9 @@ export interface Launch {
 
 /** The system's notifications as the library offers them. Any call may fail, or never answer. */
 export interface Tray {
-  display(note: Note): Promise<unknown>;
-  schedule(note: Note, delayMs: number): Promise<unknown>;
-  /** Removes the note, shown or scheduled. */
+  display(alert: PhoneAlert): Promise<unknown>;
+  schedule(alert: PhoneAlert, delayMs: number): Promise<unknown>;
+  /** Removes the alert, shown or scheduled. */
   cancel(id: string): Promise<unknown>;
   cancelAll(): Promise<unknown>;
   onPress(listener: (route: unknown) => void): void;

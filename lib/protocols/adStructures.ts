@@ -1,10 +1,11 @@
-import type { AdStructure, Advert } from '@/types/advert';
 import type { Uuid } from '@/types/ble';
+
 import { AD_TYPE } from './adTypes';
 import { readStructures, readUuids } from './advert';
+import type { AdStructure, Advert } from './advertTypes';
 import { readAppearance } from './appearance';
-import { parseBeacons } from './beacons';
 import { describeBeacon } from './beaconText';
+import { parseBeacons } from './beacons';
 import { fromUtf8Bytes } from './bytes';
 import { EDDYSTONE_FRAME, EDDYSTONE_UUID, TLM_VERSION } from './eddystone';
 import { attributeName, companyLabel } from './names';

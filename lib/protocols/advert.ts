@@ -1,6 +1,7 @@
-import type { AdStructure, Advert, ManufacturerData, ServiceData } from '@/types/advert';
 import type { Uuid } from '@/types/ble';
+
 import { AD_TYPE } from './adTypes';
+import type { AdStructure, Advert, ManufacturerData, ServiceData } from './advertTypes';
 import { fromUtf8Bytes, toUtf8Bytes } from './bytes';
 import { int8At, uint16Le, uint16LeAt, uint8At } from './numbers';
 import { uuidLe, uuidLeAt, type UuidWidth } from './uuid';

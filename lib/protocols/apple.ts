@@ -1,5 +1,6 @@
-import type { ManufacturerData } from '@/types/advert';
 import type { Battery } from '@/types/records';
+
+import type { ManufacturerData } from './advertTypes';
 import { AIRPODS_COLOURS, AIRPODS_MODELS } from './airPodsModels';
 import { uint8At } from './numbers';
 

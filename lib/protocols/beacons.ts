@@ -1,6 +1,7 @@
-import type { Advert, ManufacturerData } from '@/types/advert';
 import type { Uuid } from '@/types/ble';
+
 import type { AdvertFields } from './advert';
+import type { Advert, ManufacturerData } from './advertTypes';
 import { APPLE_COMPANY_ID, APPLE_MESSAGE, isAppleMessage } from './apple';
 import { fromHex, toHex } from './bytes';
 import { EDDYSTONE_UUID, encodeEddystone, parseEddystone, type EddystoneFrame } from './eddystone';

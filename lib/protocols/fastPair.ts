@@ -1,5 +1,6 @@
-import type { ServiceData } from '@/types/advert';
 import type { Battery } from '@/types/records';
+
+import type { ServiceData } from './advertTypes';
 import { uint8At } from './numbers';
 import { fullUuid } from './uuid';
 

@@ -1,6 +1,7 @@
-import type { Advert } from '@/types/advert';
 import type { Uuid } from '@/types/ble';
 import type { TrackerType } from '@/types/records';
+
+import type { Advert } from './advertTypes';
 import { parseFindMy } from './apple';
 import { EDDYSTONE_FRAME, EDDYSTONE_UUID } from './eddystone';
 import { uint8At } from './numbers';

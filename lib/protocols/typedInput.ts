@@ -1,4 +1,5 @@
-import type { Checked } from '@/types/common';
+import type { Checked } from '@/utils/checked';
+
 import { fromHex } from './bytes';
 
 /** Hyphens, dashes and minus signs that keyboards and pasted text put in place of "-". */

@@ -1,5 +1,6 @@
 import { Buffer } from 'buffer';
-import type { Checked } from '@/types/common';
+import type { Checked } from '@/utils/checked';
+
 import { fromUtf8Bytes, toHex, toSpacedHex, toUtf8Bytes } from './bytes';
 import { parseHex, parseNumber, refuse } from './typedInput';
 import { byteCount, signed } from './wording';

@@ -1,6 +1,5 @@
-import type { Comparison, SlowDevice } from '@/types/radar';
-
 import { compare } from './compare';
+import type { Comparison, SlowDevice } from './reading';
 
 const SLOW_FROM_MS = 2500;
 /** A scan response, or the same advertisement on another channel, follows within this time. */

@@ -1,4 +1,4 @@
-import type { Comparison } from '@/types/radar';
+import type { Comparison } from './reading';
 
 /** Two levels are the same unless they differ by more than the margin. */
 export function compare(dbm: number, earlierDbm: number, marginDb: number): Comparison {

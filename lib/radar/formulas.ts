@@ -1,4 +1,4 @@
-import type { Arrow, Zone } from '@/types/radar';
+import type { Arrow, Zone } from './reading';
 
 /** A device is lost once it has been unseen for longer than this. */
 export const LOST_AFTER_MS = 10_000;

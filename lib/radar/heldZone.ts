@@ -1,4 +1,4 @@
-import type { Zone } from '@/types/radar';
+import type { Zone } from './reading';
 
 const HOLD_MS = 1000;
 

@@ -1,5 +1,4 @@
-import type { Acceleration } from '@/types/radar';
-
+import type { Acceleration } from './reading';
 import { createSeries } from './series';
 
 const WINDOW_MS = 2000;

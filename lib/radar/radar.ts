@@ -1,10 +1,9 @@
-import type { Radar, RadarReading } from '@/types/radar';
-
 import { createAdvertisingInterval } from './advertisingInterval';
 import { type Fall, createFall } from './fall';
 import { createFineMeter } from './fineMeter';
 import { barOf, intervalOf, isUsableRssi, zoneOf } from './formulas';
 import { createMotion } from './motion';
+import type { Radar, RadarReading } from './reading';
 import { type Reception, createReception } from './reception';
 import { createSpots } from './spots';
 

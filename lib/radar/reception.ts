@@ -1,10 +1,9 @@
-import type { Zone } from '@/types/radar';
-
 import { weightOf } from './average';
 import { withoutFade } from './fade';
 import { LOST_AFTER_MS, SMOOTHING_WEIGHT, smooth, zoneOf } from './formulas';
 import { createHeldZone } from './heldZone';
 import { createNoiseDetector } from './noise';
+import type { Zone } from './reading';
 import { createStaircase } from './staircase';
 import { type ArrowReading, PRESENT_MS, createTrend } from './trend';
 

@@ -1,7 +1,7 @@
-import type { Comparison, Spot } from '@/types/radar';
 import { SECOND_MS } from '@/utils/time';
 
 import { compare } from './compare';
+import type { Comparison, Spot } from './reading';
 
 /** How long the phone must have been at rest before the place counts as a spot. */
 const SPOT_AFTER_MS = 2000;

@@ -1,7 +1,6 @@
-import type { Arrow } from '@/types/radar';
-
 import { createAverage } from './average';
 import { ARROW_WINDOW_MS, arrowOf } from './formulas';
+import type { Arrow } from './reading';
 import { createSeries } from './series';
 
 /** The lead is the average level over about the first of these times, less that over the second. */

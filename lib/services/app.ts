@@ -1,5 +1,5 @@
 import { createAccess } from '@/lib/ble/access';
-import { createLinks } from '@/lib/ble/links';
+import { createConnections } from '@/lib/ble/connections';
 import { createNearby } from '@/lib/ble/nearby';
 import { createPairedDevices } from '@/lib/ble/paired';
 import { createScanOwner } from '@/lib/ble/scanOwner';
@@ -66,7 +66,7 @@ async function openCore({ ble, phone, storage }: Hardware): Promise<Core> {
   const access = createAccess(ble, phone);
   const nearby = createNearby();
   const scans = createScanOwner({ ble, phone, clock, access, nearby });
-  const links = createLinks(ble, clock, phone.system.os);
+  const connections = createConnections(ble, clock, phone.system.os);
   const keepAlive = createKeepAlive(phone, clock);
   const wipe = await openWipe({ db, phone, settings, keyValue: storage.keyValue });
   const paired = createPairedDevices({ ble, phone, clock, access });
@@ -74,7 +74,7 @@ async function openCore({ ble, phone, storage }: Hardware): Promise<Core> {
   const saved = createSavedDevicesService({ db, clock, newId, nearby, wipe });
   const identity = createIdentity({ clock, nearby, saved, wipe });
   wipe.register({ stop: () => undefined, reset: nearby.clear });
-  const bluetooth = { access, nearby, scans, links, paired };
+  const bluetooth = { access, nearby, scans, connections, paired };
   return { phone, clock, ...bluetooth, db, newId, keepAlive, problems, settings, saved, identity, wipe };
 }
 

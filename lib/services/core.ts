@@ -1,5 +1,5 @@
 import type { Access } from '@/lib/ble/access';
-import type { Links } from '@/lib/ble/links';
+import type { Connections } from '@/lib/ble/connections';
 import type { Nearby } from '@/lib/ble/nearby';
 import type { PairedDevices } from '@/lib/ble/paired';
 import type { ScanOwner } from '@/lib/ble/scanOwner';
@@ -21,7 +21,7 @@ export interface Core {
   access: Access;
   nearby: Nearby;
   scans: ScanOwner;
-  links: Links;
+  connections: Connections;
   db: Database;
   newId(): string;
   keepAlive: KeepAlive;

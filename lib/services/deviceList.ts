@@ -1,9 +1,9 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { NearbyDevice } from '@/lib/ble/nearbyDevice';
 import { LOST_AFTER_MS } from '@/lib/radar/formulas';
 import { type DeviceListState, type DeviceRow, createDeviceListStore } from '@/lib/stores/deviceList';
 import type { Cancel } from '@/types/common';
-import type { NearbyDevice } from '@/types/listening';
 import { SECOND_MS } from '@/utils/time';
 
 import type { Core } from './core';
@@ -82,7 +82,7 @@ export function createDeviceList(
         if (isResting) return void (isResting = false);
         isResting = store.getState().heardCount > crowdSize;
         wideSince = claim.wideSince();
-        publish({ deafness: claim.deafness(), listenedLong: claim.listenedMs() >= LONG_LISTEN_MS });
+        publish({ outage: claim.outage(), listenedLong: claim.listenedMs() >= LONG_LISTEN_MS });
       };
       const stopTicking = clock.every(PUBLISH_EVERY_MS, tick);
       stillUntil = 0;

@@ -1,10 +1,10 @@
+import type { NearbyDevice } from '@/lib/ble/nearbyDevice';
 import type { PairedDevice } from '@/lib/ble/paired';
 import { type KnownDevice, addressesOf, fingerprintOf } from '@/lib/identity/fingerprint';
 import { type Context, type Follower, createFollower } from '@/lib/identity/follower';
 import { hasStopped } from '@/lib/identity/handover';
 import { likenessOf } from '@/lib/identity/likeness';
 import { isSameName } from '@/lib/protocols/catalogue/pairedName';
-import type { NearbyDevice } from '@/types/listening';
 import type { Fingerprint, SavedDevice } from '@/types/records';
 
 import type { Core } from './core';

@@ -1,10 +1,10 @@
+import type { NearbyDevice } from '@/lib/ble/nearbyDevice';
 import { deleteSavedDevice, listSavedDevices, putSavedDevice } from '@/lib/db/savedDevices';
 import { type KnownDevice, addressesOf, fingerprintOf, mergeFingerprints } from '@/lib/identity/fingerprint';
 import { likenessOf, wereHeardTogether } from '@/lib/identity/likeness';
 import type { ReadonlyStore } from '@/lib/stores/readonly';
 import { type SavedDevicesState, createSavedDevicesStore } from '@/lib/stores/savedDevices';
 import { suggestNickname } from '@/lib/wording/devices';
-import type { NearbyDevice } from '@/types/listening';
 import type { DeviceKind, Fingerprint, SavedDevice } from '@/types/records';
 import { sameJson } from '@/utils/json';
 import { createQueue } from '@/utils/queue';

@@ -1,7 +1,7 @@
 import { type StoreApi, createStore } from 'zustand/vanilla';
 
 import type { Cancel } from '@/types/common';
-import type { BackgroundNotice, Buzz, Cue, Note } from '@/types/phone';
+import type { BackgroundNotice, Buzz, Cue, PhoneAlert } from '@/types/phone';
 import { type Listeners, createListeners } from '@/utils/listeners';
 
 import type { Profile } from './profiles';
@@ -38,7 +38,7 @@ export const NOTHING_HELD = {
 };
 
 export interface HandsetState extends HandsetSwitches, Readonly<typeof NOTHING_HELD> {
-  notes: Note[];
+  alerts: PhoneAlert[];
   /** The system screen that the app last opened. */
   openedSettings: 'app' | 'location' | 'bluetooth' | 'battery' | null;
   sharedFile: { name: string; text: string } | null;
@@ -54,7 +54,7 @@ export interface Handset {
   store: StoreApi<HandsetState>;
   /** Everything that the phone plays, says or starts. */
   outputs: Listeners<Output>;
-  scheduledNotes: Map<string, Cancel>;
+  scheduledAlerts: Map<string, Cancel>;
   scanStartTimes: number[];
   /** Taps that no running app has taken yet. */
   pendingTaps: string[];
@@ -63,8 +63,8 @@ export interface Handset {
   launchIntent: string | null;
   /** Takes the id of one of the notice's `stops`. */
   stopPresses: Listeners<string>;
-  /** Replaces a shown note with the same id, and leaves a scheduled one. */
-  post(note: Note): void;
+  /** Replaces a shown alert with the same id, and leaves a scheduled one. */
+  post(alert: PhoneAlert): void;
   withdraw(id: string): void;
   tap(route: string): void;
 }
@@ -87,7 +87,7 @@ export function createHandset(
     serviceFault: null,
     ...switches,
     ...NOTHING_HELD,
-    notes: [],
+    alerts: [],
     openedSettings: null,
     sharedFile: null,
   }));
@@ -96,24 +96,27 @@ export function createHandset(
     profile,
     store,
     outputs: createListeners(),
-    scheduledNotes: new Map(),
+    scheduledAlerts: new Map(),
     scanStartTimes: [],
     pendingTaps: [],
     taps: createListeners(),
     launchIntent: null,
     stopPresses: createListeners(),
     withdraw(id) {
-      handset.scheduledNotes.get(id)?.();
-      handset.scheduledNotes.delete(id);
-      store.setState(({ notes }) => ({ notes: notes.filter((note) => note.id !== id) }));
+      handset.scheduledAlerts.get(id)?.();
+      handset.scheduledAlerts.delete(id);
+      store.setState(({ alerts }) => ({ alerts: alerts.filter((alert) => alert.id !== id) }));
     },
-    post(note) {
+    post(alert) {
       if (store.getState().notifyPermission !== 'granted') return;
-      store.setState(({ notes }) => ({ notes: [...notes.filter(({ id }) => id !== note.id), note] }));
+      store.setState(({ alerts }) => ({ alerts: [...alerts.filter(({ id }) => id !== alert.id), alert] }));
       handset.outputs.emit({ at: timeline.now(), buzz: 'alert' });
     },
     tap(route) {
-      store.setState(({ notes }) => ({ locked: false, notes: notes.filter((note) => note.route !== route) }));
+      store.setState(({ alerts }) => ({
+        locked: false,
+        alerts: alerts.filter((alert) => alert.route !== route),
+      }));
       handset.pendingTaps.push(route);
       handset.taps.emit();
     },

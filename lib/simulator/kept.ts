@@ -16,7 +16,7 @@ const snapshotSchema = v.object({
     v.object({ address: v.string(), position: point, on: v.boolean(), advertising: v.boolean() }),
   ),
   situation: v.nullable(v.object({ isLost: v.boolean(), isOn: v.boolean() })),
-  notes: v.array(v.object({ id: v.string(), title: v.string(), body: v.string(), route: v.string() })),
+  alerts: v.array(v.object({ id: v.string(), title: v.string(), body: v.string(), route: v.string() })),
 });
 
 const keptSchema = v.object({
@@ -59,7 +59,7 @@ export function takeSnapshot({ world, situation, handset }: Simulation): Snapsho
     walker: world.position(),
     gadgets: [...world.gadgets],
     situation: situation && { isLost: situation.isLost(), isOn: situation.isOn() },
-    notes: handset.store.getState().notes,
+    alerts: handset.store.getState().alerts,
   };
 }
 
@@ -71,5 +71,5 @@ export function restoreSnapshot({ world, situation, handset }: Simulation, snaps
   }
   [...world.gadgets].forEach((gadget, index) => Object.assign(gadget, snapshot.gadgets[index]));
   world.standAt(snapshot.walker);
-  handset.store.setState({ notes: snapshot.notes });
+  handset.store.setState({ alerts: snapshot.alerts });
 }

@@ -99,8 +99,8 @@ export function createSimulatedRadio(parts: RadioParts): SimulatedRadio {
 
   function startFault(): BleFailureCode | null {
     const recentStarts = scanStartTimes.filter((at) => timeline.now() - at < ANDROID_START_LIMIT.windowMs);
-    const isRationed = system.os === 'android' && recentStarts.length >= ANDROID_START_LIMIT.starts;
-    return radioFault(handset) ?? (lacksLocation() ? 'locationOff' : isRationed ? 'scanFailed' : null);
+    const isThrottled = system.os === 'android' && recentStarts.length >= ANDROID_START_LIMIT.starts;
+    return radioFault(handset) ?? (lacksLocation() ? 'locationOff' : isThrottled ? 'scanFailed' : null);
   }
 
   function radioStateOf({ bluetoothOn, scanPermission }: HandsetState): RadioState {

@@ -1,10 +1,10 @@
 import { nameAsSent } from '@/lib/ble/onAir';
 import { scanNeedsLocation } from '@/lib/phone/system';
 import { type AdvertFields, encodeAdvert, parseAdvert } from '@/lib/protocols/advert';
+import type { Advert } from '@/lib/protocols/advertTypes';
 import { APPLE_COMPANY_ID } from '@/lib/protocols/apple';
 import { parseBeacons } from '@/lib/protocols/beacons';
 import { toBase64 } from '@/lib/protocols/bytes';
-import type { Advert } from '@/types/advert';
 import type { ScanFilter } from '@/types/ble';
 import type { PhoneSystem } from '@/types/phone';
 

@@ -15,7 +15,7 @@ function takeLaunch(handset: Handset): Launch | null {
 }
 
 export function createSimulatedTray(handset: Handset, app: AppProcess, timeline: Timeline): Tray {
-  const { post, withdraw, scheduledNotes, pendingTaps, store } = handset;
+  const { post, withdraw, scheduledAlerts, pendingTaps, store } = handset;
   const launch = takeLaunch(handset);
 
   function call(change: () => void): Promise<void> {
@@ -30,18 +30,18 @@ export function createSimulatedTray(handset: Handset, app: AppProcess, timeline:
   }
 
   return {
-    display: (note) => call(() => post(note)),
-    schedule: (note, delayMs) =>
+    display: (alert) => call(() => post(alert)),
+    schedule: (alert, delayMs) =>
       call(() => {
-        scheduledNotes.get(note.id)?.();
+        scheduledAlerts.get(alert.id)?.();
         const onDue = (): void => {
-          scheduledNotes.delete(note.id);
-          post(note);
+          scheduledAlerts.delete(alert.id);
+          post(alert);
         };
-        scheduledNotes.set(note.id, timeline.after(delayMs, onDue));
+        scheduledAlerts.set(alert.id, timeline.after(delayMs, onDue));
       }),
     cancel: (id) => cancel([id]),
-    cancelAll: () => cancel([...scheduledNotes.keys(), ...store.getState().notes.map(({ id }) => id)]),
+    cancelAll: () => cancel([...scheduledAlerts.keys(), ...store.getState().alerts.map(({ id }) => id)]),
     onPress: (listener) =>
       app.own(handset.taps.add(() => pendingTaps.splice(0).forEach((route) => listener(route)))),
     launch: async () => launch,

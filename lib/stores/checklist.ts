@@ -1,6 +1,6 @@
 import { type StoreApi, createStore } from 'zustand/vanilla';
 
-import type { Blocker } from '@/types/listening';
+import type { Blocker } from '@/lib/ble/outage';
 import type { Fingerprint, Wanted } from '@/types/records';
 
 /** In their usual order. */

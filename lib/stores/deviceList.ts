@@ -1,6 +1,7 @@
 import { type StoreApi, createStore } from 'zustand/vanilla';
 
-import type { Deafness, NearbyDevice } from '@/types/listening';
+import type { NearbyDevice } from '@/lib/ble/nearbyDevice';
+import type { Outage } from '@/lib/ble/outage';
 
 /** What a list shows of a device at one moment. */
 export interface DeviceRow {
@@ -18,7 +19,7 @@ export interface DeviceListState {
   rows: DeviceRow[];
   /** How many devices there are before filtering. */
   heardCount: number;
-  deafness: Deafness | null;
+  outage: Outage | null;
   /** Since when every device would have been heard, or null if that is not so now. */
   wideSince: number | null;
   /** Whether the phone has listened long enough for a missing device to mean something. */
@@ -29,7 +30,7 @@ export const createDeviceListStore = (): StoreApi<DeviceListState> =>
   createStore<DeviceListState>(() => ({
     rows: [],
     heardCount: 0,
-    deafness: null,
+    outage: null,
     wideSince: null,
     listenedLong: false,
   }));

@@ -1,6 +1,6 @@
 import { type StoreApi, createStore } from 'zustand/vanilla';
 
-import type { Blocker } from '@/types/listening';
+import type { Blocker } from '@/lib/ble/outage';
 
 export interface PermissionsState {
   blocker: Blocker | null;

@@ -1,6 +1,6 @@
 import { type StoreApi, createStore } from 'zustand/vanilla';
 
-import type { Deafness } from '@/types/listening';
+import type { Outage } from '@/lib/ble/outage';
 import type { DeviceKind, Fingerprint, SavedDevice } from '@/types/records';
 
 /** The answers to "What did you lose?". */
@@ -66,7 +66,7 @@ export interface PickerState {
   hiddenCount: number;
   /** Whether the user may be looking for AirPods on an iPhone, which cannot hear them. */
   missesAirPods: boolean;
-  deafness: Deafness | null;
+  outage: Outage | null;
   /** Whether the phone has listened long enough for a missing device to mean something. */
   listenedLong: boolean;
 }
@@ -78,6 +78,6 @@ export const createPickerStore = (lost: LostKind): StoreApi<PickerState> =>
     sections: [],
     hiddenCount: 0,
     missesAirPods: false,
-    deafness: null,
+    outage: null,
     listenedLong: false,
   }));

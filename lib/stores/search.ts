@@ -1,9 +1,9 @@
 import { type StoreApi, createStore } from 'zustand/vanilla';
 
+import type { Outage } from '@/lib/ble/outage';
 import { type Match, NO_MATCH } from '@/lib/identity/match';
 import { UNKNOWN_PRODUCT } from '@/lib/protocols/catalogue/product';
-import type { Deafness } from '@/types/listening';
-import type { LiveSignal, SlowDevice } from '@/types/radar';
+import type { LiveSignal, SlowDevice } from '@/lib/radar/reading';
 import type { Fingerprint, Product, SearchOutcome } from '@/types/records';
 
 import type { Ringing } from './ringing';
@@ -36,7 +36,7 @@ export type SearchSignal =
   | Silence
   /** Connected to this phone for audio: in range, but with no signal to read. */
   | { state: 'audioOnly' }
-  | { state: 'deaf'; reason: Deafness };
+  | { state: 'notListening'; reason: Outage };
 
 export interface Switches {
   soundOn: boolean;

@@ -1,6 +1,6 @@
 import { type StoreApi, createStore } from 'zustand/vanilla';
 
-import type { Deafness } from '@/types/listening';
+import type { Outage } from '@/lib/ble/outage';
 import type { TrackerSighting } from '@/types/records';
 
 import type { Ringing } from './ringing';
@@ -10,7 +10,7 @@ export interface TrackerScan {
   /** Null while it runs. */
   endedAt: number | null;
   listenedMs: number;
-  deafness: Deafness | null;
+  outage: Outage | null;
   heardIds: string[];
 }
 

@@ -1,6 +1,6 @@
 import { type StoreApi, createStore } from 'zustand/vanilla';
 
-import type { Deafness } from '@/types/listening';
+import type { Outage } from '@/lib/ble/outage';
 import type { Fingerprint, WatchJob } from '@/types/records';
 
 /**
@@ -20,7 +20,7 @@ export interface WatchState {
   /** The running watch, or one whose result has not been dismissed. */
   job: WatchJob | null;
   remainingMs: number;
-  deafness: Deafness | null;
+  outage: Outage | null;
   reach: ScreenOffReach;
   /** Those announced so far, latest first. */
   possibles: Possible[];
@@ -29,7 +29,7 @@ export interface WatchState {
 export const NO_WATCH: WatchState = {
   job: null,
   remainingMs: 0,
-  deafness: null,
+  outage: null,
   reach: 'full',
   possibles: [],
 };

@@ -1,4 +1,4 @@
-import type { Zone } from '@/types/radar';
+import type { Zone } from '@/lib/radar/reading';
 
 import type { ColorName } from './colors';
 

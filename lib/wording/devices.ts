@@ -1,8 +1,8 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
+import type { NearbyDevice } from '@/lib/ble/nearbyDevice';
 import { plainName } from '@/lib/protocols/catalogue/pairedName';
 import { signed } from '@/lib/protocols/wording';
-import type { NearbyDevice } from '@/types/listening';
 import type { DeviceKind, Fingerprint } from '@/types/records';
 import { MINUTE_MS } from '@/utils/time';
 

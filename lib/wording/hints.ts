@@ -1,5 +1,5 @@
+import type { Spot, Zone } from '@/lib/radar/reading';
 import type { SearchNews, SearchState } from '@/lib/stores/search';
-import type { Spot, Zone } from '@/types/radar';
 import { SECOND_MS, formatSpan } from '@/utils/time';
 
 import { FINDING_RULE } from './signal';
@@ -59,7 +59,7 @@ function newsText(news: SearchNews): string {
 
 function phoneText(facts: HintFacts): string | undefined {
   const { active, signal, pausesWhenLocked, audioRoute, isIphone } = facts;
-  if (signal.state === 'audioOnly' || signal.state === 'deaf') return undefined;
+  if (signal.state === 'audioOnly' || signal.state === 'notListening') return undefined;
   const lock = isIphone
     ? 'Pocket the phone unlocked. Locking it pauses this search.'
     : 'Keep the screen on: this phone cannot search with it off.';

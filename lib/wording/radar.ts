@@ -1,6 +1,6 @@
 import type { Candidate } from '@/lib/identity/match';
+import type { SlowDevice } from '@/lib/radar/reading';
 import type { ActiveSearch } from '@/lib/stores/search';
-import type { SlowDevice } from '@/types/radar';
 import type { Product } from '@/types/records';
 import { SECOND_MS } from '@/utils/time';
 

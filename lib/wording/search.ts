@@ -1,7 +1,7 @@
+import type { Outage } from '@/lib/ble/outage';
 import type { SearchState } from '@/lib/stores/search';
-import type { Deafness } from '@/types/listening';
 
-import { DEAFNESS, headlineOf } from './signal';
+import { OUTAGES, headlineOf } from './signal';
 
 /** What the search is waiting to be told, in a few words. */
 export function questionOf({ signal, match: { by, candidates } }: SearchState): string | null {
@@ -16,7 +16,7 @@ export function questionOf({ signal, match: { by, candidates } }: SearchState): 
 export function stickyStatus(state: SearchState): string {
   const { active, signal, match } = state;
   const question = questionOf(state);
-  if (question && signal.state !== 'deaf') return `${question}. Open the app to check.`;
+  if (question && signal.state !== 'notListening') return `${question}. Open the app to check.`;
   if (signal.state !== 'live') return `${headlineOf(signal)}.`;
   if (match.by === 'choice') return 'Following the one that you chose, which may be yours.';
   const guides = [active?.soundOn && 'beeps', active?.vibrationOn && 'vibration'].filter(Boolean);
@@ -25,11 +25,11 @@ export function stickyStatus(state: SearchState): string {
     : 'Sound and vibration are off. Open the app to see the signal.';
 }
 
-export function pausedAlert(name: string, reason: Deafness): { title: string; body: string } {
+export function pausedAlert(name: string, reason: Outage): { title: string; body: string } {
   const why =
     reason === 'paused'
       ? `This phone cannot hear ${name} while it is locked. Open the app to carry on.`
-      : `${DEAFNESS[reason].title}, so ${name} cannot be heard. Open the app to carry on.`;
+      : `${OUTAGES[reason].title}, so ${name} cannot be heard. Open the app to carry on.`;
   return { title: 'Search paused', body: why };
 }
 

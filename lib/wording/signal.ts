@@ -1,5 +1,5 @@
+import type { Outage } from '@/lib/ble/outage';
 import type { SearchSignal, Silence, SilenceCause } from '@/lib/stores/search';
-import type { Deafness } from '@/types/listening';
 import type { Product } from '@/types/records';
 import { SECOND_MS, formatSpan } from '@/utils/time';
 
@@ -13,7 +13,7 @@ export interface Explanation {
 }
 
 /** None of these speaks of the device: a phone that is not listening knows nothing about it. */
-export const DEAFNESS: Record<Deafness, Explanation> = {
+export const OUTAGES: Record<Outage, Explanation> = {
   starting: {
     title: 'Starting Bluetooth',
     why: 'The phone is not listening yet.',
@@ -44,7 +44,7 @@ export const DEAFNESS: Record<Deafness, Explanation> = {
     why: 'The phone’s Bluetooth reported an error. The app keeps trying.',
     nextStep: 'If this lasts, turn Bluetooth off and on.',
   },
-  rationed: {
+  throttled: {
     title: 'Waiting to scan',
     why: 'Android limits how often an app may start scanning.',
     nextStep: 'Wait: listening starts by itself within 30 seconds.',
@@ -134,8 +134,8 @@ export function headlineOf(signal: SearchSignal): string {
       return signal.heldZone;
     case 'audioOnly':
       return 'Within range';
-    case 'deaf':
-      return DEAFNESS[signal.reason].title;
+    case 'notListening':
+      return OUTAGES[signal.reason].title;
     case 'silent':
       return silenceTitle(signal);
   }

@@ -2,7 +2,7 @@ import type { ScreenOffReach, WatchState } from '@/lib/stores/watch';
 import type { Wanted, WatchJob } from '@/types/records';
 import { SECOND_MS, formatSpan } from '@/utils/time';
 
-import { DEAFNESS } from './signal';
+import { OUTAGES } from './signal';
 
 /** Starting and renewing the scan cost a few seconds, in which an advertising device is not missed. */
 const NEGLIGIBLE_GAP_MS = 10 * SECOND_MS;
@@ -48,8 +48,8 @@ export const possibleAlert = (name: string, job: WatchJob, heardName: string): M
   body: 'It may be yours, or someone else’s. Open the radar to check. The phone keeps listening.',
 });
 
-export function watchStatus({ deafness, possibles }: WatchState): string {
-  if (deafness) return `${DEAFNESS[deafness].title}.`;
+export function watchStatus({ outage, possibles }: WatchState): string {
+  if (outage) return `${OUTAGES[outage].title}.`;
   return possibles.length > 0
     ? 'One that may be yours was heard. Open the app to check.'
     : 'You will be told when it is in range.';

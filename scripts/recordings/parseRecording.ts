@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import type { Acceleration } from '@/types/radar';
+import type { Acceleration } from '@/lib/radar/reading';
 import { messageOf } from '@/utils/errors';
 
 /** A packet, a motion sample, or both. */

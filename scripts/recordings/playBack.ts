@@ -1,4 +1,4 @@
-import type { Acceleration } from '@/types/radar';
+import type { Acceleration } from '@/lib/radar/reading';
 
 import type { Row } from './parseRecording';
 

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 import { createRadar } from '@/lib/radar/radar';
-import type { RadarReading } from '@/types/radar';
+import type { RadarReading } from '@/lib/radar/reading';
 
 import type { Row } from './parseRecording';
 import { playBack } from './playBack';

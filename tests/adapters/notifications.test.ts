@@ -4,39 +4,39 @@ jest.useFakeTimers();
 
 const PRESS = 1;
 const DISMISSED = 0;
-const note = { id: 'watch', title: '<b>Tom & Jo</b>', body: 'Here <img src=x>', route: '/radar?saved=1' };
+const alert = { id: 'watch', title: '<b>Tom & Jo</b>', body: 'Here <img src=x>', route: '/radar?saved=1' };
 const tapped = (route, type = PRESS) => ({
   type,
   detail: { notification: { id: 'watch', data: { route } } },
 });
 
-describe('a note', () => {
+describe('an alert', () => {
   it('sounds and vibrates on Android, with its text kept as text', async () => {
     const { phone, notifee } = createFakePhone();
-    await phone.notifications.show(note);
+    await phone.notifications.show(alert);
     const [channel] = lastArgs(notifee.createChannel);
     expect(channel).toMatchObject({ importance: 4, vibration: true, sound: 'default' });
     expect(lastArgs(notifee.displayNotification)[0]).toMatchObject({
       title: '&lt;b&gt;Tom &amp; Jo&lt;/b&gt;',
       body: 'Here &lt;img src=x&gt;',
-      data: { route: note.route },
+      data: { route: alert.route },
       android: { channelId: channel.id, pressAction: { launchActivity: 'default' } },
     });
   });
 
   it('is not escaped on iOS', async () => {
     const { phone, notifee } = createFakePhone({ os: 'ios' });
-    await phone.notifications.show(note);
+    await phone.notifications.show(alert);
     expect(lastArgs(notifee.displayNotification)[0]).toMatchObject({
-      title: note.title,
+      title: alert.title,
       ios: { sound: 'default' },
     });
   });
 
   it.each(['android', 'ios'] as const)('is scheduled on %s, also for a time that has come', async (os) => {
     const { phone, notifee } = createFakePhone({ os });
-    await phone.notifications.schedule(note, 60_000);
-    await phone.notifications.schedule(note, 0);
+    await phone.notifications.schedule(alert, 60_000);
+    await phone.notifications.schedule(alert, 0);
     const delays = notifee.createTriggerNotification.mock.calls.map(
       ([, { timestamp }]) => timestamp - Date.now(),
     );
@@ -52,9 +52,9 @@ describe('a note', () => {
     notifee.displayNotification.mockImplementation(taking(20, 'show'));
     notifee.cancelNotification.mockImplementation(taking(1, 'cancel'));
     notifee.cancelAllNotifications.mockImplementation(taking(1, 'cancel all'));
-    void phone.notifications.schedule(note, 60_000);
-    void phone.notifications.show(note);
-    void phone.notifications.cancel(note.id);
+    void phone.notifications.schedule(alert, 60_000);
+    void phone.notifications.show(alert);
+    void phone.notifications.cancel(alert.id);
     void phone.notifications.cancelAll();
     await pass(100);
     expect(done).toEqual(['cancel', 'schedule', 'cancel', 'show', 'cancel', 'cancel all']);
@@ -66,7 +66,7 @@ describe('a note', () => {
   ])('is shown although the cancel before it %s', async (_, cancel) => {
     const { phone, notifee } = createFakePhone({ os: 'ios' });
     notifee.cancelNotification.mockImplementation(cancel);
-    void phone.notifications.show(note);
+    void phone.notifications.show(alert);
     await pass(2000);
     expect(notifee.displayNotification).toHaveBeenCalledTimes(1);
   });
@@ -75,8 +75,8 @@ describe('a note', () => {
     const { phone, notifee } = createFakePhone();
     const failed = jest.fn();
     notifee.createTriggerNotification.mockReturnValue(new Promise(() => {}));
-    phone.notifications.schedule(note, 60_000).catch(failed);
-    void phone.notifications.show(note);
+    phone.notifications.schedule(alert, 60_000).catch(failed);
+    void phone.notifications.show(alert);
     await pass(2000);
     expect([failed.mock.calls.length, notifee.displayNotification.mock.calls.length]).toEqual([1, 1]);
   });
@@ -84,8 +84,8 @@ describe('a note', () => {
   it('fails with advice, and does not hold up the next', async () => {
     const { phone, notifee } = createFakePhone();
     notifee.displayNotification.mockRejectedValueOnce(new Error('SecurityException'));
-    await expect(phone.notifications.show(note)).rejects.toThrow('notifications are allowed in Settings');
-    await expect(phone.notifications.show(note)).resolves.toBeUndefined();
+    await expect(phone.notifications.show(alert)).rejects.toThrow('notifications are allowed in Settings');
+    await expect(phone.notifications.show(alert)).resolves.toBeUndefined();
   });
 });
 

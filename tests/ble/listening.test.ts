@@ -37,7 +37,7 @@ describe.each(PHONES)('time listened on %s', (phone) => {
 
   test('is counted for each claim: a locked phone hears no list', async () => {
     const { rig, listen, filters } = await startRadio({ phone });
-    const [list, watch] = [listen(LIST), listen({ kind: 'sighting', filters })];
+    const [list, watch] = [listen(LIST), listen({ kind: 'presence', filters })];
     const since = watch.listeningSince();
     await rig.pass(10 * SECOND);
     rig.set({ locked: true });
@@ -61,7 +61,7 @@ describe('a suspended iPhone', () => {
   }
 
   test('still listens for a service UUID, and that is no stall', async () => {
-    const { rig, gadget, claim, onStall } = await suspended((filters) => ({ kind: 'sighting', filters }));
+    const { rig, gadget, claim, onStall } = await suspended((filters) => ({ kind: 'presence', filters }));
     gadget.on = true;
     await rig.pass(2 * SECOND);
     expect([seconds(claim.listenedMs()), claim.heardAt.length > 0, onStall.mock.calls]).toEqual([
@@ -72,17 +72,17 @@ describe('a suspended iPhone', () => {
   });
 
   test('does not listen for a name, whatever connection is pending', async () => {
-    const { rig, links, id, claim } = await suspended(() => ({
-      kind: 'sighting',
+    const { rig, connections, id, claim } = await suspended(() => ({
+      kind: 'presence',
       filters: [{ by: 'name', name: 'Band' }],
     }));
-    links.reach(id, { isSpeculative: true, onLink() {} });
+    connections.reach(id, { isSpeculative: true, onLink() {} });
     await rig.pass(MINUTE);
-    expect([claim.deafness(), seconds(claim.listenedMs())]).toEqual(['paused', 10]);
+    expect([claim.outage(), seconds(claim.listenedMs())]).toEqual(['paused', 10]);
   });
 
   test('scans again when Bluetooth returns, and does not count the time without it', async () => {
-    const { rig, gadget, claim } = await suspended((filters) => ({ kind: 'sighting', filters }));
+    const { rig, gadget, claim } = await suspended((filters) => ({ kind: 'presence', filters }));
     rig.set({ bluetoothOn: false });
     await rig.pass(MINUTE);
     rig.set({ bluetoothOn: true });

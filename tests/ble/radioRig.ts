@@ -1,5 +1,5 @@
 import { createAccess } from '@/lib/ble/access';
-import { createLinks } from '@/lib/ble/links';
+import { createConnections } from '@/lib/ble/connections';
 import { createNearby } from '@/lib/ble/nearby';
 import { createScanOwner } from '@/lib/ble/scanOwner';
 import { createClock } from '@/lib/phone/clock';
@@ -40,7 +40,7 @@ export async function startRadio(options = {}, traits = {}) {
   const clock = createClock(phone.time);
   const access = createAccess(ble, phone);
   const scans = createScanOwner({ ble, phone, clock, access, nearby: createNearby() });
-  const links = createLinks(ble, clock, phone.system.os);
+  const connections = createConnections(ble, clock, phone.system.os);
   access.open();
   await access.recheck();
   rig.set({ notice: {}, wakeLockUntil: rig.timeline.now() + HOUR });
@@ -69,5 +69,5 @@ export async function startRadio(options = {}, traits = {}) {
     list.release({ linger: true });
   }
 
-  return { rig, ble, clock, access, scans, links, gadget, id, filters, listen, pick };
+  return { rig, ble, clock, access, scans, connections, gadget, id, filters, listen, pick };
 }

@@ -6,13 +6,16 @@ const NOBODY = { onLink() {}, onConnect() {} };
 
 describe('Android’s one queue', () => {
   test.each([
-    ['reached for', (links) => links.reach(ABSENT, NOBODY)],
-    ['reached for speculatively', (links) => links.reach(ABSENT, { ...NOBODY, isSpeculative: true })],
-    ['kept', (links) => links.keep(ABSENT, NOBODY)],
+    ['reached for', (connections) => connections.reach(ABSENT, NOBODY)],
+    [
+      'reached for speculatively',
+      (connections) => connections.reach(ABSENT, { ...NOBODY, isSpeculative: true }),
+    ],
+    ['kept', (connections) => connections.keep(ABSENT, NOBODY)],
   ])('locking and unlocking costs no packets while an absent device is %s', async (_, connect) => {
-    const { rig, clock, links, listen, filters } = await startRadio();
+    const { rig, clock, connections, listen, filters } = await startRadio();
     const claim = listen({ kind: 'stream', filters, lookAround: true });
-    connect(links);
+    connect(connections);
     await rig.pass(20 * SECOND);
     const from = clock.now();
     for (const locked of [true, false]) {
@@ -22,33 +25,33 @@ describe('Android’s one queue', () => {
     expect(claim.longestGapMs(from)).toBeLessThan(1500);
   });
 
-  function connectDirectly(links) {
-    links.open(ABSENT, { timeoutMs: 15 * SECOND, onDisconnect() {} }).ready.catch(() => undefined);
+  function connectDirectly(connections) {
+    connections.open(ABSENT, { timeoutMs: 15 * SECOND, onDisconnect() {} }).ready.catch(() => undefined);
   }
 
   test('a direct attempt leaves the running scan alone, and a claim that must wait is not listening', async () => {
-    const { rig, clock, links, listen } = await startRadio();
+    const { rig, clock, connections, listen } = await startRadio();
     const search = listen();
     await rig.pass(2 * SECOND);
     const from = clock.now();
-    connectDirectly(links);
+    connectDirectly(connections);
     const list = listen(LIST);
     await rig.pass(14 * SECOND);
-    expect([list.deafness(), list.listenedMs(), list.wideSince()]).toEqual(['rationed', 0, null]);
+    expect([list.outage(), list.listenedMs(), list.wideSince()]).toEqual(['throttled', 0, null]);
     await rig.pass(3 * SECOND);
-    expect(list.deafness()).toBeNull();
+    expect(list.outage()).toBeNull();
     expect(search.longestGapMs(from)).toBeLessThan(1500);
   });
 
   test('nor is one whose start a direct attempt overtakes', async () => {
-    const { rig, links, listen } = await startRadio();
+    const { rig, connections, listen } = await startRadio();
     const claim = listen();
-    connectDirectly(links);
+    connectDirectly(connections);
     await rig.pass(14 * SECOND);
-    expect([claim.deafness(), claim.heardAt]).toEqual(['rationed', []]);
+    expect([claim.outage(), claim.heardAt]).toEqual(['throttled', []]);
     expect(claim.listenedMs()).toBeLessThanOrEqual(SECOND);
     await rig.pass(3 * SECOND);
-    expect([claim.deafness(), claim.heardAt.length > 0]).toEqual([null, true]);
+    expect([claim.outage(), claim.heardAt.length > 0]).toEqual([null, true]);
   });
 });
 
@@ -122,7 +125,7 @@ describe('a device that is heard only the extended way', () => {
 
   test('is sighted by a locked watch', async () => {
     const { rig, gadget, listen, filters } = await startRadio({}, { extended: true, on: false });
-    const claim = listen({ kind: 'sighting', filters });
+    const claim = listen({ kind: 'presence', filters });
     rig.set({ locked: true });
     await rig.pass(MINUTE);
     gadget.on = true;
@@ -137,10 +140,10 @@ describe.each([
 ])('trying one row after another, each search %s', (_, stopsFirst) => {
   test.each([1, 2, 4, 6, 9])('never keeps the list or the search waiting, at %d s each', async (stayS) => {
     const { rig, listen, filters } = await startRadio();
-    const deafness = new Set();
+    const outage = new Set();
     async function stay(claim, durationS) {
       for (let step = 0; step < durationS * 2; step += 1) {
-        deafness.add(claim.deafness());
+        outage.add(claim.outage());
         await rig.pass(SECOND / 2, 100);
       }
     }
@@ -155,7 +158,7 @@ describe.each([
       if (stopsFirst) search.release();
       await rig.pass(300);
     }
-    expect([...deafness]).toEqual([null]);
+    expect([...outage]).toEqual([null]);
   });
 });
 

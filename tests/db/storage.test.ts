@@ -157,7 +157,7 @@ test('"Delete all data" stops every job and leaves nothing readable in the file'
 
   await rig.app.deleteAllData();
   await rig.pass(20 * SECOND);
-  expect([rig.held(), rig.handset.scheduledNotes.size, rig.keyValue.size, rig.state().sharedFile]).toEqual([
+  expect([rig.held(), rig.handset.scheduledAlerts.size, rig.keyValue.size, rig.state().sharedFile]).toEqual([
     [],
     0,
     0,

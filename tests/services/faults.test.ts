@@ -159,7 +159,7 @@ async function play(seed, story) {
   // One stays scheduled if the phone refused to cancel it, or if its watch was killed before it could be stored.
   const mayBeOrphaned =
     story.includes('notifications') || (story.includes('disk') && story.includes('relaunch'));
-  if (!mayBeOrphaned) expect(rig.handset.scheduledNotes.size).toBe(0);
+  if (!mayBeOrphaned) expect(rig.handset.scheduledAlerts.size).toBe(0);
 
   if (rig.handset.profile.system.os === 'android') {
     const starts = rig.recent('scanStart', Infinity).map(({ at }) => at);

@@ -68,7 +68,7 @@ test('runs beside a watch, and each outlives the other', async () => {
   await rig.pass(SECOND);
   rig.set({ locked: true });
   await rig.pass(35 * MINUTE);
-  expect([rig.state().notes[0].title, rig.state().notice.title]).toEqual(['Not found', 'Heart session']);
+  expect([rig.state().alerts[0].title, rig.state().notice.title]).toEqual(['Not found', 'Heart session']);
   expect(rig.timeline.now() - state().recent.at(-1).t).toBeLessThanOrEqual(SECOND);
 });
 
@@ -207,10 +207,10 @@ test('the end after 24 hours is announced, until the session is saved', async ()
   await rig.pass(SECOND);
   const [session] = state().past;
   expect([session.endedAt - session.startedAt, rig.held()]).toEqual([24 * HOUR, []]);
-  expect(rig.state().notes).toMatchObject([{ body: expect.stringMatching(/24 hours/), route: '/heart' }]);
+  expect(rig.state().alerts).toMatchObject([{ body: expect.stringMatching(/24 hours/), route: '/heart' }]);
   await rig.app.heart.save(session.id);
   await rig.pass(SECOND);
-  expect(rig.state().notes).toEqual([]);
+  expect(rig.state().alerts).toEqual([]);
 });
 
 test('the strap can be picked again without ending the session', async () => {

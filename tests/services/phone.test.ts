@@ -4,7 +4,7 @@ import { batterySaverSteps } from '@/lib/wording/batterySaver';
 
 import { MINUTE, SECOND, createRig } from '../support/rig';
 
-const note = { id: 'watch', title: 'Gym buds is near', body: 'Tap to search.', route: '/radar?saved=1' };
+const alert = { id: 'watch', title: 'Gym buds is near', body: 'Tap to search.', route: '/radar?saved=1' };
 
 /** The simulated phone and keepAlive, with none of the app's own jobs. */
 async function barePhone(options) {
@@ -91,32 +91,32 @@ describe('notifications', () => {
   it('fail in time when the system never answers, and work again afterwards', async () => {
     const { rig, phone } = await barePhone({ switches: { notificationFault: 'neverAnswers' } });
     const failed = jest.fn();
-    phone.notifications.schedule(note, MINUTE).catch(failed);
+    phone.notifications.schedule(alert, MINUTE).catch(failed);
     await rig.pass(5 * SECOND);
     expect(failed.mock.calls[0][0].message).toMatch('Could not show a notification');
     rig.set({ notificationFault: null });
-    await phone.notifications.show(note);
-    expect(rig.state().notes).toEqual([note]);
+    await phone.notifications.show(alert);
+    expect(rig.state().alerts).toEqual([alert]);
   });
 
   it('are shown although the one before cannot be cancelled', async () => {
     const { rig, phone } = await barePhone({ switches: { notificationFault: 'cancelFails' } });
-    await expect(phone.notifications.cancel(note.id)).rejects.toThrow('Could not remove');
-    await phone.notifications.show(note);
-    expect(rig.state().notes).toEqual([note]);
+    await expect(phone.notifications.cancel(alert.id)).rejects.toThrow('Could not remove');
+    await phone.notifications.show(alert);
+    expect(rig.state().alerts).toEqual([alert]);
   });
 
   it('open their route once, and not again when the app is reopened from Recents', async () => {
     const rig = await createRig();
     const routes = [];
-    rig.handset.tap(note.route);
+    rig.handset.tap(alert.route);
     for (let launches = 0; launches < 2; launches += 1) {
       const { phone, kill } = rig.launch();
       phone.notifications.onTap((route) => routes.push(route));
       await rig.pass(MINUTE);
       kill();
     }
-    expect([routes, rig.handset.launchIntent]).toEqual([[note.route], note.route]);
+    expect([routes, rig.handset.launchIntent]).toEqual([[alert.route], alert.route]);
   });
 });
 

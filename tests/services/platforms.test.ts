@@ -2,7 +2,7 @@
 import { EVERYTHING, MINUTE, PHONES, SECOND, startRig } from '../support/rig';
 
 const watchOf = (rig) => rig.app.watch.store.getState();
-const titles = (rig) => rig.state().notes.map(({ title }) => title);
+const titles = (rig) => rig.state().alerts.map(({ title }) => title);
 
 describe.each(PHONES)('%s', (phone) => {
   const isIos = phone === 'ios';
@@ -47,7 +47,9 @@ describe.each(PHONES)('%s', (phone) => {
     const rig = await searching('band');
     rig.set({ locked: true });
     await rig.pass(MINUTE);
-    expect(rig.signal()).toMatchObject(isIos ? { state: 'deaf', reason: 'paused' } : { state: 'live' });
+    expect(rig.signal()).toMatchObject(
+      isIos ? { state: 'notListening', reason: 'paused' } : { state: 'live' },
+    );
     rig.set({ locked: false });
     expect(rig.signal().state).not.toBe('silent');
     await rig.pass(7 * SECOND);
@@ -60,11 +62,11 @@ describe.each(PHONES)('%s', (phone) => {
     await rig.pass(12 * MINUTE);
     gadget.on = true;
     await rig.pass(6 * SECOND);
-    expect(rig.state().notes).toMatchObject([
+    expect(rig.state().alerts).toMatchObject([
       { title: 'Gym buds is nearby', route: `/radar?saved=${device.id}` },
     ]);
     expect(rig.recent('buzz', 6 * SECOND).map(({ buzz }) => buzz)).toContain('alert');
-    expect([rig.held(), rig.handset.scheduledNotes.size]).toEqual([[], 0]);
+    expect([rig.held(), rig.handset.scheduledAlerts.size]).toEqual([[], 0]);
   });
 
   test('one that takes no connections either is announced, or the watch admits that it could not listen', async () => {
@@ -83,14 +85,16 @@ describe.each(PHONES)('%s', (phone) => {
     await rig.pass(30 * MINUTE - 2 * SECOND);
     expect(titles(rig)).toEqual([]);
     await rig.pass(7 * SECOND);
-    expect(rig.state().notes).toMatchObject([{ title: 'Not found', route: `/checklist?saved=${device.id}` }]);
-    expect(rig.state().notes[0].body).toMatch(
+    expect(rig.state().alerts).toMatchObject([
+      { title: 'Not found', route: `/checklist?saved=${device.id}` },
+    ]);
+    expect(rig.state().alerts[0].body).toMatch(
       isIos
         ? /could only wait for a connection.*may still be nearby/
         : /^Gym buds was not heard in 30 minutes/,
     );
     const posted = rig.recent('buzz', MINUTE).length;
-    rig.handset.tap(rig.state().notes[0].route);
+    rig.handset.tap(rig.state().alerts[0].route);
     await rig.pass(10 * SECOND);
     expect([titles(rig), rig.recent('buzz', 2 * MINUTE).length]).toEqual([[], posted]);
     expect([rig.rows('SELECT state FROM watch_jobs'), rig.held()]).toEqual([[{ state: 'expired' }], []]);
@@ -117,7 +121,7 @@ describe.each(PHONES)('%s', (phone) => {
       const list = rig.app.createList(EVERYTHING);
       const close = list.listen();
       await rig.pass(1500);
-      expect(list.store.getState().deafness).toBeNull();
+      expect(list.store.getState().outage).toBeNull();
       close();
       await rig.pass(1500);
     }
@@ -132,7 +136,7 @@ describe.each(PHONES)('%s', (phone) => {
     const rig = await searching();
     rig.set(fault);
     await rig.pass(4 * SECOND);
-    expect(rig.signal()).toEqual({ state: 'deaf', reason });
+    expect(rig.signal()).toEqual({ state: 'notListening', reason });
     await rig.pass(30 * SECOND);
     expect([rig.signal().reason, rig.recent('cue', 30 * SECOND), rig.state().scanning]).toEqual([
       reason,
@@ -184,7 +188,7 @@ describe.each(PHONES)('%s', (phone) => {
     await rig.start();
     expect(Math.round(watchOf(rig).remainingMs / MINUTE)).toBe(15);
     await rig.pass(15 * MINUTE);
-    expect(rig.state().notes[0].body).toMatch(
+    expect(rig.state().alerts[0].body).toMatch(
       /could listen for Gym buds for only 19 min 5\d s of the 30 minutes/,
     );
   });
@@ -193,7 +197,7 @@ describe.each(PHONES)('%s', (phone) => {
     const { rig, gadget } = await watching();
     rig.kill();
     await rig.pass(31 * MINUTE);
-    expect(rig.state().notes[0].body).toMatch(/If the app was closed/);
+    expect(rig.state().alerts[0].body).toMatch(/If the app was closed/);
     gadget.on = true;
     await rig.start();
     await rig.pass(10 * SECOND);

@@ -115,7 +115,7 @@ describe('under a new address', () => {
     await rig.pass(0);
     rig.set({ locked: true });
     await rig.pass(10 * SECOND);
-    expect(rig.state().notes).toMatchObject([{ title: 'Something like Mine is nearby' }]);
+    expect(rig.state().alerts).toMatchObject([{ title: 'Something like Mine is nearby' }]);
   });
 
   test('AirPods that storage version 1 knows only as Apple earbuds are offered, and an iPhone is not', async () => {
@@ -274,7 +274,7 @@ describe('beside a look-alike', () => {
     rig.app.watch.start(device);
     start();
     await rig.pass(20 * SECOND);
-    expect([rig.signal().cause, matchOf(rig).by, candidateIds(rig), rig.state().notes]).toEqual([
+    expect([rig.signal().cause, matchOf(rig).by, candidateIds(rig), rig.state().alerts]).toEqual([
       'othersOnly',
       null,
       [],

@@ -1,5 +1,5 @@
+import { createConnections } from '@/lib/ble/connections';
 import { bleFailure } from '@/lib/ble/failure';
-import { createLinks } from '@/lib/ble/links';
 import { createClock } from '@/lib/phone/clock';
 import { fromHex, toHex } from '@/lib/protocols/bytes';
 import { SERVICE } from '@/lib/protocols/gatt';
@@ -19,7 +19,7 @@ async function setUp(options) {
   const rig = await createRig(options);
   const { ble, phone } = rig.hardware();
   const clock = createClock(phone.time);
-  const core = { phone, clock, links: createLinks(ble, clock, phone.system.os) };
+  const core = { phone, clock, connections: createConnections(ble, clock, phone.system.os) };
   const reports = [];
   const report = (ringing) => reports.push(ringing);
   const states = () => reports.map(({ state }) => state);
@@ -67,7 +67,7 @@ describe('ringDevice', () => {
 
   test('a cancel stops the sound, and leaves the connection to its other user', async () => {
     const { rig, core, watch, ring, states } = await setUp();
-    const other = core.links.open(rig.idOf(watch), { timeoutMs: null, onDisconnect() {} });
+    const other = core.connections.open(rig.idOf(watch), { timeoutMs: null, onDisconnect() {} });
     const cancel = ring(watch);
     await rig.pass(3 * SECOND);
     expect(watch.ringing).toBe(true);

@@ -281,10 +281,10 @@ test('a search that another replaces, or that runs out of time unseen, leaves wo
   expect(search.store.getState().news).toBeNull();
   rig.set({ locked: true });
   await rig.pass(30 * MINUTE);
-  expect([search.store.getState().ended.isSeen, rig.state().notes.length]).toEqual([false, 1]);
+  expect([search.store.getState().ended.isSeen, rig.state().alerts.length]).toEqual([false, 1]);
   search.markSeen();
   await rig.pass(0);
-  expect([search.store.getState().ended.isSeen, rig.state().notes]).toEqual([true, []]);
+  expect([search.store.getState().ended.isSeen, rig.state().alerts]).toEqual([true, []]);
 });
 
 test('the sticky notification takes a new nickname', async () => {

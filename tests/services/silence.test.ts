@@ -65,7 +65,7 @@ test('Location going off on Android 10 is noticed, although the scan reports no 
   await rig.pass(2 * SECOND);
   rig.set({ locationOn: false });
   await rig.pass(4 * SECOND);
-  expect(rig.signal()).toEqual({ state: 'deaf', reason: 'locationOff' });
+  expect(rig.signal()).toEqual({ state: 'notListening', reason: 'locationOff' });
   rig.set({ locationOn: true });
   await rig.pass(5 * SECOND);
   expect(rig.signal().state).toBe('live');
@@ -76,7 +76,7 @@ test('a failed scan is called that, and resumes by itself', async () => {
   await rig.pass(2 * SECOND);
   rig.ble.breakScan();
   await rig.pass(SECOND);
-  expect(rig.signal()).toEqual({ state: 'deaf', reason: 'scanFailed' });
+  expect(rig.signal()).toEqual({ state: 'notListening', reason: 'scanFailed' });
   await rig.pass(6 * SECOND);
   expect(rig.signal().state).toBe('live');
 });
@@ -108,7 +108,7 @@ test('without the local module the app says that the screen must stay on, and pa
   expect([rig.app.keepAlive.store.getState().screenMustStayOn, rig.signal().state]).toEqual([true, 'live']);
   rig.set({ locked: true });
   await rig.pass(20 * SECOND);
-  expect(rig.signal()).toEqual({ state: 'deaf', reason: 'paused' });
+  expect(rig.signal()).toEqual({ state: 'notListening', reason: 'paused' });
 });
 
 test('a device that connects to this phone mid-search is picked up again over a connection', async () => {
@@ -209,7 +209,7 @@ test('switched-off earbuds that take connections cost no listening on locking or
 });
 
 describe('on an iPhone', () => {
-  const titles = (rig) => rig.state().notes.map(({ title }) => title);
+  const titles = (rig) => rig.state().alerts.map(({ title }) => title);
 
   test('a search that locking would pause says so before, during and after', async () => {
     const rig = await startRig({ phone: 'ios' });
@@ -231,7 +231,7 @@ describe('on an iPhone', () => {
     expect([rig.app.search.store.getState().pausesWhenLocked, titles(rig)]).toEqual([false, []]);
     rig.set({ bluetoothOn: false });
     await rig.pass(15 * SECOND);
-    expect(rig.state().notes[0].body).toMatch(/Bluetooth is off/);
+    expect(rig.state().alerts[0].body).toMatch(/Bluetooth is off/);
     rig.set({ bluetoothOn: true });
     await rig.pass(8 * SECOND);
     expect([rig.signal().state, titles(rig)]).toEqual(['live', []]);

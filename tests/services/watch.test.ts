@@ -18,10 +18,10 @@ test('only one runs at a time, and cancelling leaves nothing behind', async () =
   expect(rig.state().notice).toMatchObject({ title: 'Listening for Gym buds', countdownMs: 30 * MINUTE });
   rig.app.watch.start(device);
   await rig.pass(SECOND);
-  expect([states(rig), rig.handset.scheduledNotes.size]).toEqual([['cancelled', 'running'], 1]);
+  expect([states(rig), rig.handset.scheduledAlerts.size]).toEqual([['cancelled', 'running'], 1]);
   rig.app.watch.cancel();
   await rig.pass(31 * MINUTE);
-  expect([states(rig), rig.held(), rig.state().notes]).toEqual([['cancelled', 'cancelled'], [], []]);
+  expect([states(rig), rig.held(), rig.state().alerts]).toEqual([['cancelled', 'cancelled'], [], []]);
 });
 
 test('time without Bluetooth is owned up to', async () => {
@@ -31,14 +31,14 @@ test('time without Bluetooth is owned up to', async () => {
   await rig.pass(SECOND);
   expect(rig.state().notice.body).toBe('Bluetooth is off.');
   await rig.pass(21 * MINUTE);
-  expect(rig.state().notes[0].body).toMatch(/could listen for Gym buds for only 10 min of the 30 minutes/);
+  expect(rig.state().alerts[0].body).toMatch(/could listen for Gym buds for only 10 min of the 30 minutes/);
 });
 
 test('a watch that never could listen does not say "Not found"', async () => {
   const { rig } = await watching();
   rig.set({ scanPermission: 'denied' });
   await rig.pass(31 * MINUTE);
-  expect(rig.state().notes[0].title).toBe('Could not listen');
+  expect(rig.state().alerts[0].title).toBe('Could not listen');
 });
 
 test('a sighting after the deadline is ignored', async () => {
@@ -79,7 +79,7 @@ test('deleting the device ends its watch', async () => {
   const { rig, device } = await watching();
   await rig.app.saved.remove(device.id);
   await rig.pass(6 * SECOND);
-  expect([rig.held(), rig.handset.scheduledNotes.size, rig.app.problems.store.getState().message]).toEqual([
+  expect([rig.held(), rig.handset.scheduledAlerts.size, rig.app.problems.store.getState().message]).toEqual([
     [],
     0,
     null,
@@ -116,7 +116,7 @@ test('time in which the app was frozen is not counted as listened', async () => 
   await rig.pass(10 * MINUTE);
   rig.set({ frozen: false });
   await rig.pass(19 * MINUTE);
-  expect(rig.state().notes[0].body).toMatch(/for only (19 min 5\d s|20 min( \d s)?) of the 30/);
+  expect(rig.state().alerts[0].body).toMatch(/for only (19 min 5\d s|20 min( \d s)?) of the 30/);
 });
 
 describe('a search', () => {
@@ -127,7 +127,7 @@ describe('a search', () => {
     rig.app.search.start(device, 'Pocket Buds');
     await rig.app.search.found();
     await rig.pass(31 * MINUTE);
-    expect([states(rig), jobOf(rig), rig.held(), rig.state().notes]).toEqual([['detected'], null, [], []]);
+    expect([states(rig), jobOf(rig), rig.held(), rig.state().alerts]).toEqual([['detected'], null, [], []]);
   });
 
   test('for another device leaves the result alone, and one for the same device clears it and the tray', async () => {
@@ -136,10 +136,10 @@ describe('a search', () => {
     await rig.pass(3 * SECOND);
     await rig.search(rig.household.watch);
     await rig.app.search.found();
-    expect([jobOf(rig).state, rig.state().notes.length]).toEqual(['detected', 1]);
+    expect([jobOf(rig).state, rig.state().alerts.length]).toEqual(['detected', 1]);
     rig.app.search.start(device, 'Pocket Buds');
     await rig.pass(SECOND);
-    expect([jobOf(rig), rig.state().notes]).toEqual([null, []]);
+    expect([jobOf(rig), rig.state().alerts]).toEqual([null, []]);
   });
 
   test('stops when "Notify me" starts for its device', async () => {
@@ -158,7 +158,7 @@ describe('a search', () => {
     await rig.pass(5 * SECOND);
     rig.app.search.start(device, 'Pocket Buds');
     await rig.pass(3 * SECOND);
-    expect([jobOf(rig).state, rig.state().notes]).toEqual(['running', []]);
+    expect([jobOf(rig).state, rig.state().alerts]).toEqual(['running', []]);
     await rig.app.search.confirm();
     expect([jobOf(rig), rig.app.saved.byId(device.id).deviceId]).toEqual([null, earbuds.address]);
   });
@@ -183,7 +183,7 @@ test('notifications that are allowed mid-watch take effect, also if the app is t
   await rig.pass(5 * SECOND);
   rig.kill();
   await rig.pass(31 * MINUTE);
-  expect(rig.state().notes).toMatchObject([{ title: 'Not found' }]);
+  expect(rig.state().alerts).toMatchObject([{ title: 'Not found' }]);
 });
 
 test('a cancel that fails does not lose the alert', async () => {
@@ -191,7 +191,7 @@ test('a cancel that fails does not lose the alert', async () => {
   rig.set({ notificationFault: 'cancelFails' });
   earbuds.on = true;
   await rig.pass(3 * SECOND);
-  expect(rig.state().notes).toMatchObject([{ title: 'Gym buds is nearby' }]);
+  expect(rig.state().alerts).toMatchObject([{ title: 'Gym buds is nearby' }]);
 });
 
 test('a cancel that fails is tried again, so that no "Not found" follows a watch that was stopped', async () => {
@@ -201,7 +201,7 @@ test('a cancel that fails is tried again, so that no "Not found" follows a watch
   await rig.pass(MINUTE);
   rig.set({ notificationFault: null });
   await rig.pass(31 * MINUTE);
-  expect(rig.state().notes).toEqual([]);
+  expect(rig.state().alerts).toEqual([]);
 });
 
 test('a notification call that never answers does not hold the phone awake', async () => {
@@ -220,7 +220,7 @@ test('a locked iPhone beside earbuds with a new address does not claim to have l
   rig.world.rotateAddress(earbuds);
   earbuds.on = true;
   await rig.pass(30 * MINUTE);
-  expect(rig.state().notes[0].body).toMatch(
+  expect(rig.state().alerts[0].body).toMatch(
     /could not listen for Gym buds all the time.*may still be nearby/,
   );
   rig.set({ locked: false });
@@ -229,7 +229,7 @@ test('a locked iPhone beside earbuds with a new address does not claim to have l
 });
 
 describe('for a device that has never been heard', () => {
-  const titles = (rig) => rig.state().notes.map(({ title }) => title);
+  const titles = (rig) => rig.state().alerts.map(({ title }) => title);
 
   test.each([
     [{ kinds: ['earbuds'], text: '' }, true, 'knownMakes'],
@@ -253,7 +253,7 @@ describe('for a device that has never been heard', () => {
       earbuds.on = true;
       await rig.pass(5 * SECOND);
       const route = `/radar?heard=${encodeURIComponent(earbuds.address)}`;
-      expect(rig.state().notes).toMatchObject([{ title: 'Pocket Buds has shown up', route }]);
+      expect(rig.state().alerts).toMatchObject([{ title: 'Pocket Buds has shown up', route }]);
       rig.set({ locked: false });
       await rig.search(earbuds);
       await rig.app.search.found();
@@ -271,6 +271,6 @@ describe('for a device that has never been heard', () => {
     await rig.pass(28 * MINUTE);
     expect(titles(rig)).toEqual([]);
     await rig.pass(2 * MINUTE);
-    expect(rig.state().notes).toMatchObject([{ title: 'Not found', route: '/checklist?about=wanted' }]);
+    expect(rig.state().alerts).toMatchObject([{ title: 'Not found', route: '/checklist?about=wanted' }]);
   });
 });

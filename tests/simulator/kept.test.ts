@@ -2,7 +2,12 @@ import { readKept, restoreSnapshot, takeSnapshot, writeKept } from '@/lib/simula
 
 import { listen, simulate } from './support';
 
-const NOTE = { id: 'watch', title: 'My AirPods are nearby', body: 'Tap to search.', route: '/radar?saved=1' };
+const ALERT = {
+  id: 'watch',
+  title: 'My AirPods are nearby',
+  body: 'Tap to search.',
+  route: '/radar?saved=1',
+};
 
 function relaunched(sim, options) {
   const stored = writeKept({ ...readKept(null), snapshot: takeSnapshot(sim) });
@@ -30,11 +35,11 @@ it('keeps the quiet flat’s devices, the walker and the tray across a relaunch'
   sim.household.earbuds.on = false;
   sim.world.rotateAddress(sim.household.unnamedBuds);
   sim.world.standAt({ x: 9, y: 2 });
-  sim.handset.store.setState({ notes: [NOTE] });
+  sim.handset.store.setState({ alerts: [ALERT] });
   const next = relaunched(sim);
   expect(stateOf(next)).toEqual(stateOf(sim));
   expect(next.world.position()).toEqual({ x: 9, y: 2 });
-  expect(next.handset.store.getState().notes).toEqual([NOTE]);
+  expect(next.handset.store.getState().alerts).toEqual([ALERT]);
 });
 
 it.each([3, 10])('keeps the saved thing of situation %i at home, and then lost', (situation) => {

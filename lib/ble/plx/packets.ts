@@ -2,9 +2,9 @@ import type { Device } from 'react-native-ble-plx';
 
 import { isTooLongForLegacy } from '@/lib/ble/onAir';
 import { encodeAdvert } from '@/lib/protocols/advert';
+import type { ManufacturerData } from '@/lib/protocols/advertTypes';
 import { fromBase64, toBase64 } from '@/lib/protocols/bytes';
 import { uint16LeAt } from '@/lib/protocols/numbers';
-import type { ManufacturerData } from '@/types/advert';
 import type { Packet } from '@/types/ble';
 import type { PhoneSystem } from '@/types/phone';
 

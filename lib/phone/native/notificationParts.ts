@@ -7,7 +7,7 @@ import {
 } from 'react-native-notify-kit';
 
 import brand from '@/assets/brand.json';
-import type { Note, PhoneSystem } from '@/types/phone';
+import type { PhoneAlert, PhoneSystem } from '@/types/phone';
 
 /** Android fixes a channel's sound and vibration when it is first made, so a change needs a new id. */
 export const ALERT_CHANNEL = {
@@ -41,8 +41,12 @@ export function escapeHtml(text: string): string {
 }
 
 /** On Android the library reads title and body as HTML, and any nearby device chooses its own name. */
-export function toNotification({ os }: PhoneSystem, note: Note, android: NotificationAndroid): Notification {
-  const { id, title, body, route } = note;
+export function toNotification(
+  { os }: PhoneSystem,
+  alert: PhoneAlert,
+  android: NotificationAndroid,
+): Notification {
+  const { id, title, body, route } = alert;
   if (os === 'ios') return { id, title, body, data: { route }, ios: { sound: 'default' } };
   return {
     id,

@@ -1,7 +1,8 @@
 import notifee, { AlarmType, EventType, TriggerType, type Notification } from 'react-native-notify-kit';
 
 import type { Tray } from '@/lib/phone/tray';
-import type { Note, PhoneSystem } from '@/types/phone';
+import type { PhoneAlert, PhoneSystem } from '@/types/phone';
+
 import type { OnNotificationEvent } from './notificationEvents';
 import { ALERT_CHANNEL, OPEN_ACTION, toNotification } from './notificationParts';
 
@@ -9,11 +10,11 @@ import { ALERT_CHANNEL, OPEN_ACTION, toNotification } from './notificationParts'
 const SHORTEST_DELAY_MS = 2000;
 
 export function createTray(system: PhoneSystem, onEvent: OnNotificationEvent): Tray {
-  async function toAlert(note: Note): Promise<Notification> {
+  async function toAlert(alert: PhoneAlert): Promise<Notification> {
     await notifee.createChannel(ALERT_CHANNEL);
     const { id: channelId, importance, vibrationPattern, sound } = ALERT_CHANNEL;
     // Android 7 has no channels, and takes their settings from each notification.
-    return toNotification(system, note, {
+    return toNotification(system, alert, {
       channelId,
       importance,
       vibrationPattern,
@@ -23,9 +24,9 @@ export function createTray(system: PhoneSystem, onEvent: OnNotificationEvent): T
   }
 
   return {
-    display: async (note) => notifee.displayNotification(await toAlert(note)),
-    schedule: async (note, delayMs) =>
-      notifee.createTriggerNotification(await toAlert(note), {
+    display: async (alert) => notifee.displayNotification(await toAlert(alert)),
+    schedule: async (alert, delayMs) =>
+      notifee.createTriggerNotification(await toAlert(alert), {
         type: TriggerType.TIMESTAMP,
         timestamp: Math.ceil(Date.now() + Math.max(delayMs, SHORTEST_DELAY_MS)),
         // Exact up to Android 11. Later versions need a permission for that, and the library goes inexact.

@@ -1,6 +1,7 @@
-import type { Advert, ManufacturerData } from '@/types/advert';
+import type { Advert, ManufacturerData } from '@/lib/protocols/advertTypes';
 import type { Uuid } from '@/types/ble';
 import type { Product } from '@/types/records';
+
 import { readAppearance } from '../appearance';
 import { parseBeacons } from '../beacons';
 import { toUtf8Bytes } from '../bytes';

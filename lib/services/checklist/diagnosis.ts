@@ -1,7 +1,7 @@
+import type { Blocker } from '@/lib/ble/outage';
 import { type Connected, STEP_IDS, type StepId } from '@/lib/stores/checklist';
 import type { LostKind } from '@/lib/stores/picker';
 import type { SilenceCause } from '@/lib/stores/search';
-import type { Blocker } from '@/types/listening';
 
 export interface Evidence {
   blocker: Blocker | null;

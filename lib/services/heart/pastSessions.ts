@@ -4,8 +4,8 @@ import * as records from '@/lib/db/heartSessions';
 import { ROUTES } from '@/lib/routes';
 import type { HeartState } from '@/lib/stores/heart';
 import { LIMIT_REACHED } from '@/lib/wording/heart';
-import type { ChartPoint } from '@/types/common';
 import type { HrSession } from '@/types/records';
+import type { ChartPoint } from '@/utils/chartPoints';
 
 import type { Core } from '../core';
 import { NOT_STORED, type Recording, reachedLimit } from './recording';

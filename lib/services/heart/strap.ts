@@ -16,7 +16,7 @@ interface StrapListener extends MeasurementListener {
 
 /** Stays connected to a strap until cancelled. */
 export function followStrap(core: Core, deviceId: string, listener: StrapListener): Cancel {
-  const { clock, identity, links, nearby, scans } = core;
+  const { clock, identity, connections, nearby, scans } = core;
   const { onPulse, onHandover } = listener;
   const follower = identity.follow(nearby.get(deviceId) ?? { deviceId });
   let isFollowing = true;
@@ -33,7 +33,7 @@ export function followStrap(core: Core, deviceId: string, listener: StrapListene
   /** Also since, after Bluetooth restarts, Android connects to a random address only once a scan has seen it. */
   function scanForHandover(): Cancel {
     const filters = [{ by: 'serviceUuid', uuid: SERVICE.heartRate } as const];
-    const claim = scans.claim({ kind: 'sighting', filters }, follower.hear);
+    const claim = scans.claim({ kind: 'presence', filters }, follower.hear);
     const stopReviewing = clock.every(REVIEW_EVERY_MS, review);
     return () => {
       stopReviewing();
@@ -64,7 +64,7 @@ export function followStrap(core: Core, deviceId: string, listener: StrapListene
     };
   }
 
-  const disconnect = links.keep(deviceId, { onConnect, onFailure });
+  const disconnect = connections.keep(deviceId, { onConnect, onFailure });
   return () => {
     isFollowing = false;
     stopScanning?.();

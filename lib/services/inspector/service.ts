@@ -1,4 +1,4 @@
-import { CONNECT_TIMEOUT_MS } from '@/lib/ble/links';
+import { CONNECT_TIMEOUT_MS } from '@/lib/ble/connections';
 import {
   type InspectorState,
   NO_DEVICE,
@@ -28,7 +28,7 @@ export interface InspectorService extends AttributeActions, Logbook {
 }
 
 export function createInspectorService(core: Core, rewards: RewardsService): InspectorService {
-  const { access, clock, links, wipe } = core;
+  const { access, clock, connections, wipe } = core;
   const store = createInspectorStore();
   const hasTools = (): boolean => rewards.store.getState().toolsUnlocked;
   const { nameOf, ...logbook } = createLogbook(core, store, hasTools);
@@ -55,7 +55,7 @@ export function createInspectorService(core: Core, rewards: RewardsService): Ins
     store.setState({ deviceId, name: nameOf(deviceId), link: 'connecting', problem: null });
     const log = logbook.logOf(deviceId);
     const addToLog = (entry: NewLogEntry): void => log.add(entry, hasTools());
-    const current = links.open(deviceId, {
+    const current = connections.open(deviceId, {
       timeoutMs: CONNECT_TIMEOUT_MS,
       onDisconnect: () => endConnection(HUNG_UP),
     });

@@ -1,3 +1,4 @@
+import type { NearbyDevice } from '@/lib/ble/nearbyDevice';
 import type { PairedDevice } from '@/lib/ble/paired';
 import { addressesOf, fingerprintOf } from '@/lib/identity/fingerprint';
 import { traitsOf } from '@/lib/protocols/catalogue/families';
@@ -6,7 +7,6 @@ import type { DeviceRow } from '@/lib/stores/deviceList';
 import type { PickRow } from '@/lib/stores/picker';
 import { UNNAMED, idEnd } from '@/lib/wording/devices';
 import { pairedWords, productWords, sentence, titleOf } from '@/lib/wording/pick';
-import type { NearbyDevice } from '@/types/listening';
 import type { DeviceKind, Fingerprint, SavedDevice } from '@/types/records';
 
 import type { Core } from '../core';

@@ -1,6 +1,6 @@
+import type { NearbyDevice } from '@/lib/ble/nearbyDevice';
 import { hasStopped, mayContinue, overdueAfterMs } from '@/lib/identity/handover';
 import type { DeviceRow } from '@/lib/stores/deviceList';
-import type { NearbyDevice } from '@/types/listening';
 import { SECOND_MS } from '@/utils/time';
 
 const NEW_FOR_MS = 30 * SECOND_MS;

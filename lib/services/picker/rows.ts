@@ -1,9 +1,9 @@
+import type { NearbyDevice } from '@/lib/ble/nearbyDevice';
 import type { PairedDevice } from '@/lib/ble/paired';
 import { areOnePair } from '@/lib/identity/likeness';
 import type { DeviceRow } from '@/lib/stores/deviceList';
 import type { PickRow } from '@/lib/stores/picker';
 import { sentence } from '@/lib/wording/pick';
-import type { NearbyDevice } from '@/types/listening';
 
 import type { Core } from '../core';
 import { type Description, type Pairing, describeHeard, pairedRow, signalOf } from './entries';

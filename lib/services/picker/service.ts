@@ -1,3 +1,4 @@
+import type { NearbyDevice } from '@/lib/ble/nearbyDevice';
 import type { PairedDevice } from '@/lib/ble/paired';
 import { describeName } from '@/lib/protocols/catalogue/describe';
 import { traitsOf } from '@/lib/protocols/catalogue/families';
@@ -11,7 +12,6 @@ import {
 import type { ReadonlyStore } from '@/lib/stores/readonly';
 import { KIND_WORDS } from '@/lib/wording/pick';
 import type { Cancel } from '@/types/common';
-import type { NearbyDevice } from '@/types/listening';
 import { matchesTyped } from '@/utils/typedFilter';
 
 import type { Core } from '../core';
@@ -75,7 +75,7 @@ export function createPicker(core: Core, search: SearchService, initial: LostKin
   /** With `changes`, the user has asked for another arrangement, and gets it even under a finger. */
   function publish(changes?: Partial<PickerState>): void {
     const { lost, text, sections: before } = { ...store.getState(), ...changes };
-    const { deafness, listenedLong } = list.store.getState();
+    const { outage, listenedLong } = list.store.getState();
     const isFiltered = text.trim() !== '';
     const matches = typedTest(text, core.settings.store.getState().proMode);
     const isListed = (row: PickRow): boolean => !hidden.has(row.key) && (!isFiltered || matches(row));
@@ -89,7 +89,7 @@ export function createPicker(core: Core, search: SearchService, initial: LostKin
       ? traitsOf(describeName(text).family).hiddenOnIphone
       : lost !== 'wearable';
     const missesAirPods = core.phone.system.os === 'ios' && mayBeAirPods;
-    store.setState({ ...changes, sections, missesAirPods, deafness, listenedLong });
+    store.setState({ ...changes, sections, missesAirPods, outage, listenedLong });
   }
 
   function remake(): void {

@@ -1,5 +1,5 @@
+import { CONNECT_TIMEOUT_MS } from '@/lib/ble/connections';
 import { isFailure } from '@/lib/ble/failure';
-import { CONNECT_TIMEOUT_MS } from '@/lib/ble/links';
 import { IMMEDIATE_ALERT, type SoundCommand, findSoundCommand } from '@/lib/protocols/soundCommands';
 import { TRACKER_SOUNDS } from '@/lib/protocols/trackers';
 import type { Ringing } from '@/lib/stores/ringing';
@@ -36,7 +36,7 @@ const REFUSED = failed('The tag refused, as it does while its owner is near.');
  * Reports `connecting` at once. The last state reported is `idle` or `failed`, also after a cancel.
  */
 export function ringDevice(
-  { links, clock }: Pick<Core, 'links' | 'clock'>,
+  { connections, clock }: Pick<Core, 'connections' | 'clock'>,
   deviceId: string,
   onChange: (ringing: Ringing) => void,
 ): Cancel {
@@ -113,7 +113,7 @@ export function ringDevice(
   }
 
   onChange({ state: 'connecting' });
-  const link = links.open(deviceId, { timeoutMs: CONNECT_TIMEOUT_MS, onDisconnect });
+  const link = connections.open(deviceId, { timeoutMs: CONNECT_TIMEOUT_MS, onDisconnect });
   link.ready.then(sendStart).catch(onFailure);
   return () => finish(IDLE);
 }

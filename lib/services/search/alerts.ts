@@ -3,8 +3,8 @@ import type { SearchSignal } from '@/lib/stores/search';
 import { pausedAlert, timedOutAlert } from '@/lib/wording/search';
 import { SECOND_MS } from '@/utils/time';
 
+import { createAlertSlot } from '../alertSlot';
 import type { Core } from '../core';
-import { createNotificationSlot } from '../notificationSlot';
 
 /** Gives a connection time to take over from the scan. */
 const PAUSE_ALERT_AFTER_MS = 5 * SECOND_MS;
@@ -18,7 +18,7 @@ export interface SearchAlerts {
 
 export function createSearchAlerts(core: Core): SearchAlerts {
   const { screen, system } = core.phone;
-  const slot = createNotificationSlot(core, 'search');
+  const slot = createAlertSlot(core, 'search');
   let pausedBy: string | null = null;
 
   function clear(): void {
@@ -29,7 +29,7 @@ export function createSearchAlerts(core: Core): SearchAlerts {
   return {
     clear,
     follow(signal, title) {
-      const reason = signal.state === 'deaf' && !screen.isVisible() ? signal.reason : null;
+      const reason = signal.state === 'notListening' && !screen.isVisible() ? signal.reason : null;
       // Android's sticky notification gives every other reason.
       const toTell = system.os === 'ios' || reason === 'paused' ? reason : null;
       if (toTell === pausedBy) return;

@@ -30,7 +30,7 @@ export function createDisplay(store: StoreApi<SearchState>, startedAt: number): 
 
   function newsOf(signal: SearchSignal, now: number): SearchNews | null {
     const pausedMs = now - (pausedAt ?? now);
-    const isPaused = signal.state === 'deaf' && signal.reason === 'paused';
+    const isPaused = signal.state === 'notListening' && signal.reason === 'paused';
     pausedAt = isPaused ? (pausedAt ?? now) : null;
     if (isPaused || pausedMs < PAUSE_WORTH_TELLING_MS) {
       return now - newsAt < NEWS_FOR_MS ? store.getState().news : null;

@@ -1,7 +1,7 @@
+import type { LiveSignal } from '@/lib/radar/reading';
 import type { Switches } from '@/lib/stores/search';
 import type { Cancel } from '@/types/common';
 import type { Buzz, Cue } from '@/types/phone';
-import type { LiveSignal } from '@/types/radar';
 import { SECOND_MS } from '@/utils/time';
 
 import type { Core } from '../core';

@@ -4,8 +4,8 @@ import type { Follower } from '@/lib/identity/follower';
 import { traitsOf } from '@/lib/protocols/catalogue/families';
 import { LOST_AFTER_MS } from '@/lib/radar/formulas';
 import { createRadar } from '@/lib/radar/radar';
+import type { Radar, RadarReading } from '@/lib/radar/reading';
 import type { SearchSignal, Silence } from '@/lib/stores/search';
-import type { Radar, RadarReading } from '@/types/radar';
 import { SECOND_MS } from '@/utils/time';
 
 import type { Core } from '../core';
@@ -121,11 +121,11 @@ export function openReceiver(core: Core, follower: Follower, onReading: () => vo
   }
 
   function read(now: number): SearchSignal {
-    const reason = sourceAt(now) === 'connection' ? null : adverts.deafness();
+    const reason = sourceAt(now) === 'connection' ? null : adverts.outage();
     const reading = track.radar.read(now);
     if (!reason && reading.state === 'live') return reading;
     if (paired?.link === 'audio') return { state: 'audioOnly' };
-    if (reason) return { state: 'deaf', reason };
+    if (reason) return { state: 'notListening', reason };
     return now - quietSince(now) > LOST_AFTER_MS ? silenceOf(reading, now) : { state: 'waiting' };
   }
 
@@ -153,7 +153,7 @@ export function openReceiver(core: Core, follower: Follower, onReading: () => vo
     const isWanted = wantsConnection({
       mayConnect: access.blocker() === null,
       isRinging: circumstances.isRinging,
-      isScanPaused: adverts.deafness() === 'paused',
+      isScanPaused: adverts.outage() === 'paused',
       isConnectedToPhone,
       isSilent,
     });

@@ -1,9 +1,9 @@
+import type { Outage } from '@/lib/ble/outage';
 import type { ScanNeed } from '@/lib/ble/scanPolicy';
 import type { Follower } from '@/lib/identity/follower';
 import { needToHear } from '@/lib/identity/scanFilters';
 import { isUsableRssi } from '@/lib/radar/formulas';
 import type { Cancel } from '@/types/common';
-import type { Deafness } from '@/types/listening';
 import { sameJson } from '@/utils/json';
 import { SECOND_MS } from '@/utils/time';
 
@@ -16,7 +16,7 @@ export type OnReading = (source: SourceName, at: number, rssi: number) => void;
 
 /** Readings from the followed device's advertisements. */
 export interface AdvertSource {
-  deafness(): Deafness | null;
+  outage(): Outage | null;
   listeningSince(): number | null;
   wideSince(): number | null;
   /** When any other device was last heard. */
@@ -39,7 +39,7 @@ export function openAdvertSource({ scans }: Core, follower: Follower, onReading:
     else otherHeardAt = device.lastSeenAt;
   });
   return {
-    deafness: claim.deafness,
+    outage: claim.outage,
     listeningSince: claim.listeningSince,
     wideSince: claim.wideSince,
     otherHeardAt: () => otherHeardAt,
@@ -61,7 +61,7 @@ export interface ConnectionSource {
 }
 
 export function openConnectionSource(
-  { links, clock }: Core,
+  { connections, clock }: Core,
   follower: Follower,
   onReading: OnReading,
 ): ConnectionSource {
@@ -97,7 +97,7 @@ export function openConnectionSource(
       aim?.cancel();
       aim = null;
       if (deviceId === null) return;
-      const cancel = links.reach(deviceId, {
+      const cancel = connections.reach(deviceId, {
         isSpeculative: true,
         onLink: ({ readRssi }) => poll(deviceId, readRssi),
       });

@@ -33,7 +33,7 @@ export function scanForTrackers(
     const endedAt = isOver ? clock.now() : null;
     void sightings.save();
     store.setState((before) => ({
-      scan: { endedAt, listenedMs, deafness: claim.deafness(), heardIds: Object.keys(heardAt) },
+      scan: { endedAt, listenedMs, outage: claim.outage(), heardIds: Object.keys(heardAt) },
       heardAt: listenedMs === TRACKER_SCAN_MS ? { ...heardAt } : { ...before.heardAt, ...heardAt },
     }));
   }

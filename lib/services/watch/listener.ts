@@ -1,10 +1,10 @@
 import { isFailure } from '@/lib/ble/failure';
+import type { NearbyDevice } from '@/lib/ble/nearbyDevice';
 import type { ScanClaim } from '@/lib/ble/scanOwner';
 import { createLookAlikes, isPresent, onePerPair } from '@/lib/identity/lookAlikes';
 import { wantedTest } from '@/lib/identity/wanted';
 import type { ScreenOffReach } from '@/lib/stores/watch';
 import type { Cancel } from '@/types/common';
-import type { NearbyDevice } from '@/types/listening';
 import type { Fingerprint, Wanted } from '@/types/records';
 
 import type { Core } from '../core';
@@ -20,7 +20,7 @@ export interface WatchListener {
 
 /** `onHeard` is for the device's own address only. */
 export function listenForSaved(core: Core, device: Fingerprint, onHeard: () => void): WatchListener {
-  const { scans, links, access, identity, nearby, paired } = core;
+  const { scans, connections, access, identity, nearby, paired } = core;
   const follower = identity.follow(device);
   const claim = scans.claim(needFor(core, device), (heard) => {
     if (follower.hear(heard) && follower.match().by === 'address') onHeard();
@@ -31,7 +31,7 @@ export function listenForSaved(core: Core, device: Fingerprint, onHeard: () => v
   function steerConnection(): void {
     // A device that connects to this phone as it wakes may never advertise, but it does answer.
     if (device.connectable && !access.blocker()) {
-      stopConnecting ??= links.reach(device.deviceId, {
+      stopConnecting ??= connections.reach(device.deviceId, {
         isSpeculative: true,
         onLink: onHeard,
         onFailure: (error) => (mayConnect &&= !isFailure(error, 'unknownDevice')),

@@ -68,9 +68,9 @@ export function startWatchRun(core: Core, begun: WatchJob, listener: WatchListen
 
   /** Renewed whenever its words would change, and once notifications are allowed. */
   function keepBackupTrue(): void {
-    const { job, reach, deafness } = store.getState();
+    const { job, reach, outage } = store.getState();
     if (!job) return;
-    hasMissedAny ||= deafness !== null && deafness !== 'starting' && deafness !== 'rationed';
+    hasMissedAny ||= outage !== null && outage !== 'starting' && outage !== 'throttled';
     const result = unattendedResult(owner.name(), job, reach, hasMissedAny);
     const wanted = JSON.stringify([result, access.mayNotify()]);
     if (wanted === scheduled) return;
@@ -88,8 +88,8 @@ export function startWatchRun(core: Core, begun: WatchJob, listener: WatchListen
     const expiresAt = endsAt + clock.wall() - now;
     const times = { startedAt: expiresAt - WATCH_MS, expiresAt, listenedMs: begun.listenedMs + listenedMs };
     const job = { ...before, ...times };
-    const [deafness, reach] = [listener.claim.deafness(), listener.reach()];
-    store.setState({ job, deafness, reach, remainingMs: Math.max(0, endsAt - now) });
+    const [outage, reach] = [listener.claim.outage(), listener.reach()];
+    store.setState({ job, outage, reach, remainingMs: Math.max(0, endsAt - now) });
     if (now >= endsAt) return owner.expire(lateMs);
     announcePossibles(job, now);
     keepBackupTrue();

@@ -13,7 +13,7 @@ export const isWanted = (subject: WatchTarget | Fingerprint): subject is Wanted 
 
 export function needFor({ phone }: Core, subject: Fingerprint | Wanted): ScanNeed {
   // Someone walking past a slow device gets only a few packets, so Android listens all the time.
-  const kind = phone.system.os === 'android' ? 'stream' : 'sighting';
+  const kind = phone.system.os === 'android' ? 'stream' : 'presence';
   if (!isWanted(subject)) return { kind, ...needToHear(subject) };
   return { kind, filters: filtersForWanted(subject), lookAround: true };
 }

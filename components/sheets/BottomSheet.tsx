@@ -29,7 +29,7 @@ interface Props {
  * A bottom sheet, open for as long as it is rendered. On a phone its content is drawn one pass late, through
  * a portal, so a text field in it takes `defaultValue`: a late `value` would fight the keyboard.
  */
-export function Sheet({ title, hasUnsavedInput, isLocked, onClose, children }: Props): ReactNode {
+export function BottomSheet({ title, hasUnsavedInput, isLocked, onClose, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const container = use(SheetContainer);
   const [isAsking, setAsking] = useState(false);

@@ -1,14 +1,7 @@
+import type { Advert } from '@/lib/protocols/advertTypes';
 import type { BeaconFrame } from '@/lib/protocols/beacons';
 import type { Tracker } from '@/lib/protocols/trackers';
-
-import type { Advert } from './advert';
-import type { Fingerprint } from './records';
-
-/** What stops all Bluetooth work until the user or the system changes it. */
-export type Blocker = 'starting' | 'unsupported' | 'unauthorized' | 'bluetoothOff' | 'locationOff';
-
-/** Why the phone is not listening. Silence says nothing about a device while one of these holds. */
-export type Deafness = Blocker | 'scanFailed' | 'rationed' | 'paused';
+import type { Fingerprint } from '@/types/records';
 
 /** All that has been heard from one address. Kept in memory only, and updated in place. */
 export interface NearbyDevice extends Fingerprint {

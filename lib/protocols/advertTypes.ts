@@ -1,4 +1,4 @@
-import type { Uuid } from './ble';
+import type { Uuid } from '@/types/ble';
 
 export interface AdStructure {
   type: number;

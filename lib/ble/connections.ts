@@ -33,7 +33,7 @@ interface LinkReacher {
  * Connections, shared: a second connect to one device would drop the first. The last user closes it. A call that
  * the device leaves unanswered fails with `timedOut`.
  */
-export interface Links {
+export interface Connections {
   /** One connection, with its attributes discovered. A drop before that rejects `ready` and calls nothing. */
   open(deviceId: string, request: OpenRequest): ConnectAttempt;
   /** Opens a connection, and another after each drop or failure, until cancelled. */
@@ -42,7 +42,7 @@ export interface Links {
   reach(deviceId: string, reacher: LinkReacher): Cancel;
 }
 
-export function createLinks(ble: BleClient, clock: Clock, os: PhoneSystem['os']): Links {
+export function createConnections(ble: BleClient, clock: Clock, os: PhoneSystem['os']): Connections {
   const join = shareLinks(ble, clock);
   const parts = { ble, clock, os };
 

@@ -4,14 +4,14 @@ import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import type { Outage } from '@/lib/ble/outage';
 import { useApp } from '@/lib/hooks/useApp';
-import { DEAFNESS } from '@/lib/wording/signal';
-import type { Deafness } from '@/types/listening';
+import { OUTAGES } from '@/lib/wording/signal';
 
-/** The button that ends this kind of deafness, if there is one. */
-export function DeafnessFix({ reason, isMain }: { reason: Deafness; isMain?: boolean }): ReactNode {
+/** The button that ends this outage, if there is one. */
+export function OutageFix({ reason, isMain }: { reason: Outage; isMain?: boolean }): ReactNode {
   const { permissions } = useApp();
-  const fixes: Partial<Record<Deafness, [label: string, fix: () => void]>> = {
+  const fixes: Partial<Record<Outage, [label: string, fix: () => void]>> = {
     unauthorized: ['Open settings', permissions.openAppSettings],
     bluetoothOff: ['Turn on Bluetooth', permissions.askToTurnBluetoothOn],
     locationOff: ['Open Location settings', permissions.openLocationSettings],
@@ -29,17 +29,17 @@ export function DeafnessFix({ reason, isMain }: { reason: Deafness; isMain?: boo
   );
 }
 
-export function DeafnessNotice({ reason }: { reason: Deafness | null }): ReactNode {
+export function OutageNotice({ reason }: { reason: Outage | null }): ReactNode {
   if (reason === null || reason === 'starting') return null;
-  const { title, why, nextStep } = DEAFNESS[reason];
+  const { title, why, nextStep } = OUTAGES[reason];
   return (
     <Notice icon={BluetoothOff} title={title} text={`${why} ${nextStep}`}>
-      <DeafnessFix reason={reason} />
+      <OutageFix reason={reason} />
     </Notice>
   );
 }
 
 /** For screens that are not scanning, but are about to. */
 export function BlockerNotice(): ReactNode {
-  return <DeafnessNotice reason={useStore(useApp().permissions.store, ({ blocker }) => blocker)} />;
+  return <OutageNotice reason={useStore(useApp().permissions.store, ({ blocker }) => blocker)} />;
 }

@@ -1,5 +1,5 @@
 import type { Cancel } from '@/types/common';
-import type { Note } from '@/types/phone';
+import type { PhoneAlert } from '@/types/phone';
 import { createQueue } from '@/utils/queue';
 import { SECOND_MS } from '@/utils/time';
 
@@ -7,21 +7,18 @@ import type { Core } from './core';
 
 const RETRY_CANCEL_AFTER_MS = 10 * SECOND_MS;
 
-export type NotificationContent = Omit<Note, 'id'>;
+export type AlertContent = Omit<PhoneAlert, 'id'>;
 
 /** One place in the notification tray. Nothing is posted while notifications are off, and no call rejects. */
-export interface NotificationSlot {
+export interface AlertSlot {
   /** Takes the place of whatever is shown or scheduled, and resolves once it is out or has failed. */
-  show(content: NotificationContent): Promise<unknown>;
+  show(content: AlertContent): Promise<unknown>;
   /** Has the system show it at this time on the app's clock, even if the app is suspended or gone by then. */
-  schedule(content: NotificationContent, at: number): void;
+  schedule(content: AlertContent, at: number): void;
   clear(): void;
 }
 
-export function createNotificationSlot(
-  { phone, access, clock, problems }: Core,
-  id: string,
-): NotificationSlot {
+export function createAlertSlot({ phone, access, clock, problems }: Core, id: string): AlertSlot {
   const { notifications } = phone;
   const inTurn = createQueue();
   /** Tells a retry that the slot has been used again since. */

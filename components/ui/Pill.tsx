@@ -9,7 +9,7 @@ const TONES = {
   warning: ['bg-warning-surface', 'text-warning'],
 } as const;
 
-export function Badge({ label, tone = 'neutral' }: { label: string; tone?: keyof typeof TONES }): ReactNode {
+export function Pill({ label, tone = 'neutral' }: { label: string; tone?: keyof typeof TONES }): ReactNode {
   const [surface, ink] = TONES[tone];
   return (
     <View className={`max-w-full shrink self-start rounded px-1.5 py-0.5 ${surface}`}>

@@ -1,9 +1,13 @@
 import { MINUTE, PHONES, SECOND } from '../support/rig';
 import { startRadio } from './radioRig';
 
-function open({ links, id }, request = {}) {
+function open({ connections, id }, request = {}) {
   const outcome = { onDisconnect: jest.fn() };
-  const attempt = links.open(id, { timeoutMs: 15 * SECOND, onDisconnect: outcome.onDisconnect, ...request });
+  const attempt = connections.open(id, {
+    timeoutMs: 15 * SECOND,
+    onDisconnect: outcome.onDisconnect,
+    ...request,
+  });
   attempt.ready.then(
     (connection) =>
       Object.assign(outcome, { connection, key: connection.services[0].characteristics[0].key }),
@@ -12,9 +16,9 @@ function open({ links, id }, request = {}) {
   return Object.assign(outcome, { close: attempt.close });
 }
 
-function reach({ links, id }, isSpeculative = true) {
+function reach({ connections, id }, isSpeculative = true) {
   const seen = { links: [], ends: 0, codes: [] };
-  seen.cancel = links.reach(id, {
+  seen.cancel = connections.reach(id, {
     isSpeculative,
     onLink(link) {
       seen.links.push(link);
@@ -83,9 +87,9 @@ describe.each(PHONES)('on %s', (phone) => {
   test.each(['reach', 'keep'])(
     '%s backs off from a device that hangs up, and has it once it recovers',
     async (way) => {
-      const { rig, ble, links, id, gadget } = await startRadio({ phone }, { fault: 'hangsUpAtOnce' });
+      const { rig, ble, connections, id, gadget } = await startRadio({ phone }, { fault: 'hangsUpAtOnce' });
       const connect = jest.spyOn(ble, 'connect');
-      links[way](id, { onLink() {}, onConnect() {} });
+      connections[way](id, { onLink() {}, onConnect() {} });
       rig.set({ locked: true });
       await rig.pass(5 * MINUTE, 50);
       expect(connect.mock.calls.length).toBeLessThanOrEqual(phone === 'ios' ? 40 : 16);
@@ -124,9 +128,9 @@ describe.each(PHONES)('on %s', (phone) => {
   });
 
   test('a cancel from inside onLink is cleaned up, and connects no more', async () => {
-    const { rig, links, id } = await startRadio({ phone });
+    const { rig, connections, id } = await startRadio({ phone });
     const cleanUp = jest.fn();
-    const cancel = links.reach(id, { onLink: () => (cancel(), cleanUp) });
+    const cancel = connections.reach(id, { onLink: () => (cancel(), cleanUp) });
     await rig.pass(MINUTE);
     expect([cleanUp.mock.calls.length, rig.state().connections]).toEqual([1, 0]);
   });

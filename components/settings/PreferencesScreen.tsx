@@ -14,7 +14,7 @@ import { useApp } from '@/lib/hooks/useApp';
 import { AdsCard } from './AdsCard';
 import { MaxHrField } from './MaxHrField';
 
-export function SettingsScreen(): ReactNode {
+export function PreferencesScreen(): ReactNode {
   const { settings, deleteAllData } = useApp();
   const { proMode, soundDefault, vibrationDefault, volume, maxHr } = useStore(settings.store);
   const [isDeleting, setDeleting] = useState(false);

@@ -1,0 +1,4 @@
+import { type ClassValue, clsx } from 'clsx';
+import { twMerge } from 'tailwind-merge';
+
+export const mergeClasses = (...classes: ClassValue[]): string => twMerge(clsx(classes));
