@@ -21,7 +21,10 @@ async function goOffline({ page, app }) {
 /** Where the next screen or sheet puts its main button. */
 const toBottom = (target) => (phone) =>
   target(phone).evaluate((element) => element.scrollIntoView({ block: 'end' }));
-const lowRow = (phone) => phone.button(/ago /).nth(6);
+const lowRow = (phone) => phone.button(/ ago/).nth(4);
+const bookmark = (phone) => phone.saveButton('Pocket Buds');
+const openSave = (phone) => bookmark(phone).click();
+const pickScreen = role('heading', { name: 'Pick device' });
 
 const PICKING = [onboard, press('Search a new device')];
 const SETTINGS = [onboard, tab('Settings')];
@@ -47,14 +50,15 @@ const DETAILS = [onboard, (phone) => phone.turnOnProMode(), (phone) => phone.ope
 const CASES = [
   ['Continue', [], button('Ask for permissions')],
   ['Ask for permissions', [press('Continue')], text('No saved devices yet')],
-  ['Search a new device', [onboard], button('Save Pocket Buds')],
+  ['Search a new device', [onboard], pickScreen],
+  ['Earbuds', [onboard], pickScreen],
   [{ 'a low row': lowRow }, [...PICKING, toBottom(lowRow)], button('Found it!')],
-  ['Save Pocket Buds', PICKING, role('textbox', { name: 'Nickname' })],
-  ['Save', [...PICKING, press('Save Pocket Buds')], role('heading', { name: 'Pick device' })],
+  [{ 'the bookmark': bookmark }, PICKING, role('textbox', { name: 'Nickname' })],
+  ['Save', [...PICKING, openSave], pickScreen],
   ['Search for Gym buds', [onboard, save], button('Found it!')],
   ['Found it!', [onboard, search], button('Done')],
   ['Done', [onboard, search, press('Found it!')], text('No saved devices yet')],
-  ['Back', [onboard, search], button('Save Pocket Buds')],
+  ['Back', [onboard, search], pickScreen],
   ['Notify me', [onboard, save, hideEarbuds], role('timer')],
   ['Notify me when it shows up', CHECKLIST, role('timer')],
   ['Start', STRAP, button('Stop')],
@@ -82,12 +86,9 @@ for (const [tapped, steps, shown] of CASES) {
 }
 
 test('a double tap on Hide hides one row', async ({ phone }) => {
-  await follow(phone, PICKING);
-  await phone
-    .button(/^Hide /)
-    .nth(2)
-    .waitFor();
-  await doubleTap(phone.button(/^Hide /).first());
+  await follow(phone, [...PICKING, openSave]);
+  await doubleTap(phone.button('Hide from this list'));
+  await phone.app.getByLabel('Filter by name or make').fill('pocket');
   await expect(phone.app.getByText(/\b1 hidden/)).toBeVisible();
 });
 

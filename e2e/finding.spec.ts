@@ -20,12 +20,12 @@ async function startWatch(phone) {
   await phone.button('Notify me').click();
   await expect(phone.app.getByRole('timer')).toHaveText(/^(30:00|29:5\d)$/);
   await phone.toggle('Screen locked', true);
-  await expect(phone.panel.getByLabel('Sticky notification')).toContainText('Watching for Gym buds');
+  await expect(phone.panel.getByLabel('Sticky notification')).toContainText('Listening for Gym buds');
 }
 
 test('acceptance 1: onboarding with Bluetooth off', async ({ phone }) => {
   await phone.toggle('Bluetooth', false);
-  await expect(phone.text(/on, charged and advertising, within about 10–30 m/)).toBeVisible();
+  await expect(phone.text(/on, charged and signalling, within about 10–30 m/)).toBeVisible();
   await phone.onboard();
   await expect(phone.text('Bluetooth is off')).toBeVisible();
   await phone.button('Turn on Bluetooth').click();

@@ -1,7 +1,7 @@
 // Someone who knows only what they lost, among sixty neighbours' devices.
-import { chooseScene } from '../scripts/demo/driver';
 import { startAudit } from './support/audit';
 import { expect, test } from './support/fixtures';
+import { arrive } from './support/scenes';
 
 const SMALL = { width: 360, height: 640 };
 const SETUPS = [
@@ -9,13 +9,6 @@ const SETUPS = [
   { setup: 'pick-dark', colorScheme: 'dark' },
   { setup: 'pick-big-text', colorScheme: 'light', textScale: 1.4 },
 ];
-
-async function arrive(phone, scene, profile = 'android14') {
-  await phone.page.evaluate(() => addEventListener('pagehide', () => localStorage.clear()));
-  await chooseScene(phone.page, scene, { profile, seed: 1 });
-  await phone.open('');
-  await phone.onboard();
-}
 
 for (const [scene, lost, title] of [
   [1, 'Earbuds', 'Galaxy Buds3 Pro'],

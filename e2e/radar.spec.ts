@@ -1,6 +1,7 @@
 // Every state of the Radar on a small phone, in the demo's situations.
 import { startAudit } from './support/audit';
 import { expect, test } from './support/fixtures';
+import { arrive, lostPlace, stage } from './support/scenes';
 
 const SETUPS = [
   { setup: 'small-light', colorScheme: 'light', textScale: 1 },
@@ -22,19 +23,6 @@ async function saveAndLose(phone, name) {
   await phone.text(/on the Find tab/).waitFor();
   await phone.loseOvernight();
 }
-
-async function stage(phone, scene) {
-  // A relaunch while the database is first being created would leave it locked.
-  await phone.button('Continue').waitFor();
-  await phone.switchScene(scene);
-}
-
-async function enter(phone, situation) {
-  await stage(phone, situation);
-  await phone.onboard();
-}
-
-const lostPlace = ({ page }) => page.evaluate(() => demo.simulation.situation.lost[0].position);
 
 for (const { colorScheme, ...options } of SETUPS) {
   test.describe(`radar, ${options.setup}`, () => {
@@ -83,7 +71,7 @@ for (const { colorScheme, ...options } of SETUPS) {
 
     test('saved AirPods under a new address', async ({ phone }) => {
       const { button, text, page } = phone;
-      await enter(phone, 3);
+      await arrive(phone, 3);
       await saveAndLose(phone, 'AirPods Pro 2');
       const look = await auditor(phone);
       await page.evaluate(() => {
@@ -107,7 +95,7 @@ for (const { colorScheme, ...options } of SETUPS) {
 
     test('a neighbour’s pair while yours is off', async ({ phone }) => {
       const { button, text, page } = phone;
-      await enter(phone, 10);
+      await arrive(phone, 10);
       await saveAndLose(phone, 'WF-1000XM5');
       const look = await auditor(phone);
       await button(/^Search for/).click();
@@ -122,7 +110,7 @@ for (const { colorScheme, ...options } of SETUPS) {
     });
 
     test('a slow band', async ({ phone }) => {
-      await enter(phone, 7);
+      await arrive(phone, 7);
       await saveAndLose(phone, /Band 8/);
       const look = await auditor(phone);
       await phone.button(/^Search for/).click();
@@ -134,7 +122,7 @@ for (const { colorScheme, ...options } of SETUPS) {
     });
 
     test('earbuds connected for audio', async ({ phone }) => {
-      await enter(phone, 'quiet');
+      await arrive(phone, 'quiet');
       const look = await auditor(phone);
       await searchFor(phone, 'Pocket Buds');
       await phone.page.evaluate(() => {
@@ -163,7 +151,7 @@ for (const [reducedMotion, isShown] of [
 ]) {
   test(`packets pulse: ${isShown}, with motion set to ${reducedMotion}`, async ({ phone }) => {
     await phone.page.emulateMedia({ reducedMotion });
-    await enter(phone, 'quiet');
+    await arrive(phone, 'quiet');
     await searchFor(phone, 'Pocket Buds');
     await phone.text('Steady').waitFor();
     const hasShown = await phone.page.evaluate(async () => {

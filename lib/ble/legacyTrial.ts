@@ -29,7 +29,7 @@ export function createLegacyTrial(nearby: Nearby): LegacyTrial {
 
   return {
     judge(need, legacySince, now) {
-      // Gaps of a few seconds only delay a sighting.
+      // Gaps of a few seconds only delay noticing that a device is there.
       if (need.extended || need.kind === 'presence') return need;
       const addresses = need.filters.flatMap((filter) => (filter.by === 'address' ? filter.address : []));
       const [device] = addresses

@@ -109,7 +109,7 @@ export function createScanOwner({ ble, phone, clock, access, nearby }: Parts): S
     const now = clock.now();
     const gapMs = stopReviewing ? now - counted.at : 0;
     const wasHidden = !counted.visible;
-    // iOS goes on scanning for a suspended app, and wakes it for a sighting.
+    // iOS goes on scanning for a suspended app, and wakes it when a device is heard.
     const wasFrozen = gapMs > FROZEN_AFTER_MS && !(os === 'ios' && wasHidden);
     counted = { at: now, visible: phone.screen.isVisible() };
     if (wasFrozen) thawedAt = now;

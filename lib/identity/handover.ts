@@ -65,9 +65,9 @@ export function mayContinue(earlier: NearbyDevice, later: NearbyDevice): boolean
 
 /**
  * Whether a change of address is the only likely story. At the edge of range, one device fades as another
- * comes into hearing; and one that no longer shows what it is may be something else.
+ * comes into hearing; a device heard only once or twice may have stopped long before; and one that no longer shows what it is may be something else.
  */
 export function isSureHandover(earlier: NearbyDevice, later: NearbyDevice): boolean {
   const [before, after] = [earlier.product, later.product];
-  return zoneOf(earlier.smoothedRssi) !== 'Far' && before.kind === after.kind && before.model === after.model;
+  return isPaceKnown(earlier) && zoneOf(earlier.smoothedRssi) !== 'Far' && before.kind === after.kind && before.model === after.model;
 }

@@ -85,6 +85,7 @@ export function drive(page: Page): Driver {
     },
     async save(name, nickname) {
       await button('Search a new device').click();
+      await app.getByLabel('Filter by name or make').fill(name);
       await saveButton(name).click();
       await app.getByLabel('Nickname').fill(nickname);
       await button('Save').click();
