@@ -27,8 +27,10 @@ export function InterruptionNotice(): ReactNode {
   const [title, text] = WORDING[latest];
   return (
     <Notice icon={BatteryWarning} title={title} text={text}>
-      {batterySaverSteps(permissions.system).map((step, index) => (
-        <Text key={step} variant="small">{`${index + 1}. ${step}`}</Text>
+      {batterySaverSteps(permissions.system).map((step) => (
+        <Text key={step} variant="small">
+          {step}
+        </Text>
       ))}
       <View className="flex-row gap-2">
         <Button

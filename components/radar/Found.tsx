@@ -21,7 +21,7 @@ export function Found({ tookMs, children }: { tookMs: number; children: ReactNod
   useEffect(() => scale.set(withSpring(1, BOUNCE)), [scale]);
   const springing = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   return (
-    <View className="grow items-center justify-center gap-1">
+    <View testID="found" className="grow items-center justify-center gap-1">
       <Animated.View aria-hidden style={[styles.mark, springing]}>
         <Halo color={colors.success} core="solid" />
         <Icon of={Check} color="card" size={60} strokeWidth={3.25} />

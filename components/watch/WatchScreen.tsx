@@ -62,8 +62,16 @@ export function WatchScreen(): ReactNode {
   }
 
   if (job.state === 'running') {
+    const footer = (
+      <>
+        <Text role="timer" variant="display" style={STEADY_DIGITS} className="text-center text-5xl">
+          {formatCountdown(remainingMs)}
+        </Text>
+        <Button label="Stop listening" variant="outline" onPress={leave} />
+      </>
+    );
     return (
-      <Screen title="Notify me" footer={<Button label="Stop listening" variant="outline" onPress={leave} />}>
+      <Screen title="Notify me" footer={footer}>
         <OutageNotice reason={outage} />
         <Possibles job={job} />
         <InterruptionNotice />
@@ -72,11 +80,7 @@ export function WatchScreen(): ReactNode {
           icon={Bell}
           title={`Listening for ${name}`}
           text={`Carry the phone about. It vibrates as soon as ${job.wanted ? 'a new one' : 'the device'} is on and in range.`}
-        >
-          <Text role="timer" variant="display" style={STEADY_DIGITS} className="text-center text-6xl">
-            {formatCountdown(remainingMs)}
-          </Text>
-        </EmptyState>
+        />
       </Screen>
     );
   }

@@ -69,5 +69,10 @@ export function mayContinue(earlier: NearbyDevice, later: NearbyDevice): boolean
  */
 export function isSureHandover(earlier: NearbyDevice, later: NearbyDevice): boolean {
   const [before, after] = [earlier.product, later.product];
-  return isPaceKnown(earlier) && zoneOf(earlier.smoothedRssi) !== 'Far' && before.kind === after.kind && before.model === after.model;
+  return (
+    isPaceKnown(earlier) &&
+    zoneOf(earlier.smoothedRssi) !== 'Far' &&
+    before.kind === after.kind &&
+    before.model === after.model
+  );
 }
