@@ -138,7 +138,7 @@ for (const { colorScheme, ...options } of SETUPS) {
       await phone.button('Close').click();
       await phone.page.evaluate(() => (demo.simulation.household.earbuds.advertising = false));
       await phone.skip(11);
-      await look('audio-only', phone.text('Within range'));
+      await look('audio-only', phone.text(/within range$/i));
       await phone.button('Ring both').click();
       await look('chirping', phone.text(/starts quietly/));
     });

@@ -39,7 +39,7 @@ export function StrapPicker({ title }: { title: string }): ReactNode {
               <Text variant="strong" numberOfLines={1} className="max-w-full text-accent">
                 {row.name ?? UNNAMED}
               </Text>
-              <Text variant="muted">{cluesOf(row.device)}</Text>
+              <Text variant="muted">{cluesOf(row.device, rows.length > 1)}</Text>
             </View>
           </Pressable>
         ))}

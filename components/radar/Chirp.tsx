@@ -14,6 +14,7 @@ import { useApp } from '@/lib/hooks/useApp';
 import { useSearch } from '@/lib/hooks/useSearch';
 import type { ChirpSide } from '@/lib/services/ringing/chirp';
 import type { SearchState } from '@/lib/stores/search';
+import { headlineOf } from '@/lib/wording/signal';
 
 const ONE_SIDE = [
   ['left', 'Left only'],
@@ -55,16 +56,19 @@ export function ChirpChoices({ onPlay }: { onPlay(side: ChirpSide): void }): Rea
 export function AudioOnlyCard(): ReactNode {
   const { search, permissions } = useApp();
   const canChirp = useSearch(({ ringBy }) => ringBy === 'chirp');
+  const headline = useSearch(({ signal }) => headlineOf(signal));
+  const guess = useSearch(({ signal }) => (signal.state === 'audioOnly' ? signal.guess : null));
+  const who = guess === null ? 'They are' : `“${guess}” may be yours, and are`;
   return (
     <Card className="grow justify-center">
       <View className="flex-row items-center gap-2">
         <Icon of={Headphones} color="accent" size={28} />
-        <Text role="heading" variant="display" className="flex-1">
-          Within range
+        <Text role="heading" variant="display" className="flex-1 text-2xl">
+          {headline}
         </Text>
       </View>
       <Text variant="muted">
-        They are connected to this phone for audio. That gives no signal to follow, but they can ring.
+        {`${who} connected to this phone for audio. That gives no signal to follow, but they can ring.`}
       </Text>
       {canChirp ? (
         <ChirpChoices onPlay={search.ring} />

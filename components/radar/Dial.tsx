@@ -20,13 +20,13 @@ interface Look {
   strokeWidth: number;
   core: Core;
   label: string;
-  hasWord: boolean;
+  isFirm: boolean;
 }
 
-const FIRM = { strokeWidth: 3.25, hasWord: true };
-const FAINT = { strokeWidth: 1, hasWord: false, core: 'tinted' } as const;
+const FIRM = { strokeWidth: 3.25, isFirm: true };
+const FAINT = { strokeWidth: 1, isFirm: false, core: 'tinted' } as const;
 
-/** The colour says how near, so the shape has to say which way. An arrow that could be noise has no word. */
+/** The colour says how near, so the shape has to say which way. An arrow that could be noise is thin, and its word small. */
 const LOOKS = {
   warmer: { ...FIRM, icon: ArrowUp, core: 'solid', label: 'Warmer' },
   colder: { ...FIRM, icon: ArrowDown, core: 'hollow', label: 'Colder' },
@@ -47,7 +47,7 @@ function lookOf({ signal }: SearchState): Look {
 
 /** The arrow and its word, as large as the room allows. */
 export function Dial(): ReactNode {
-  const { icon, strokeWidth, core, label, hasWord } = useSearch(lookOf);
+  const { icon, strokeWidth, core, label, isFirm } = useSearch(lookOf);
   const { name, color } = useHeat();
   const [size, setSize] = useState(0);
   return (
@@ -76,9 +76,17 @@ export function Dial(): ReactNode {
           </View>
         </View>
       </View>
-      <Text aria-hidden={!hasWord} variant="display" className="text-center text-2xl" style={{ color }}>
-        {hasWord ? label : '\u00a0'}
-      </Text>
+      <View className="min-h-8 justify-center">
+        {isFirm ? (
+          <Text variant="display" className="text-center text-2xl" style={{ color }}>
+            {label}
+          </Text>
+        ) : (
+          <Text aria-hidden variant="muted" className="text-center">
+            {icon === Ear ? '' : label}
+          </Text>
+        )}
+      </View>
     </>
   );
 }

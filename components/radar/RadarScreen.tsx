@@ -1,6 +1,5 @@
 import { useFocusEffect, useNavigation } from 'expo-router';
-import { type ReactNode, useCallback } from 'react';
-import { useStore } from 'zustand';
+import { type ReactNode, useCallback, useMemo } from 'react';
 
 import { DeadEnd } from '@/components/layout/DeadEnd';
 import { useApp } from '@/lib/hooks/useApp';
@@ -28,8 +27,9 @@ export function RadarScreen(): ReactNode {
   const active = useSearch((state) => state.active);
   const ended = useSearch((state) => state.ended);
   const saved = useSavedDevice(savedId);
-  const heard = useStore(watch.store, ({ possibles }) =>
-    possibles.find(({ device }) => device.deviceId === heardId),
+  const heard = useMemo(
+    () => (heardId === undefined ? undefined : watch.announced(heardId)),
+    [heardId, watch],
   );
   // An alert can be tapped again after "Notify me" has ended, while its search goes on.
   const isFollowed = heardId !== undefined && active?.firstDeviceId === heardId;

@@ -15,9 +15,12 @@ const LISTENING: Explanation = {
   nextStep: 'Try one below, and see where it leads.',
 };
 
-function explain({ signal, now, product }: SearchState): Explanation {
+function explain({ signal, now, product, match }: SearchState): Explanation {
   if (signal.state === 'notListening') return OUTAGES[signal.reason];
-  return signal.state === 'silent' ? explainCause(signal, now, product) : LISTENING;
+  if (signal.state !== 'silent') return LISTENING;
+  // One of these may well be it, so "off, flat or out of range" would send the user away from it.
+  const isOffered = !signal.last && match.candidates.some(({ isNeighbour }) => !isNeighbour);
+  return isOffered ? LISTENING : explainCause(signal, now, product);
 }
 
 /** Why there is no reading, and what to do about it. */

@@ -90,8 +90,9 @@ export function RunningSearch({ active }: { active: ActiveSearch }): ReactNode {
       <ScrollView tabIndex={0} bounces={false} contentContainerClassName="grow gap-2 px-4 pt-3">
         <Reading face={face} />
         {face === 'lost' && <ChecklistButton isMain={false} />}
+        {face === 'audioOnly' && <HintLine />}
         <Questions hasRoom={face === 'asking'} />
-        <HintLine />
+        {face !== 'audioOnly' && <HintLine />}
       </ScrollView>
     </Screen>
   );

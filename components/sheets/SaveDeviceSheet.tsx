@@ -22,6 +22,8 @@ interface Props {
   name?: string | null;
   /** A saved device that this may be, under a new address. */
   resembles?: SavedDevice | null;
+  /** Says why, where the user did not ask to save. */
+  title?: string;
   onSaved?(savedDeviceId: string): void;
   onClose(): void;
   /** Further actions, below Save. */
@@ -29,7 +31,15 @@ interface Props {
 }
 
 /** Saves a device, or edits it if it is saved already. */
-export function SaveDeviceSheet({ device, name, resembles, onSaved, onClose, children }: Props): ReactNode {
+export function SaveDeviceSheet({
+  device,
+  title,
+  name,
+  resembles,
+  onSaved,
+  onClose,
+  children,
+}: Props): ReactNode {
   const { saved } = useApp();
   const [initial] = useState(() =>
     saved.suggestFor(name ? { ...device, pairing: { deviceId: device.deviceId, name } } : device),
@@ -55,7 +65,7 @@ export function SaveDeviceSheet({ device, name, resembles, onSaved, onClose, chi
 
   return (
     <BottomSheet
-      title={initial.isSaved ? 'Edit device' : 'Save device'}
+      title={title ?? (initial.isSaved ? 'Edit device' : 'Save device')}
       hasUnsavedInput={nickname !== initial.nickname}
       onClose={onClose}
     >

@@ -12,9 +12,11 @@ import type { Recurrence } from '@/lib/services/trackers/findings';
 import { formatDateTime } from '@/utils/dates';
 
 const ADVICE_TITLE = 'If a tag is not yours';
+const HOW_TO_LOOK =
+  'Use “Find it”, or “Play a sound” where it is offered, and check your bags, coat pockets and car.';
 const ADVICE = [
   'Most tags are harmless: a neighbour’s, or on something borrowed.',
-  'Use “Find it”, or “Play a sound” where it is offered, and check your bags, coat pockets and car.',
+  HOW_TO_LOOK,
   'If you feel unsafe, go somewhere public and contact the police. Keep the tag: it can help them trace its owner. The dates here show how long it has been with you.',
 ];
 
@@ -40,7 +42,7 @@ export function AdviceAfterSearch(): ReactNode {
   const close = (): void => trackers.setAdviceDue(false);
   return (
     <BottomSheet title={ADVICE_TITLE} onClose={close}>
-      {ADVICE.map((text) => (
+      {ADVICE.filter((text) => text !== HOW_TO_LOOK).map((text) => (
         <Text key={text}>{text}</Text>
       ))}
       <Button label="Back to the list" onPress={close} />

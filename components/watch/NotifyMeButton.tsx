@@ -32,7 +32,14 @@ export function NotifyMeButton({ device, ...button }: Props): ReactNode {
   return (
     <>
       <Button icon={Bell} onPress={press} {...button} />
-      {isSaving && <SaveDeviceSheet device={device} onSaved={watchFor} onClose={() => setSaving(false)} />}
+      {isSaving && (
+        <SaveDeviceSheet
+          device={device}
+          title="Save it to be notified"
+          onSaved={watchFor}
+          onClose={() => setSaving(false)}
+        />
+      )}
       {sheet}
     </>
   );

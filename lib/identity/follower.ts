@@ -43,6 +43,7 @@ export interface Follower {
   confirm(): void;
   /** "Not mine". */
   ruleOut(deviceId: string): void;
+  isRuledOut(deviceId: string): boolean;
   takeBackRulings(): void;
 }
 
@@ -117,6 +118,9 @@ export function createFollower(target: Fingerprint, context: Context): Follower 
     const { deviceId } = device;
     if (ownAddresses.includes(deviceId)) return hearOwn(deviceId, device.lastSeenAt, device);
     if (followed?.deviceId === deviceId) {
+      // After a long silence the same address comes with a new record.
+      const lookAlike = followed.device === device ? undefined : lookAlikes.get(deviceId);
+      if (lookAlike) lookAlike.device = device;
       Object.assign(followed, { device, heardAt: device.lastSeenAt });
       return true;
     }
@@ -150,6 +154,15 @@ export function createFollower(target: Fingerprint, context: Context): Follower 
     return others.filter(isUnclaimed).filter(mayBeIt);
   }
 
+  /** They stay doubtful afterwards, since they were there while the target was. */
+  function doubtLookAlikes(now: number): void {
+    if (followed?.by === 'likeness') letGo();
+    const isApart = (one: LookAlike): boolean => isUnfollowed(one) && !mayBeNextAddress(followed, one.device);
+    inRange(now)
+      .filter(isApart)
+      .forEach((one) => standings.add(one, 'doubtful'));
+  }
+
   function review(now: number, mayGuess = true): void {
     reviewedAt = now;
     move(returnFromFalseHandover(followed));
@@ -163,7 +176,7 @@ export function createFollower(target: Fingerprint, context: Context): Follower 
       const next = takeUp(followed, field, now);
       if (mayGuess || next?.to.by !== 'likeness') move(next);
     }
-    if (!mayGuess && followed?.by === 'likeness') letGo();
+    if (!mayGuess) doubtLookAlikes(now);
     candidates = offers.list(othersToOffer(now), now);
   }
 
@@ -216,6 +229,7 @@ export function createFollower(target: Fingerprint, context: Context): Follower 
       pair.forEach((one) => standings.add(one, 'ruledOut'));
       if (followed?.deviceId === deviceId) letGo();
     },
+    isRuledOut: (deviceId) => ruledOut.has(deviceId),
     takeBackRulings: () => ruledOut.clear(),
   };
 }

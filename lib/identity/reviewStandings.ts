@@ -27,7 +27,8 @@ export function reviewStandings(
     return lookAlikes.all().some(isMissing) ? ['doubtful'] : [];
   }
 
-  lookAlikes.trace(now, mayReturn).forEach((newcomer) => standings.inherit(newcomer, legacyOf(newcomer)));
+  const isKept = (one: LookAlike): boolean => mayReturn(one) || one.device.deviceId === followed?.deviceId;
+  lookAlikes.trace(now, isKept).forEach((newcomer) => standings.inherit(newcomer, legacyOf(newcomer)));
   if (!followed) return;
   for (const other of lookAlikes.all()) {
     if (isOtherBud(followed, other.device)) {

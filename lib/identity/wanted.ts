@@ -6,7 +6,10 @@ import type { Wanted } from '@/types/records';
 import { matchesTyped } from '@/utils/typedFilter';
 
 /** A typed name outweighs a kind that the device does not state, but not one that it does. */
-export function wantedTest({ kinds, text }: Wanted): (device: NearbyDevice) => boolean {
+export function wantedTest({
+  kinds,
+  text,
+}: Wanted): (device: Pick<NearbyDevice, 'name' | 'product'>) => boolean {
   const matches = matchesTyped(text);
   const isTyped = text.trim() !== '';
   return ({ name, product: { kind, maker, description } }) => {

@@ -3,15 +3,22 @@ import type { PairedDevice } from '@/lib/ble/paired';
 import { type KnownDevice, addressesOf, fingerprintOf } from '@/lib/identity/fingerprint';
 import { type Context, type Follower, createFollower } from '@/lib/identity/follower';
 import { hasStopped } from '@/lib/identity/handover';
-import { likenessOf } from '@/lib/identity/likeness';
+import { areOnePair, likenessOf } from '@/lib/identity/likeness';
 import { isSameName } from '@/lib/protocols/catalogue/pairedName';
 import type { Fingerprint, SavedDevice } from '@/types/records';
 
 import type { Core } from './core';
+import { fingerprintOfPaired } from './pairedFingerprint';
 
 /** A saved device that another is, or may be. */
 export interface Recognition {
   saved: SavedDevice;
+  isSure: boolean;
+}
+
+/** A paired device that another is, by its address, or may be. */
+export interface PairedMatch {
+  paired: PairedDevice;
   isSure: boolean;
 }
 
@@ -23,6 +30,8 @@ export interface Identity {
   recognise(device: NearbyDevice): Recognition | null;
   /** The paired device that this is, by address or else, as a guess, by name. */
   pairedAs(device: Fingerprint, paired: PairedDevice[]): PairedDevice | undefined;
+  /** The device's own pairing, or else earbuds like it that are connected for audio and not saved as others. */
+  onThisPhone(device: Fingerprint, paired: PairedDevice[]): PairedMatch | undefined;
 }
 
 type Parts = Pick<Core, 'clock' | 'nearby' | 'saved' | 'wipe'>;
@@ -41,6 +50,15 @@ export function createIdentity({ clock, nearby, saved, wipe }: Parts): Identity 
   function isHeardNow(record: SavedDevice): boolean {
     const heard = addressesOf(record).flatMap((address) => nearby.get(address) ?? []);
     return heard.some((device) => !hasStopped(device, clock.now()));
+  }
+
+  /** Also for the second address of a saved pair of AirPods. */
+  function ownerOf(device: NearbyDevice): SavedDevice | undefined {
+    const isOtherBudOf = ({ deviceId }: SavedDevice): boolean => {
+      const bud = nearby.get(deviceId);
+      return bud !== undefined && !hasStopped(bud, clock.now()) && areOnePair(bud, device);
+    };
+    return saved.byAddress(device.deviceId) ?? saved.store.getState().devices.find(isOtherBudOf);
   }
 
   const resembled = (device: NearbyDevice): SavedDevice[] =>
@@ -65,7 +83,8 @@ export function createIdentity({ clock, nearby, saved, wipe }: Parts): Identity 
       ruledOut,
       neighbourIds: record?.neighbourIds ?? [],
       otherOwner(device) {
-        if (saved.byAddress(device.deviceId)) return 'sure';
+        const owner = ownerOf(device);
+        if (owner && owner.id !== record?.id) return 'sure';
         return resembled(device).some(({ id }) => id !== record?.id) ? 'possible' : null;
       },
     };
@@ -81,8 +100,20 @@ export function createIdentity({ clock, nearby, saved, wipe }: Parts): Identity 
     recognise(device) {
       const record = saved.byAddress(device.deviceId);
       if (record) return { saved: record, isSure: true };
+      if (ownerOf(device)) return null;
       const [only, ...more] = resembled(device);
       return only && more.length === 0 ? { saved: only, isSure: false } : null;
+    },
+    onThisPhone(device, all) {
+      const own = all.find(({ deviceId }) => addressesOf(device).includes(deviceId));
+      if (own) return { paired: own, isSure: true };
+      const mayBeIt = (other: PairedDevice): boolean =>
+        other.link === 'audio' &&
+        !saved.byAddress(other.deviceId) &&
+        likenessOf(fingerprintOfPaired(other), device) !== null;
+      // A device whose own pairing is known is not some other pairing.
+      const alike = device.pairing ? undefined : all.find(mayBeIt);
+      return alike && { paired: alike, isSure: false };
     },
     pairedAs(device, paired) {
       const { advertisedName } = device;

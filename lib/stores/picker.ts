@@ -38,8 +38,8 @@ export interface PickRow {
   /** Null for a paired device that is not heard. `bar` is null once the reading is too old to show. */
   signal: { bar: number | null; secondsAgo: number } | null;
   isConnected: boolean;
-  /** It has the name or the model of a paired device, as others nearby may too. */
-  mayBePaired: boolean;
+  /** The paired device whose name or model it has, as others nearby may too. */
+  mayBePaired: Fingerprint | null;
   isNew: boolean;
   isSaved: boolean;
   /** The saved device that this may be, under a new address. */

@@ -35,7 +35,10 @@ export type SearchSignal =
   | ({ state: 'live'; lastHeardAt: number } & LiveSignal)
   | Silence
   /** Connected to this phone for audio: in range, but with no signal to read. */
-  | { state: 'audioOnly' }
+  | {
+      state: 'audioOnly';
+      /** The connected earbuds' name, if they only look like the target. */ guess: string | null;
+    }
   | { state: 'notListening'; reason: Outage };
 
 export interface Switches {
@@ -90,8 +93,6 @@ export interface SearchState {
   /** How the target may be made to sound: by a command, or by playing a chirp through it. */
   ringBy: 'command' | 'chirp' | null;
   ringing: Ringing;
-  /** How the target is connected to this phone: `none` if it is paired but not connected, null if not paired. */
-  phoneLink: 'le' | 'audio' | 'none' | null;
   /** The Bluetooth earbuds or speaker that the beeps are going to. */
   audioRoute: string | null;
   /** Whether locking the phone would pause this search. */
@@ -112,7 +113,6 @@ export const NO_SEARCH: SearchState = {
   trail: [],
   ringBy: null,
   ringing: { state: 'idle' },
-  phoneLink: null,
   audioRoute: null,
   pausesWhenLocked: false,
   news: null,

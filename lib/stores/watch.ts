@@ -7,8 +7,9 @@ import type { Fingerprint, WatchJob } from '@/types/records';
  * How well the phone can listen for a target with the screen off.
  * - `knownMakes`: only for makes that it can filter by.
  * - `lastAddress`: a locked iPhone only waits for a connection, which never hears a new address.
+ * - `hidden`: not even on screen, since an iPhone hides AirPods' advertisements.
  */
-export type ScreenOffReach = 'full' | 'knownMakes' | 'lastAddress' | 'none';
+export type ScreenOffReach = 'full' | 'knownMakes' | 'lastAddress' | 'none' | 'hidden';
 
 /** A device that may be the one that is watched for. */
 export interface Possible {

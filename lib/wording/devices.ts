@@ -14,14 +14,15 @@ export const KIND_LABELS: Record<DeviceKind, string> = {
 };
 
 export const UNNAMED = 'Unnamed';
+export const UNNAMED_DEVICE = 'Unnamed device';
 /** Leaves room for a number within a nickname's limit. */
 const SUGGESTION_LENGTH = 34;
 
 /** Enough of an address or identifier to tell two devices apart. No line breaks after the dots. */
 export const idEnd = (deviceId: string): string => `…\u2060${deviceId.slice(-5)}`;
 
-export function cluesOf({ product, deviceId }: NearbyDevice): string {
-  return [product.description ?? product.maker, idEnd(deviceId)].filter(Boolean).join(' · ');
+export function cluesOf({ product, deviceId }: NearbyDevice, showsId: boolean): string {
+  return [product.description ?? product.maker, showsId && idEnd(deviceId)].filter(Boolean).join(' · ');
 }
 
 type Named = Pick<Fingerprint, 'advertisedName' | 'pairing' | 'product'> & { name?: string | null };
@@ -33,7 +34,7 @@ function knownNameOf({ name, advertisedName, pairing, product }: Named): string 
 }
 
 /** What to call a device where there is room for a few words only. */
-export const shortNameOf = (device: Named): string => knownNameOf(device) ?? 'Unnamed device';
+export const shortNameOf = (device: Named): string => knownNameOf(device) ?? UNNAMED_DEVICE;
 
 /** One that passes as a nickname, and that no saved device has yet. */
 export function suggestNickname(device: Named, taken: string[]): string {

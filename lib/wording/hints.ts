@@ -85,6 +85,8 @@ function tipText(facts: SearchState): string | null | undefined {
       return `It signals about every ${seconds} s. Take a few steps, then wait.`;
     }
     const isLookAlike = match.by === 'likeness' || match.by === 'choice';
+    // The trail starts afresh with each device that is followed.
+    if (isLookAlike && facts.trail.length * SECOND_MS < TURN_MS) return LOOK_ALIKE;
     const tips = isLookAlike ? [LOOK_ALIKE, ...TIPS[signal.heldZone]] : TIPS[signal.heldZone];
     return tips[turnOf(facts) % tips.length];
   }

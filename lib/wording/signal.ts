@@ -133,7 +133,7 @@ export function headlineOf(signal: SearchSignal): string {
     case 'live':
       return signal.heldZone;
     case 'audioOnly':
-      return 'Within range';
+      return signal.guess === null ? 'Within range' : 'May be within range';
     case 'notListening':
       return OUTAGES[signal.reason].title;
     case 'silent':

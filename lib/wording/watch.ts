@@ -14,6 +14,10 @@ interface Message {
 
 /** What locking the phone costs, for each reach but the full one. */
 export const REACH_LIMITS: Record<Exclude<ScreenOffReach, 'full'>, Message> = {
+  hidden: {
+    title: 'An iPhone cannot hear these',
+    body: 'It does not let apps hear AirPods or Beats. Use Apple’s Find My app.',
+  },
   none: {
     title: 'Keep the app open',
     body: 'This phone can listen for this only while the app is on screen.',
@@ -70,6 +74,7 @@ function notHeard(name: string, { wanted }: WatchJob): string {
 
 /** Says "not heard" only of time in which the phone was listening. */
 export function expiredResult(name: string, job: WatchJob, reach: ScreenOffReach): Message {
+  if (reach === 'hidden') return REACH_LIMITS.hidden;
   const { listenedMs } = job;
   if (job.expiresAt - job.startedAt - listenedMs < NEGLIGIBLE_GAP_MS) {
     const caveat = reach === 'knownMakes' && REACH_LIMITS.knownMakes.body;
@@ -99,6 +104,7 @@ export function unattendedResult(
   reach: ScreenOffReach,
   hasMissedAny: boolean,
 ): Message {
+  if (reach === 'hidden') return REACH_LIMITS.hidden;
   if (!hasMissedAny) {
     const caveat = 'If the app was closed or Bluetooth was off meanwhile, it may still be nearby.';
     return { title: 'Not found', body: sentences(`${notHeard(name, job)}.`, heardInstead(job), caveat) };

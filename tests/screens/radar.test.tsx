@@ -125,7 +125,7 @@ describe('which device it is', () => {
     const { rig, press, pass } = await openOnLookAlike({ alsoOn: ({ neighboursBuds }) => [neighboursBuds] });
     const idEnd = new RegExp(rig.idOf(rig.household.earbuds).slice(-5));
     see('Which one is yours?');
-    see('Not heard yet');
+    see('Nothing that is surely yours has been heard yet.');
     expect(button('Open the Checklist')).toBeOnTheScreen();
     expect(screen.queryByText(idEnd)).toBeNull();
     await act(() => rig.app.settings.change({ proMode: true }));
@@ -179,7 +179,7 @@ describe('making it sound', () => {
 
   test('earbuds connected only for audio have the warning and the play buttons on the screen', async () => {
     const { rig, press, pass } = await openOnAudio({ advertising: false });
-    see('Within range');
+    see('May be within range');
     see('Take them out of your ears');
     expect([button('Ring it'), chirpSides(rig)]).toEqual([null, []]);
     await press('Left only');

@@ -175,7 +175,7 @@ describe('on this phone', () => {
       mayBeYours,
       mayBeYours,
       mayBeYours,
-      { mayBePaired: false },
+      { mayBePaired: null },
     ]);
   });
 

@@ -82,7 +82,7 @@ test.each(['android14', 'ios'])(
     rig.app.search.start(device, 'Pocket Buds');
     await rig.pass(30 * SECOND);
     expect(stateOf(rig)).toMatchObject({
-      signal: { state: 'audioOnly' },
+      signal: { state: 'audioOnly', guess: 'Pocket Buds' },
       ringBy: 'chirp',
       audioRoute: 'Pocket Buds',
     });

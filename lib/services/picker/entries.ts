@@ -102,7 +102,7 @@ export function pairedRow(
     kind: kindOf(record, own.product.kind ?? product.kind),
     signal: heard?.row.signal ?? null,
     isConnected: paired.link !== null,
-    mayBePaired: false,
+    mayBePaired: null,
     isNew: heard?.row.isNew ?? false,
     isSaved: record !== undefined,
     resembles: null,

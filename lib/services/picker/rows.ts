@@ -6,6 +6,7 @@ import type { PickRow } from '@/lib/stores/picker';
 import { sentence } from '@/lib/wording/pick';
 
 import type { Core } from '../core';
+import { fingerprintOfPaired } from '../pairedFingerprint';
 import { type Description, type Pairing, describeHeard, pairedRow, signalOf } from './entries';
 
 /** One row for each thing, however many addresses and lists it has. */
@@ -21,8 +22,8 @@ export interface RowMaker {
   forget(): void;
 }
 
-function markAsGuess(row: PickRow): void {
-  row.mayBePaired = true;
+function markAsGuess(row: PickRow, paired: PairedDevice): void {
+  row.mayBePaired = fingerprintOfPaired(paired);
   if (!row.resembles) row.details = sentence(['May be yours', row.details]);
 }
 
@@ -65,7 +66,7 @@ export function createRowMaker(core: Core): RowMaker {
       kind,
       signal: signalOf(row),
       isConnected: false,
-      mayBePaired: false,
+      mayBePaired: null,
       isNew,
       isSaved,
       resembles,
@@ -95,7 +96,7 @@ export function createRowMaker(core: Core): RowMaker {
         const guesses = sure ? [] : its.filter(({ row }) => !row.isSaved && row.signal?.bar !== null);
         const only = sure ?? guesses.find(({ by }) => by === 'name' && guesses.length === 1);
         if (only) heard.delete(only.row);
-        guesses.forEach(({ row }) => markAsGuess(row));
+        guesses.forEach(({ row }) => markAsGuess(row, device));
         return pairedRow(core, device, only ?? null, guesses.length);
       });
       return { paired, heard: [...heard] };

@@ -22,7 +22,8 @@ export interface Arrangement {
 
 const isPresent = ({ isConnected, signal }: PickRow): boolean => isConnected || signal !== null;
 
-const isFamiliar = (row: PickRow): boolean => row.isSaved || row.mayBePaired || row.resembles !== null;
+const isFamiliar = (row: PickRow): boolean =>
+  row.isSaved || row.mayBePaired !== null || row.resembles !== null;
 const likeliestFirst = (rows: PickRow[]): PickRow[] => [
   ...rows.filter(isFamiliar),
   ...rows.filter((row) => !isFamiliar(row)),

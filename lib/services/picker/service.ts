@@ -134,7 +134,12 @@ export function createPicker(core: Core, search: SearchService, initial: LostKin
       hidden.clear();
       publish({ hiddenCount: 0 });
     },
-    pick: ({ device, title }) => search.start(device, title),
+    pick({ device, title, mayBePaired, resembles }) {
+      if (!mayBePaired || resembles) return search.start(device, title);
+      // The row was a guess, and the Radar has to go on saying so.
+      search.start(mayBePaired, mayBePaired.pairing?.name ?? title);
+      search.choose(device.deviceId);
+    },
     setTouched: list.setTouched,
   };
 }

@@ -1,5 +1,3 @@
-import type { PairedDevice } from '@/lib/ble/paired';
-import { addressesOf } from '@/lib/identity/fingerprint';
 import type { Follower } from '@/lib/identity/follower';
 import { traitsOf } from '@/lib/protocols/catalogue/families';
 import { LOST_AFTER_MS } from '@/lib/radar/formulas';
@@ -9,6 +7,7 @@ import type { SearchSignal, Silence } from '@/lib/stores/search';
 import { SECOND_MS } from '@/utils/time';
 
 import type { Core } from '../core';
+import type { PairedMatch } from '../identity';
 import { explainSilence } from './silence';
 import { chooseSource, wantsConnection } from './sourcePolicy';
 import { type OnReading, type SourceName, openAdvertSource, openConnectionSource } from './sources';
@@ -22,7 +21,7 @@ const OWN_CONNECTION_LISTED_MS = 5 * SECOND_MS;
 
 export interface Circumstances {
   isRinging: boolean;
-  paired: PairedDevice | undefined;
+  onPhone: PairedMatch | undefined;
 }
 
 /** Feeds the radar from the chosen source, and says what is heard or why nothing is. */
@@ -45,12 +44,14 @@ interface Track {
   readingCount: number;
   last: Silence['last'];
   wasMoving: boolean | null;
+  /** The last reading at which the phone was not known to be at rest. */
+  movedAt: number;
 }
 
 export function openReceiver(core: Core, follower: Follower, onReading: () => void): Receiver {
   const { clock, access, nearby, phone } = core;
   let track = newTrack();
-  let paired: PairedDevice | undefined;
+  let onPhone: PairedMatch | undefined;
   let connectionReadAt = -Infinity;
   /** Since when the target has been free to advertise, and has not been heard to. */
   let unheardSince = clock.now();
@@ -68,7 +69,16 @@ export function openReceiver(core: Core, follower: Follower, onReading: () => vo
     const earlier = rssis.slice(-EARLIER_READINGS, -1);
     times.slice(-EARLIER_READINGS, -1).forEach((at, index) => radar.hear(at, earlier[index] ?? NaN));
     radar.interrupt();
-    return { number, since: clock.now(), radar, source: null, readingCount: 0, last: null, wasMoving: null };
+    return {
+      number,
+      since: clock.now(),
+      radar,
+      source: null,
+      readingCount: 0,
+      last: null,
+      wasMoving: null,
+      movedAt: -Infinity,
+    };
   }
 
   function keepUpWithFollower(): void {
@@ -91,6 +101,7 @@ export function openReceiver(core: Core, follower: Follower, onReading: () => vo
     if (reading.state === 'live') {
       track.last = { at, bar: reading.bar };
       track.wasMoving = reading.isMoving;
+      if (reading.isMoving !== false) track.movedAt = at;
     }
     onReading();
   };
@@ -102,6 +113,10 @@ export function openReceiver(core: Core, follower: Follower, onReading: () => vo
   const quietSince = (now: number): number =>
     Math.max(track.last?.at ?? track.since, adverts.listeningSince() ?? now);
 
+  /** A fall while the phone stood still is only the signal's own swing. */
+  const hasFaded = (reading: RadarReading): boolean =>
+    reading.state === 'lost' && reading.hadFallen && reading.lastHeardAt - track.movedAt < LOST_AFTER_MS;
+
   function silenceOf(reading: RadarReading, now: number): Silence {
     const lost = reading.state === 'lost' ? reading : null;
     const [wideSince, otherHeardAt] = [adverts.wideSince(), adverts.otherHeardAt()];
@@ -110,7 +125,7 @@ export function openReceiver(core: Core, follower: Follower, onReading: () => vo
       readingCount: track.readingCount,
       hasListenedSince: quietSince(now) === track.last?.at,
       isSlow: Boolean(lost?.slow),
-      hadFallen: lost?.hadFallen ?? false,
+      hadFallen: hasFaded(reading),
       lastBar: track.last?.bar ?? 0,
       wasMoving: track.wasMoving,
       wideForMs: wideSince === null ? 0 : now - wideSince,
@@ -124,31 +139,32 @@ export function openReceiver(core: Core, follower: Follower, onReading: () => vo
     const reason = sourceAt(now) === 'connection' ? null : adverts.outage();
     const reading = track.radar.read(now);
     if (!reason && reading.state === 'live') return reading;
-    if (paired?.link === 'audio') return { state: 'audioOnly' };
+    if (onPhone?.paired.link === 'audio') {
+      return { state: 'audioOnly', guess: onPhone.isSure ? null : onPhone.paired.name };
+    }
     if (reason) return { state: 'notListening', reason };
     return now - quietSince(now) > LOST_AFTER_MS ? silenceOf(reading, now) : { state: 'waiting' };
   }
 
   function connectableId(): string | null {
     const target = follower.confirmed();
-    if (paired?.isLowEnergy && addressesOf(target).includes(paired.deviceId)) return paired.deviceId;
+    if (onPhone?.isSure && onPhone.paired.isLowEnergy) return onPhone.paired.deviceId;
     return target.connectable ? target.deviceId : null;
   }
 
   function update(now: number, circumstances: Circumstances): void {
-    paired = circumstances.paired;
+    onPhone = circumstances.onPhone;
     keepUpWithFollower();
     const listeningSince = adverts.listeningSince() ?? now;
     const hasBreak = sourceAt(now) === 'adverts' && listeningSince > (track.last?.at ?? Infinity);
     if (hasBreak) track.radar.interrupt();
 
     unheardSince = connection.isConnected() ? now : Math.max(unheardSince, listeningSince);
-    const reading = track.radar.read(now);
-    const hasFaded = follower.match().by === 'address' && reading.state === 'lost' && reading.hadFallen;
+    const isOutOfRange = follower.match().by === 'address' && hasFaded(track.radar.read(now));
     // A watch or earbuds that are connected to this phone do not advertise, but they do answer.
-    isSilent ||= now - unheardSince > LOST_AFTER_MS && !hasFaded;
+    isSilent ||= now - unheardSince > LOST_AFTER_MS && !isOutOfRange;
     if (connection.isConnected() || circumstances.isRinging) connectedAt = now;
-    const isListed = paired?.link === 'le' && paired.deviceId === connectableId();
+    const isListed = onPhone?.paired.link === 'le';
     isConnectedToPhone = isListed && (isConnectedToPhone || now - connectedAt > OWN_CONNECTION_LISTED_MS);
     const isWanted = wantsConnection({
       mayConnect: access.blocker() === null,

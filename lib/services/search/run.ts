@@ -1,6 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { PairedDevice } from '@/lib/ble/paired';
 import type { Follower } from '@/lib/identity/follower';
 import { isGuess } from '@/lib/identity/match';
 import { needToHear } from '@/lib/identity/scanFilters';
@@ -10,6 +9,7 @@ import { stickyStatus } from '@/lib/wording/search';
 import { MINUTE_MS, SECOND_MS } from '@/utils/time';
 
 import type { Core } from '../core';
+import type { PairedMatch } from '../identity';
 import { mayRing } from '../ringing/canRing';
 import type { ChirpSide } from '../ringing/chirp';
 import type { SearchAlerts } from './alerts';
@@ -59,8 +59,8 @@ export function startRun(core: Core, follower: Follower, owner: Owner): Run {
   });
   let isRunning = true;
 
-  const pairedTarget = (): PairedDevice | undefined =>
-    identity.pairedAs(follower.confirmed(), paired.current());
+  const pairedTarget = (): PairedMatch | undefined =>
+    identity.onThisPhone(follower.confirmed(), paired.current());
 
   /** Null while a look-alike is followed, which is never connected to. */
   const followedConnectableId = (): string | null =>
@@ -78,7 +78,7 @@ export function startRun(core: Core, follower: Follower, owner: Owner): Run {
     const tracker = nearby.get(deviceId)?.tracker ?? null;
     return {
       commandId: mayRing({ connectable: id !== null, serviceUuids, tracker }) ? id : null,
-      routeName: pairedTarget()?.link === 'audio' ? store.getState().audioRoute : null,
+      routeName: pairedTarget()?.paired.link === 'audio' ? store.getState().audioRoute : null,
     };
   }
 
@@ -97,16 +97,16 @@ export function startRun(core: Core, follower: Follower, owner: Owner): Run {
   function tick(): void {
     const now = clock.now();
     if (now >= endsAt) return owner.timeOut();
-    const pairedAs = pairedTarget();
+    const onPhone = pairedTarget();
+    if (onPhone?.paired.link === 'le') follower.hearConnection(onPhone.paired.deviceId, now);
     // Earbuds that are connected for audio can be made to sound, which beats walking after a guess.
-    follower.review(now, pairedAs?.link !== 'audio');
-    receiver.update(now, { isRinging: ringer.isConnecting(), paired: pairedAs });
+    follower.review(now, onPhone?.paired.link !== 'audio');
+    receiver.update(now, { isRinging: ringer.isConnecting(), onPhone });
     show(now);
     display.set({
       match: follower.match(),
       product: follower.followed().product,
       ringBy: ringer.ringBy(ringOptions()),
-      phoneLink: pairedAs ? (pairedAs.link ?? 'none') : null,
       pausesWhenLocked: pausesWhenLocked(),
     });
     display.advance(now);

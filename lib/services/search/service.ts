@@ -194,14 +194,15 @@ export function createSearchService(core: Core): SearchService {
   }
 
   async function resume(): Promise<void> {
-    const state = beforeFind?.state;
-    if (run || !state?.active || !follower || wipe.isUnderWay()) return;
-    const { active } = state;
-    const unlearning = unlearn();
+    const find = beforeFind;
+    // First, so that no job takes the look-alike for the saved device meanwhile.
+    await unlearn();
+    const active = find?.state.active;
+    if (run || !active || find !== beforeFind || !follower || wipe.isUnderWay()) return;
     beforeFind = null;
-    begin({ ...state, ringing: NO_SEARCH.ringing }, active, follower);
+    begin({ ...find.state, ringing: NO_SEARCH.ringing }, active, follower);
     const takingBack = inTurn(() => recordSearch(core, active, false).then(saved.reload));
-    await Promise.all([unlearning, problems.attempt('The find was not taken back.', takingBack)]);
+    await problems.attempt('The find was not taken back.', takingBack);
   }
 
   async function confirm(): Promise<void> {
@@ -219,6 +220,8 @@ export function createSearchService(core: Core): SearchService {
     );
   }
 
+  // No search outlives the app, so whatever an earlier launch said of one is no longer true.
+  alerts.clear();
   wipe.register({
     stop: () => end('stopped'),
     reset() {

@@ -8,13 +8,15 @@ import type { Cancel } from '@/types/common';
 import type { Fingerprint, Wanted } from '@/types/records';
 
 import type { Core } from '../core';
+import { fingerprintOfPaired } from '../pairedFingerprint';
 import { needFor, screenOffReach } from './target';
 
 export interface WatchListener {
   claim: ScanClaim;
   reach(): ScreenOffReach;
-  /** The devices in range that may be the right one, by an id that outlasts their changes of address. */
-  possibles(now: number): Map<string, NearbyDevice>;
+  /** The devices in range that may be the right one, likeliest first, by an id that outlasts their changes of address. */
+  possibles(now: number): Map<string, Fingerprint>;
+  isRuledOut(deviceId: string): boolean;
   stop(): void;
 }
 
@@ -44,7 +46,10 @@ export function listenForSaved(core: Core, device: Fingerprint, onHeard: () => v
   steerConnection();
   const held = [
     access.onChange(steerConnection),
-    paired.watch((devices) => identity.pairedAs(device, devices)?.link && onHeard()),
+    paired.watch((devices) => {
+      const own = identity.onThisPhone(device, devices);
+      if (own?.isSure && own.paired.link) onHeard();
+    }),
   ];
 
   return {
@@ -56,8 +61,11 @@ export function listenForSaved(core: Core, device: Fingerprint, onHeard: () => v
         const heard = nearby.get(deviceId);
         return heard ? [[originId, heard] as const] : [];
       });
-      return new Map(pairs);
+      const connected = identity.onThisPhone(device, paired.current());
+      const guess = connected?.isSure === false ? [fingerprintOfPaired(connected.paired)] : [];
+      return new Map<string, Fingerprint>([...guess.map((one) => [one.deviceId, one] as const), ...pairs]);
     },
+    isRuledOut: follower.isRuledOut,
     stop() {
       held.forEach((cancel) => cancel());
       stopConnecting?.();
@@ -93,8 +101,10 @@ export function listenForWanted(core: Core, wanted: Wanted, hereUntil: number): 
       }
       const present = fitting.all().filter((one) => one.originId !== null && isPresent(one, now));
       const arrivals = onePerPair(present).filter(({ device }) => !here.has(device.deviceId));
+      arrivals.sort((a, b) => b.device.smoothedRssi - a.device.smoothedRssi);
       return new Map(arrivals.map(({ originId, device }) => [originId ?? device.deviceId, device]));
     },
+    isRuledOut: () => false,
     stop: () => claim.release(),
   };
 }

@@ -52,8 +52,8 @@ export function startWatchRun(core: Core, begun: WatchJob, listener: WatchListen
 
   function announcePossibles(job: WatchJob, now: number): void {
     const fresh = [...listener.possibles(now)].filter(([originId]) => !announced.has(originId));
-    const [[, strongest] = []] = fresh.sort(([, a], [, b]) => b.smoothedRssi - a.smoothedRssi);
-    if (!strongest || now - announcedAt < ALERTS_APART_MS) return;
+    const [[, likeliest] = []] = fresh;
+    if (!likeliest || now - announcedAt < ALERTS_APART_MS) return;
     announcedAt = now;
     fresh.forEach(([originId]) => announced.add(originId));
     const heard = fresh.map(([, device]) => ({ device: fingerprintOf(device), name: shortNameOf(device) }));
@@ -61,9 +61,9 @@ export function startWatchRun(core: Core, begun: WatchJob, listener: WatchListen
       job: { ...job, lookAlikeCount: job.lookAlikeCount + fresh.length },
       possibles: [...heard, ...possibles].slice(0, MAX_POSSIBLES),
     }));
-    const route = radarRouteOf(job, strongest.deviceId);
+    const route = radarRouteOf(job, likeliest.deviceId);
     phone.vibrator.buzz('question');
-    void alerts.possible.show({ ...possibleAlert(owner.name(), job, shortNameOf(strongest)), route });
+    void alerts.possible.show({ ...possibleAlert(owner.name(), job, shortNameOf(likeliest)), route });
   }
 
   /** Renewed whenever its words would change, and once notifications are allowed. */
@@ -89,7 +89,10 @@ export function startWatchRun(core: Core, begun: WatchJob, listener: WatchListen
     const times = { startedAt: expiresAt - WATCH_MS, expiresAt, listenedMs: begun.listenedMs + listenedMs };
     const job = { ...before, ...times };
     const [outage, reach] = [listener.claim.outage(), listener.reach()];
-    store.setState({ job, outage, reach, remainingMs: Math.max(0, endsAt - now) });
+    const possibles = store
+      .getState()
+      .possibles.filter(({ device }) => !listener.isRuledOut(device.deviceId));
+    store.setState({ job, outage, reach, possibles, remainingMs: Math.max(0, endsAt - now) });
     if (now >= endsAt) return owner.expire(lateMs);
     announcePossibles(job, now);
     keepBackupTrue();

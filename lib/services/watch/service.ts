@@ -1,7 +1,15 @@
 import { currentWatchJob, putWatchJob } from '@/lib/db/watchJobs';
+import { fingerprintOf } from '@/lib/identity/fingerprint';
 import { ROUTES } from '@/lib/routes';
 import type { ReadonlyStore } from '@/lib/stores/readonly';
-import { NO_WATCH, type ScreenOffReach, type WatchState, createWatchStore } from '@/lib/stores/watch';
+import {
+  NO_WATCH,
+  type Possible,
+  type ScreenOffReach,
+  type WatchState,
+  createWatchStore,
+} from '@/lib/stores/watch';
+import { UNNAMED_DEVICE } from '@/lib/wording/devices';
 import { detectedResult, expiredResult, wantedName } from '@/lib/wording/watch';
 import type { Fingerprint, Wanted, WatchJob } from '@/types/records';
 import { sameJson } from '@/utils/json';
@@ -39,10 +47,14 @@ export interface WatchService {
   cancel(): void;
   /** Ends a running watch without an alert, because the user is with the device. */
   settle(): void;
+  /** Carries on with the watch that was settled, for the time that it had left. */
+  unsettle(): void;
   /** Takes a finished watch's result off the screen and out of the tray. */
   dismiss(): void;
   /** The user has opened the latest alert about a device that may be the right one. */
   withdrawPossible(): void;
+  /** The device behind an alert, while a watch for an unsaved device runs or waits to be seen. */
+  announced(deviceId: string): Possible | undefined;
   nameOf(subject: Subject): string;
   /** Takes up a watch that was running, or had an unseen result, when the app last closed. Resolves to whether it was running. */
   restore(): Promise<boolean>;
@@ -53,6 +65,7 @@ export function createWatchService(core: Core, permissions: PermissionsService):
   const store = createWatchStore();
   const alerts = createWatchAlerts(core);
   let run: WatchRun | null = null;
+  let settled: WatchJob | null = null;
 
   const subjectOf = ({ savedDeviceId, wanted }: Subject): Fingerprint | Wanted | undefined =>
     wanted ?? saved.byId(savedDeviceId);
@@ -127,6 +140,7 @@ export function createWatchService(core: Core, permissions: PermissionsService):
     if (wipe.isUnderWay()) return;
     cancel();
     alerts.clear();
+    settled = null;
     const startedAt = clock.wall();
     const times = { startedAt, expiresAt: startedAt + WATCH_MS, listenedMs: 0 };
     const job: WatchJob = {
@@ -148,7 +162,7 @@ export function createWatchService(core: Core, permissions: PermissionsService):
       return null;
     const mayNotify = core.access.mayNotify() || (await permissions.askForNotifications());
     const warning = { replaces: running && nameOf(running), reach: reachOf(subject) };
-    if (!mayNotify || running || warning.reach === 'none') return warning;
+    if (!mayNotify || running || ['none', 'hidden'].includes(warning.reach)) return warning;
     start(target);
     return null;
   }
@@ -192,9 +206,26 @@ export function createWatchService(core: Core, permissions: PermissionsService):
     request,
     start,
     cancel,
-    settle: () => finish('detected', null),
+    settle() {
+      settled = run && store.getState().job;
+      finish('detected', null);
+    },
+    unsettle() {
+      const job = settled;
+      settled = null;
+      if (run || !job || job.expiresAt <= clock.wall()) return;
+      put(job);
+      begin(job, clock.now());
+    },
     dismiss,
     withdrawPossible: alerts.possible.clear,
+    announced(deviceId) {
+      const { job, possibles } = store.getState();
+      if (!job?.wanted) return undefined;
+      // After a relaunch only its address is known, and the search learns the rest on hearing it.
+      const byAddress = { device: fingerprintOf({ deviceId }), name: UNNAMED_DEVICE };
+      return possibles.find(({ device }) => device.deviceId === deviceId) ?? byAddress;
+    },
     nameOf,
     restore,
   };
