@@ -26,7 +26,9 @@ const bookmark = (phone) => phone.saveButton('Pocket Buds');
 const openSave = (phone) => bookmark(phone).click();
 const pickScreen = role('heading', { name: 'Pick device' });
 
-const PICKING = [onboard, press('Search a new device')];
+const PICKING = [onboard, press('Search a new device'), (phone) => phone.skip(10)];
+// One row cannot be reordered between the aim and the tap.
+const ONE_ROW = [...PICKING, (phone) => phone.app.getByLabel('Filter by name or make').fill('pocket')];
 const SETTINGS = [onboard, tab('Settings')];
 const STRAP = [
   onboard,
@@ -53,8 +55,8 @@ const CASES = [
   ['Search a new device', [onboard], pickScreen],
   ['Earbuds', [onboard], pickScreen],
   [{ 'a low row': lowRow }, [...PICKING, toBottom(lowRow)], button('Found it!')],
-  [{ 'the bookmark': bookmark }, PICKING, role('textbox', { name: 'Nickname' })],
-  ['Save', [...PICKING, openSave], pickScreen],
+  [{ 'the bookmark': bookmark }, ONE_ROW, role('textbox', { name: 'Nickname' })],
+  ['Save', [...ONE_ROW, openSave], pickScreen],
   ['Search for Gym buds', [onboard, save], button('Found it!')],
   ['Found it!', [onboard, search], button('Done')],
   ['Done', [onboard, search, press('Found it!')], text('No saved devices yet')],
@@ -86,9 +88,8 @@ for (const [tapped, steps, shown] of CASES) {
 }
 
 test('a double tap on Hide hides one row', async ({ phone }) => {
-  await follow(phone, [...PICKING, openSave]);
+  await follow(phone, [...ONE_ROW, openSave]);
   await doubleTap(phone.button('Hide from this list'));
-  await phone.app.getByLabel('Filter by name or make').fill('pocket');
   await expect(phone.app.getByText(/\b1 hidden/)).toBeVisible();
 });
 

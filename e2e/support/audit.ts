@@ -15,15 +15,20 @@ function audit() {
   const cut = [...phone.querySelectorAll('[dir=auto]'), ...controls]
     .filter(isShown)
     .filter((element) => element.getBoundingClientRect().right > phone.getBoundingClientRect().right + 1);
-  return window.axe
-    .run(phone)
-    .then(({ violations }) => [
-      ...violations
-        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-        .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)} ${nodes[0].failureSummary}`),
-      ...small.map((element) => `under 44 px: ${nameOf(element)}`),
-      ...cut.map((element) => `off the screen: ${nameOf(element)}`),
-    ]);
+  // axe compares a name with the words in view, so it misreads a row that the list's edge cuts through.
+  const isWhole = ({ element }) => {
+    const { x, top, bottom, width } = element.getBoundingClientRect();
+    return [top + 2, bottom - 2].every((y) => element.contains(document.elementFromPoint(x + width / 2, y)));
+  };
+  const isReal = ({ id, nodes }) => id !== 'label-content-name-mismatch' || nodes.some(isWhole);
+  return window.axe.run(phone, { elementRef: true }).then(({ violations }) => [
+    ...violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .filter(isReal)
+      .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)} ${nodes[0].failureSummary}`),
+    ...small.map((element) => `under 44 px: ${nameOf(element)}`),
+    ...cut.map((element) => `off the screen: ${nameOf(element)}`),
+  ]);
 }
 
 const scrolls = () =>
@@ -50,8 +55,6 @@ export async function startAudit({ page, app }, { setup, textScale = 1 }) {
     await page.mouse.move(0, 0);
     await page.screenshot({ path: `test-results/screens/${setup}/${screen}.png` });
     if (mustFit) expect.soft(await page.evaluate(scrolls), `${screen} scrolls`).toBe(false);
-    // A live row can change while axe reads it, so only a fault that shows twice counts.
-    const faults = await page.evaluate(audit);
-    expect.soft(faults.length > 0 ? await page.evaluate(audit) : faults, screen).toEqual([]);
+    expect.soft(await page.evaluate(audit), screen).toEqual([]);
   };
 }
