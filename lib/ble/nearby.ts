@@ -1,4 +1,3 @@
-import { parseAdvert } from '@/lib/protocols/advert';
 import { describeName } from '@/lib/protocols/catalogue/describe';
 import { UNKNOWN_PRODUCT, mergeProducts } from '@/lib/protocols/catalogue/product';
 import { flagTracker, identifyTracker } from '@/lib/protocols/trackers';
@@ -33,6 +32,8 @@ export interface Nearby {
 
 interface Entry extends NearbyDevice, FrameSet {
   frames: Frame[];
+  payload: string | null;
+  /** The frame of that payload. Its `lastSeenAt` is brought up to date only when needed, to spare each packet. */
   latest: Frame | null;
   connectableAt: number;
 }
@@ -63,8 +64,6 @@ function gatherFacts(entry: Entry): void {
   entry.factsVersion += 1;
 }
 
-const NO_ADVERT = parseAdvert(new Uint8Array());
-
 function newEntry({ deviceId, rssi, cachedName }: Packet, at: number): Entry {
   return {
     deviceId,
@@ -82,7 +81,6 @@ function newEntry({ deviceId, rssi, cachedName }: Packet, at: number): Entry {
     rssi,
     smoothedRssi: rssi,
     txPower: null,
-    advert: NO_ADVERT,
     product: UNKNOWN_PRODUCT,
     beacons: [],
     tracker: null,
@@ -93,12 +91,28 @@ function newEntry({ deviceId, rssi, cachedName }: Packet, at: number): Entry {
     history: { times: [], rssis: [] },
     frames: [],
     replaced: [],
+    payload: null,
     latest: null,
   };
 }
 
+/** True if the device now sends something that it did not before. Called before `lastSeenAt` moves on. */
+function changePayload(entry: Entry, packet: Packet, at: number): boolean {
+  const { frames, latest } = entry;
+  if (latest) latest.lastSeenAt = entry.lastSeenAt;
+  entry.payload = packet.payload;
+  entry.latest = takePayload(entry, packet.payload);
+  entry.latest.lastSeenAt = at;
+  entry.extendedOnly &&= packet.extended === true;
+  if (entry.frames === frames) return false;
+  entry.name = entry.advertisedName ?? packet.cachedName ?? entry.name;
+  gatherFacts(entry);
+  return true;
+}
+
 function dropWhatIsOld(entry: Entry): void {
-  const { history, lastSeenAt } = entry;
+  const { history, lastSeenAt, latest } = entry;
+  if (latest) latest.lastSeenAt = lastSeenAt;
   let old = 0;
   while ((history.times[old] ?? lastSeenAt) < lastSeenAt - HISTORY_MS) old += 1;
   history.times.splice(0, old);
@@ -134,29 +148,18 @@ export function createNearby(): Nearby {
         entry = newEntry(packet, at);
         entries.set(packet.deviceId, entry);
       }
-      const cameBack = at - entry.lastSeenAt > LOST_AFTER_MS;
-      entry.smoothedRssi = smooth(cameBack ? null : entry.smoothedRssi, rssi);
+      const hasNewFacts = packet.payload !== entry.payload && changePayload(entry, packet, at);
+      const { history } = entry;
+      entry.smoothedRssi = smooth(at - entry.lastSeenAt > LOST_AFTER_MS ? null : entry.smoothedRssi, rssi);
       entry.rssi = rssi;
       entry.lastSeenAt = at;
-      entry.history.times.push(at);
-      entry.history.rssis.push(rssi);
-      if (!packet.extended) entry.extendedOnly = false;
+      history.times.push(at);
+      history.rssis.push(rssi);
       if (packet.connectable) {
         entry.connectable = true;
         entry.connectableAt = at;
       }
-
-      const { frames } = entry;
-      const frame =
-        packet.payload === entry.latest?.payload ? entry.latest : takePayload(entry, packet.payload);
-      frame.lastSeenAt = at;
-      entry.latest = frame;
-      entry.advert = frame.advert;
-      if (entry.frames !== frames) {
-        entry.name = entry.advertisedName ?? packet.cachedName ?? entry.name;
-        gatherFacts(entry);
-        newFacts.emit(entry);
-      }
+      if (hasNewFacts) newFacts.emit(entry);
       return entry;
     },
     get: (deviceId) => entries.get(deviceId),

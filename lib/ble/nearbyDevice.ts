@@ -12,10 +12,8 @@ export interface NearbyDevice extends Fingerprint {
   txPower: number | null;
   /** The first of `manufacturerIds`. */
   manufacturerId: number | null;
-  /** The latest payload, decoded. */
-  advert: Advert;
   /** Each distinct frame that it still sends, in a steady order. */
-  frames: { advert: Advert; lastSeenAt: number }[];
+  frames: { advert: Advert }[];
   /** The latest frame of each type. */
   beacons: BeaconFrame[];
   tracker: Tracker | null;

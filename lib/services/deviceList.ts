@@ -1,8 +1,7 @@
-import type { StoreApi } from 'zustand/vanilla';
-
 import type { NearbyDevice } from '@/lib/ble/nearbyDevice';
 import { LOST_AFTER_MS } from '@/lib/radar/formulas';
 import { type DeviceListState, type DeviceRow, createDeviceListStore } from '@/lib/stores/deviceList';
+import type { ReadonlyStore } from '@/lib/stores/readonly';
 import type { Cancel } from '@/types/common';
 import { SECOND_MS } from '@/utils/time';
 
@@ -21,7 +20,7 @@ export interface ListView {
 
 /** A live list of nearby devices that keeps still enough to be read and tapped. */
 export interface DeviceList {
-  store: StoreApi<DeviceListState>;
+  store: ReadonlyStore<DeviceListState>;
   /** Scans and publishes until cancelled. */
   listen(): Cancel;
   setView(view: ListView): void;
@@ -56,16 +55,17 @@ export function createDeviceList(
   function publish(changes?: Partial<DeviceListState>): void {
     const now = clock.now();
     const isStill = now < stillUntil;
-    const fresh = new Map(nearby.all(now).map((device) => [device.deviceId, rowOf(device, now)]));
-    const heardCount = fresh.size;
+    const unlisted = new Set(nearby.all(now));
+    const heardCount = unlisted.size;
     const kept: DeviceRow[] = [];
     for (const { device } of store.getState().rows) {
-      const row = fresh.get(device.deviceId);
-      fresh.delete(device.deviceId);
-      if (isStill) kept.push(row ?? rowOf(device, now));
-      else if (row && view.includes(row)) kept.push(row);
+      const isHeard = unlisted.delete(device);
+      const row = rowOf(device, now);
+      // A held row gives way only to its own address, heard again after it was forgotten.
+      if (isStill ? isHeard || !nearby.get(device.deviceId) : isHeard && view.includes(row)) kept.push(row);
     }
-    const rows = [...kept, ...[...fresh.values()].filter(view.includes).sort(view.compare)];
+    const added = [...unlisted].map((device) => rowOf(device, now));
+    const rows = kept.concat(added.filter(view.includes).sort(view.compare));
     if (!isStill && now >= reorderAt && kept.length > 0) {
       rows.sort(view.compare);
       reorderAt = now + REORDER_EVERY_MS;

@@ -26,6 +26,8 @@ export interface PairedMatch {
 export interface Identity {
   /** The caller passes on what it hears. A saved device brings all that is stored of it. */
   follow(target: KnownDevice): Follower;
+  /** A cheap first test for `recognise`, which holds until the device's facts or the saved devices change. */
+  resemblesAny(device: NearbyDevice): boolean;
   /** Null also when it resembles two saved devices equally. */
   recognise(device: NearbyDevice): Recognition | null;
   /** The paired device that this is, by address or else, as a guess, by name. */
@@ -97,6 +99,8 @@ export function createIdentity({ clock, nearby, saved, wipe }: Parts): Identity 
 
   return {
     follow,
+    resemblesAny: (device) =>
+      saved.store.getState().devices.some((record) => likenessOf(record, device) === 'model'),
     recognise(device) {
       const record = saved.byAddress(device.deviceId);
       if (record) return { saved: record, isSure: true };

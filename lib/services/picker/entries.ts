@@ -22,6 +22,7 @@ export interface Pairing {
 export interface Description extends Pick<PickRow, 'title' | 'details' | 'kind' | 'isSaved'> {
   pairing: Pairing | null;
   usesTwoAddresses: boolean;
+  mayResemble: boolean;
 }
 
 type Parts = Pick<Core, 'identity' | 'saved' | 'settings'>;
@@ -63,6 +64,7 @@ export function describeHeard(parts: Parts, device: NearbyDevice, allPaired: Pai
   const { usesTwoAddresses } = traitsOf(product.family);
   return {
     usesTwoAddresses,
+    mayResemble: !saved && parts.identity.resemblesAny(device),
     title,
     details,
     kind: kindOf(saved, product.kind),

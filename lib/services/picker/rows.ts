@@ -54,9 +54,10 @@ export function createRowMaker(core: Core): RowMaker {
     return seconds;
   }
 
-  function heardRow(row: DeviceRow, { title, details, kind, isSaved }: Description, isNew: boolean): PickRow {
+  function heardRow(row: DeviceRow, description: Description, isNew: boolean): PickRow {
     const { device } = row;
-    const resembles = isSaved ? null : (core.identity.recognise(device)?.saved ?? null);
+    const { title, details, kind, isSaved, mayResemble } = description;
+    const resembles = mayResemble ? (core.identity.recognise(device)?.saved ?? null) : null;
     return {
       key: device.deviceId,
       device,
@@ -78,28 +79,29 @@ export function createRowMaker(core: Core): RowMaker {
       descriptions = new WeakMap();
     },
     make(devices, allPaired, newcomers) {
-      const described = devices.map(({ device }) => describe(device, allPaired));
-      const seconds = secondBuds(devices.filter((_, index) => described[index]?.usesTwoAddresses));
-      const heard = new Set<PickRow>();
-      const pairings: (Pairing & { row: PickRow })[] = [];
-      devices.forEach((device, index) => {
-        const description = described[index];
-        if (!description || seconds.has(device)) return;
+      const heard: PickRow[] = [];
+      const buds = new Map<DeviceRow, PickRow>();
+      let pairings: (Pairing & { row: PickRow })[] = [];
+      for (const device of devices) {
+        const description = describe(device.device, allPaired);
         const row = heardRow(device, description, newcomers.has(device.device));
-        heard.add(row);
+        heard.push(row);
+        if (description.usesTwoAddresses) buds.set(device, row);
         if (description.pairing) pairings.push({ ...description.pairing, row });
-      });
+      }
+      const merged = new Set([...secondBuds([...buds.keys()])].map((bud) => buds.get(bud)));
+      pairings = pairings.filter(({ row }) => !merged.has(row));
       const paired = allPaired.map((device) => {
         const its = pairings.filter((pairing) => pairing.paired === device);
         const sure = its.find(({ by }) => by === 'address');
         // One that is saved as something else, or has fallen silent, is no guess.
         const guesses = sure ? [] : its.filter(({ row }) => !row.isSaved && row.signal?.bar !== null);
         const only = sure ?? guesses.find(({ by }) => by === 'name' && guesses.length === 1);
-        if (only) heard.delete(only.row);
+        if (only) merged.add(only.row);
         guesses.forEach(({ row }) => markAsGuess(row, device));
         return pairedRow(core, device, only ?? null, guesses.length);
       });
-      return { paired, heard: [...heard] };
+      return { paired, heard: merged.size > 0 ? heard.filter((row) => !merged.has(row)) : heard };
     },
   };
 }
