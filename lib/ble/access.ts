@@ -2,6 +2,7 @@ import type { Clock } from '@/lib/phone/clock';
 import type { BleClient, RadioState } from '@/types/ble';
 import type { Cancel } from '@/types/common';
 import type { Grants, Phone } from '@/types/phone';
+import { sameJson } from '@/utils/json';
 import { createListeners } from '@/utils/listeners';
 import { SECOND_MS } from '@/utils/time';
 
@@ -40,7 +41,7 @@ export function createAccess(ble: BleClient, phone: Phone): Access {
     const latest = await phone.permissions
       .check()
       .catch(() => grants ?? { scanning: true, locationOn: true, notifications: false });
-    if (JSON.stringify(latest) === JSON.stringify(grants)) return;
+    if (sameJson(latest, grants)) return;
     grants = latest;
     changes.emit();
   }

@@ -1,3 +1,4 @@
+import { distinctIds } from '@/lib/identity/fingerprint';
 import { describeName } from '@/lib/protocols/catalogue/describe';
 import { UNKNOWN_PRODUCT, mergeProducts } from '@/lib/protocols/catalogue/product';
 import { flagTracker, identifyTracker } from '@/lib/protocols/trackers';
@@ -16,8 +17,6 @@ const FORGET_AFTER_MS = 2 * MINUTE_MS;
 /** A fact is dropped once the device has gone on advertising for this long without repeating it. */
 const FACT_LASTS_MS = 45 * SECOND_MS;
 const SWEEP_EVERY_MS = 5 * SECOND_MS;
-/** Bounds a device that never stops inventing service UUIDs. */
-const MAX_IDS = 16;
 
 /** The devices heard lately. */
 export interface Nearby {
@@ -38,8 +37,6 @@ interface Entry extends NearbyDevice, FrameSet {
   connectableAt: number;
 }
 
-const distinct = <T>(items: T[]): T[] => (items.length < 2 ? items : [...new Set(items)].slice(0, MAX_IDS));
-
 /** A device spreads its facts over several frames. Where they disagree, the latest counts. */
 function gatherFacts(entry: Entry): void {
   const frames = [...entry.frames].sort((a, b) => a.lastSeenAt - b.lastSeenAt);
@@ -51,10 +48,10 @@ function gatherFacts(entry: Entry): void {
   }
   entry.txPower = adverts.findLast(({ txPower }) => txPower !== null)?.txPower ?? null;
   const steady = entry.frames.map(({ advert }) => advert);
-  entry.manufacturerIds = distinct(steady.flatMap((a) => a.manufacturerData.map((m) => m.companyId)));
+  entry.manufacturerIds = distinctIds(steady.flatMap((a) => a.manufacturerData.map((m) => m.companyId)));
   entry.manufacturerId = entry.manufacturerIds[0] ?? null;
-  entry.serviceUuids = distinct(steady.flatMap(({ serviceUuids }) => serviceUuids));
-  entry.serviceDataUuids = distinct(steady.flatMap(({ serviceData }) => serviceData.map((s) => s.uuid)));
+  entry.serviceUuids = distinctIds(steady.flatMap(({ serviceUuids }) => serviceUuids));
+  entry.serviceDataUuids = distinctIds(steady.flatMap(({ serviceData }) => serviceData.map((s) => s.uuid)));
   const byName = entry.name !== null && !named ? describeName(entry.name) : UNKNOWN_PRODUCT;
   entry.product = frames.reduce((known, { product }) => mergeProducts(known, product), byName);
   const beacons = new Map(frames.flatMap((frame) => frame.beacons.map((beacon) => [beacon.type, beacon])));

@@ -3,6 +3,7 @@ import type { Clock } from '@/lib/phone/clock';
 import type { BleClient, ConnectedDevice } from '@/types/ble';
 import type { Cancel } from '@/types/common';
 import type { DeviceLists, Phone, SystemDevice } from '@/types/phone';
+import { sameJson } from '@/utils/json';
 import { SECOND_MS } from '@/utils/time';
 import { withTimeLimit } from '@/utils/timeLimit';
 
@@ -113,7 +114,7 @@ export function createPairedDevices({ ble, phone, clock, access }: Parts): Paire
     isReading = false;
     // The systems list in no steady order.
     latest.sort((a, b) => a.deviceId.localeCompare(b.deviceId));
-    if (JSON.stringify(latest) !== JSON.stringify(devices)) devices = latest;
+    if (!sameJson(latest, devices)) devices = latest;
     watchers.forEach((given, watcher) => {
       if (given === devices) return;
       watchers.set(watcher, devices);

@@ -20,8 +20,12 @@ export function fingerprintOf(device: KnownDevice): Fingerprint {
   };
 }
 
+/** Bounds a device that never stops inventing service UUIDs. */
 const MAX_IDS = 16;
-const union = <T>(known: T[], more: T[]): T[] => [...new Set([...known, ...more])].slice(0, MAX_IDS);
+
+export const distinctIds = <T>(ids: T[]): T[] => (ids.length < 2 ? ids : [...new Set(ids)].slice(0, MAX_IDS));
+
+const union = <T>(known: T[], more: T[]): T[] => distinctIds([...known, ...more]);
 
 /** The same device, heard again: it takes the address that was heard, and no fact is forgotten. */
 export function mergeFingerprints(known: Fingerprint, heard: Fingerprint): Fingerprint {

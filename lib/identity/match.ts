@@ -8,8 +8,6 @@ export interface Candidate {
   name: string | null;
   product: Product;
   bar: number;
-  /** False if it is only of the same family. */
-  isSameModel: boolean;
   /** It has been heard together with the target, so it is probably someone else's. */
   isNeighbour: boolean;
 }

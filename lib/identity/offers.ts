@@ -24,11 +24,10 @@ function distanceFrom(known: Product, { likeness, device: { product } }: LookAli
   return product.kind !== null && product.kind === known.kind ? 2 : 3;
 }
 
-function candidateOf({ device, likeness, originId }: LookAlike, isNeighbour: boolean): Candidate {
+function candidateOf({ device, originId }: LookAlike, isNeighbour: boolean): Candidate {
   const { deviceId, name, product } = device;
   const bar = Math.round(barOf(device.smoothedRssi));
-  const isSameModel = likeness === 'model';
-  return { deviceId, originId: originId ?? deviceId, name, product, bar, isSameModel, isNeighbour };
+  return { deviceId, originId: originId ?? deviceId, name, product, bar, isNeighbour };
 }
 
 /** The first to be heard is often not the nearest, so a first offer waits briefly for the rest. */

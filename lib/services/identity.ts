@@ -44,6 +44,11 @@ function knownAs(saved: SavedDevice): Fingerprint {
   return fingerprintOf({ ...saved, product: { ...saved.product, kind } });
 }
 
+function pairedByAddress(device: Fingerprint, paired: PairedDevice[]): PairedDevice | undefined {
+  const addresses = addressesOf(device);
+  return paired.find(({ deviceId }) => addresses.includes(deviceId));
+}
+
 export function createIdentity({ clock, nearby, saved, wipe }: Parts): Identity {
   /** By saved device, or else by address. Kept until the app closes or the user takes them back. */
   const rulings = new Map<string, Set<string>>();
@@ -109,7 +114,7 @@ export function createIdentity({ clock, nearby, saved, wipe }: Parts): Identity 
       return only && more.length === 0 ? { saved: only, isSure: false } : null;
     },
     onThisPhone(device, all) {
-      const own = all.find(({ deviceId }) => addressesOf(device).includes(deviceId));
+      const own = pairedByAddress(device, all);
       if (own) return { paired: own, isSure: true };
       const mayBeIt = (other: PairedDevice): boolean =>
         other.link === 'audio' &&
@@ -121,9 +126,8 @@ export function createIdentity({ clock, nearby, saved, wipe }: Parts): Identity 
     },
     pairedAs(device, paired) {
       const { advertisedName } = device;
-      const addresses = addressesOf(device);
       return (
-        paired.find(({ deviceId }) => addresses.includes(deviceId)) ??
+        pairedByAddress(device, paired) ??
         paired.find(({ ownName }) => ownName && advertisedName && isSameName(advertisedName, ownName))
       );
     },
